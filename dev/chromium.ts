@@ -1,3 +1,4 @@
+import type {Browser} from '@playwright/test';
 import which from 'which';
 import {setting, SetupError} from './settings';
 
@@ -16,4 +17,16 @@ export function findChromium(): string {
     );
   }
   return found;
+}
+
+/** Prints on A4 with no margins. The page runs no script and can load nothing. */
+export async function printPdf(browser: Browser, html: string): Promise<Buffer> {
+  const page = await browser.newPage({javaScriptEnabled: false, offline: true});
+  try {
+    await page.route('**', route => route.abort());
+    await page.setContent(html);
+    return await page.pdf({format: 'A4', printBackground: true});
+  } finally {
+    await page.close();
+  }
 }

@@ -1,0 +1,13 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+#root {
+  display: flex;
+  -webkit-font-smoothing: antialiased;
+}
