@@ -1,0 +1,117 @@
+/** Every reason that input is refused. The API sends these words, and the app translates by code. */
+export const Problem = {
+  malformed: 'The request could not be read.',
+  invalid: 'Some fields need correcting.',
+  not_found: 'This record does not exist, or is not yours to see.',
+  deleted: 'This record was deleted.',
+  forbidden: 'Your role does not allow this.',
+  awaiting_access: 'Your account is awaiting access.',
+  password_change_required: 'Change your temporary password first.',
+  not_owner: 'Only its owner can change this.',
+  names_another_person: 'You cannot do this in another person’s name.',
+  stale: 'This record was changed elsewhere.',
+  status_step: 'That status cannot follow the present one.',
+  not_deletable: 'Only a draft that was never submitted or signed can be deleted.',
+
+  signed_out: 'Sign in again to continue.',
+  deactivated: 'This account has been deactivated.',
+  wrong_credentials: 'Wrong email or password.',
+  wrong_password: 'That is not your current password.',
+  password_expired: 'This temporary password has expired. Ask an administrator for a new one.',
+  password_length: 'Use 12 to 128 characters.',
+  password_unchanged: 'Choose a password that differs from the current one.',
+  too_many_tries: 'Too many tries. Wait a few minutes, then try again.',
+  too_large: 'The request is too large.',
+  skipped: 'An earlier call that this one depends on failed.',
+  server_fault: 'The server could not finish this. Try again.',
+
+  required: 'Fill in this field.',
+  wrong_form: 'This value is not in the expected form.',
+  name_too_long: 'Use at most 200 characters.',
+  text_too_long: 'Use at most 5,000 characters.',
+  text_too_short: 'Write at least 10 characters.',
+  text_unreadable: 'This text holds a broken character. Retype the pasted part.',
+  reason_required: 'Give a reason.',
+  date_invalid: 'Choose a real date.',
+  date_in_future: 'The date cannot be in the future.',
+  email_invalid: 'Enter an email address such as name@example.com.',
+
+  hours_unreadable: 'Write hours as 7.5 or 7:30.',
+  hours_minutes: 'Minutes run from 00 to 59.',
+  hours_range: 'Hours must be between 0 and 24.',
+  hours_decimals: 'Hours have at most two decimals.',
+  amount_unreadable: 'Write the amount as a number, such as 1,234.50.',
+  amount_ambiguous: 'This amount is ambiguous. Choose the one you mean.',
+  amount_range: 'The amount must be more than 0 and at most 100,000.',
+  amount_decimals: 'The amount has more decimals than its currency.',
+  amount_whole: 'This currency has no decimals.',
+  currency_unknown: 'Choose a currency by its three-letter code.',
+
+  file_missing: 'A file was not uploaded, or is not yours to attach.',
+  file_empty: 'The file is empty.',
+  file_damaged: 'The file is damaged or was cut short.',
+  file_too_large: 'A file can be at most 10 MB and 25 megapixels.',
+  file_type: 'The file is not of a type that belongs here.',
+
+  code_length: 'Use 3 to 20 characters.',
+  code_taken: 'Another project has this code.',
+  end_before_start: 'The end date must be on or after the start date.',
+  too_many_assignees: 'Assign at most 500 people.',
+  person_unknown: 'One of these people has no account.',
+  not_assigned: 'You are not assigned to this project.',
+  project_closed: 'This project is closed, so nothing can be added to it.',
+
+  report_exists: 'There is already a report of yours for this project and day.',
+  report_submitted: 'This report was submitted. A manager can reopen it.',
+
+  receipt_required: 'Add a receipt. Only “Other” expenses under 20 need none.',
+  too_many_receipts: 'Attach at most five receipts.',
+  expense_locked: 'This expense was submitted and can no longer be edited.',
+  expense_not_submitted: 'This expense has not been submitted.',
+  already_reviewed: 'This expense has already been reviewed.',
+  changed_since_read: 'This expense changed after you read it. Review it again.',
+  own_expense: 'Nobody reviews their own expense.',
+
+  vehicle_required: 'A petrol card needs the vehicle’s registration.',
+  application_open: 'You already have an open application for this type of card.',
+  application_locked: 'This application is being processed and can no longer be edited.',
+  own_application: 'Another administrator must process your application.',
+  last4_invalid: 'Enter exactly the last four digits.',
+  card_number: 'Remove the card number. Only its last four digits may be stored.',
+
+  period_too_long: 'A period covers at most 31 days.',
+  too_many_entries: 'A timesheet has at most 620 entries.',
+  entry_outside_period: 'This entry lies outside the period.',
+  day_over_24_hours: 'One person’s entries for a day come to more than 24 hours.',
+  report_listed_twice: 'This report is already on the timesheet.',
+  report_of_other_project: 'This report belongs to another project.',
+  project_fixed: 'A timesheet cannot move to another project.',
+  timesheet_void: 'This timesheet is void.',
+  timesheet_empty: 'Add at least one entry before signing.',
+  timesheet_changed: 'The timesheet has changed since it was read.',
+  signatures_held: 'The timesheet holds a signature that you have not agreed to remove.',
+  pdf_too_early: 'The final PDF follows the customer’s signature.',
+  pdf_attached: 'This revision already has its final PDF.',
+  signing_order: 'The preparer signs first, then the approver, then the customer.',
+  already_signed: 'That signature has already been given.',
+  signature_final: 'A signature cannot be changed.',
+  preparer_is_owner: 'The timesheet’s owner signs as preparer.',
+  approver_is_manager: 'Only a manager can approve a timesheet.',
+  approver_is_preparer: 'The preparer cannot also approve. Another manager must sign.',
+  report_billed: 'A report on this timesheet is already billed on another one.',
+
+  email_taken: 'Another account has this email.',
+  last_admin: 'There must always be one active administrator.',
+  account_erased: 'This account was erased.',
+  deletion_requested: 'You have already asked for your data to be deleted.',
+} as const;
+
+export type ProblemCode = keyof typeof Problem;
+
+const codesByMessage = new Map<string, ProblemCode>(
+  (Object.keys(Problem) as ProblemCode[]).map(code => [Problem[code], code]),
+);
+
+export function problemCodeOf(message: string): ProblemCode | undefined {
+  return codesByMessage.get(message);
+}
