@@ -46,7 +46,6 @@ module.exports = {
     'import/no-duplicates': 'error',
     'no-void': ['error', {allowAsStatement: true}],
     'react-native/no-color-literals': 'error',
-    'react-native/no-unused-styles': 'error',
   },
   settings: {'import/ignore': ['node_modules']},
   overrides: [
