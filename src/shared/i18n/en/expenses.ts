@@ -1,0 +1,3 @@
+export const expenses = {
+  title: 'Expenses',
+} as const;

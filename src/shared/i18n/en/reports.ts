@@ -1,0 +1,3 @@
+export const reports = {
+  title: 'Daily reports',
+} as const;
