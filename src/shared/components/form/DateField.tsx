@@ -1,0 +1,80 @@
+import {useState} from 'react';
+import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useDevice} from '../../hooks/useDevice';
+import {formatDate, today} from '../../utils';
+import {IconButton} from '../ui/IconButton';
+import {FieldFrame, fullLabel, type FieldWords} from './FieldFrame';
+import {PickerButton} from './PickerFace';
+import {useControlStyles} from './useControlStyles';
+import {useField, type Binding} from './useField';
+
+interface DateFieldProps extends FieldWords {
+  min?: string;
+  max?: string;
+}
+
+function nearestAllowed(date: string, min?: string, max?: string): string {
+  if (min && date < min) {
+    return min;
+  }
+  return max && date > max ? max : date;
+}
+
+/** Holds a `YYYY-MM-DD` date, or '' for none. An optional one can be cleared. */
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  min,
+  max,
+  ...words
+}: Binding<Values, Output> & DateFieldProps) {
+  const {t} = useTranslation();
+  const {DatePicker} = useDevice();
+  const {box, focused, invalid} = useControlStyles();
+  const {field, frame} = useField({control, name});
+  const [isOpen, setIsOpen] = useState(false);
+  const date: string = field.value ?? '';
+
+  return (
+    <View>
+      <FieldFrame {...words} {...frame}>
+        <View style={[box, isOpen && focused, !!frame.error && invalid]}>
+          <PickerButton
+            label={fullLabel(words)}
+            icon="calendar-blank-outline"
+            chosen={date ? formatDate(date) : undefined}
+            placeholder={t('form.chooseDate')}
+            onOpen={() => setIsOpen(true)}
+          />
+          {words.optional && date !== '' && (
+            <IconButton
+              icon="close-circle"
+              tone="secondary"
+              label={t('form.clear', {label: words.label})}
+              onPress={() => {
+                field.onChange('');
+              }}
+            />
+          )}
+        </View>
+      </FieldFrame>
+      {isOpen && (
+        <DatePicker
+          title={words.label}
+          value={nearestAllowed(date || today(), min, max)}
+          min={min || undefined}
+          max={max || undefined}
+          confirmLabel={t('done')}
+          cancelLabel={t('cancel')}
+          onPick={picked => {
+            setIsOpen(false);
+            field.onChange(picked);
+          }}
+          onCancel={() => setIsOpen(false)}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,79 @@
+import {createContext, useContext, type ReactNode} from 'react';
+import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {themedStyles, useScheme} from '../../../theme';
+import {ToastOutlet} from '../ui/Toast';
+import {Column} from './Column';
+import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
+import {ScrollBody} from './ScrollBody';
+import {useBottomInset} from './useBottomInset';
+import {WhileInFront} from './WhileInFront';
+
+/** What every screen shows directly under its header. */
+export const BannerContext = createContext<ReactNode>(null);
+
+interface ScreenProps extends ScreenHeaderProps {
+  /** Replaces the white header with this content on the header colour. */
+  header?: ReactNode;
+  hideBanner?: boolean;
+  /** A `fixed` body has no margins and doesn't scroll: it is for a `List`, a viewer or a pad. */
+  body?: 'scroll' | 'centered' | 'fixed';
+  /** An `ActionBar`, which stays above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function Screen({
+  header,
+  hideBanner,
+  body = 'scroll',
+  footer,
+  children,
+  ...heading
+}: ScreenProps) {
+  const styles = useStyles();
+  const isDark = useScheme() === 'dark';
+  const banner = useContext(BannerContext);
+  const {top, left, right} = useSafeAreaInsets();
+  const bottom = useBottomInset();
+
+  // Edge to edge, Android no longer resizes for the keyboard, so both platforms take padding.
+  // The keyboard covers the home bar, and the offset takes back the room left for that.
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
+      <View
+        style={[
+          {paddingTop: top},
+          header ? styles.brandHeader : !!heading.title && styles.plainHeader,
+        ]}>
+        <Column>{header ?? (!!heading.title && <ScreenHeader {...heading} />)}</Column>
+      </View>
+      {!hideBanner && banner}
+      <View style={[styles.body, !footer && {marginBottom: bottom}]}>
+        {body === 'fixed' ? (
+          children
+        ) : (
+          <ScrollBody centered={body === 'centered'}>{children}</ScrollBody>
+        )}
+        <WhileInFront>
+          <StatusBar barStyle={header || isDark ? 'light-content' : 'dark-content'} />
+          <ToastOutlet />
+        </WhileInFront>
+      </View>
+      {footer}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(colors =>
+  StyleSheet.create({
+    screen: {flex: 1, backgroundColor: colors.page},
+    plainHeader: {borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.card},
+    brandHeader: {backgroundColor: colors.header},
+    body: {flex: 1},
+  }),
+);

@@ -1,0 +1,65 @@
+import {NavigationContext} from '@react-navigation/native';
+import {useContext, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Spacing} from '../../../theme';
+import {IconButton} from '../ui/IconButton';
+import {Row, Stack} from '../ui/Stack';
+import {Text} from '../ui/Text';
+
+/** The header never scrolls away, so very large text must leave room for the body. */
+const MAX_FONT_SCALE = 1.5;
+
+export interface ScreenHeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** A tab's `root` has a large title, a `pushed` screen a back arrow, and a `modal` one a cross. */
+  variant?: 'root' | 'pushed' | 'modal';
+  headerAction?: ReactNode;
+  /** Replaces going back a screen. */
+  onBack?(): unknown;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  variant = 'pushed',
+  headerAction,
+  onBack,
+}: ScreenHeaderProps) {
+  const {t} = useTranslation();
+  const navigation = useContext(NavigationContext);
+  return (
+    <Row gap="xs" style={styles.header}>
+      {variant !== 'root' && (
+        <View style={styles.back}>
+          <IconButton
+            icon={variant === 'modal' ? 'close' : 'arrow-left'}
+            label={t(variant === 'modal' ? 'close' : 'back')}
+            onPress={onBack ?? (() => navigation?.goBack())}
+          />
+        </View>
+      )}
+      <Stack fill gap="none">
+        <Text
+          variant={variant === 'root' ? 'title' : 'heading'}
+          level={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        )}
+      </Stack>
+      {headerAction}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {minHeight: 72, paddingVertical: Spacing.sm},
+  back: {marginLeft: -Spacing.md},
+});

@@ -1,0 +1,109 @@
+import type {ReactNode} from 'react';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import Modal from 'react-native-modal';
+import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Radius, Shadows, Size, Spacing, themedStyles, useColors} from '../../../theme';
+import {ButtonRow} from './Button';
+import {Text} from './Text';
+
+const FADE_MS = 140;
+
+interface DialogProps {
+  isOpen: boolean;
+  title: string;
+  message?: string;
+  children?: ReactNode;
+  /** Buttons, which stay in view while the content scrolls. */
+  actions: ReactNode;
+  /** Sits at the foot of the screen, within reach of a thumb. A tap outside cancels it. */
+  sheet?: boolean;
+  onCancel(): void;
+  /** It has left the screen, and iOS can present something else. */
+  onClosed?(): void;
+}
+
+export function Dialog({
+  isOpen,
+  title,
+  message,
+  children,
+  actions,
+  sheet,
+  onCancel,
+  onClosed,
+}: DialogProps) {
+  const styles = useStyles();
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const {height} = useSafeAreaFrame();
+  return (
+    <Modal
+      isVisible={isOpen}
+      role="group"
+      aria-label={title}
+      animationIn={sheet ? 'fadeInUp' : 'fadeIn'}
+      animationOut={sheet ? 'fadeOutDown' : 'fadeOut'}
+      animationInTiming={FADE_MS}
+      animationOutTiming={FADE_MS}
+      backdropTransitionInTiming={FADE_MS}
+      backdropTransitionOutTiming={FADE_MS}
+      backdropColor={colors.backdrop}
+      backdropOpacity={0.6}
+      deviceHeight={height}
+      statusBarTranslucent
+      onBackButtonPress={onCancel}
+      // The second half of a double tap lands on the backdrop, and must not answer a question.
+      onBackdropPress={sheet ? onCancel : undefined}
+      onModalHide={onClosed}
+      style={styles.modal}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.frame, sheet && styles.atFoot]}>
+        <View
+          style={[
+            styles.dialog,
+            {marginTop: insets.top + Spacing.lg, marginBottom: insets.bottom + Spacing.lg},
+          ]}>
+          <ScrollView
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.scroller}
+            contentContainerStyle={styles.content}>
+            <Text variant="heading" level={2}>
+              {title}
+            </Text>
+            {!!message && <Text tone="secondary">{message}</Text>}
+            {children}
+          </ScrollView>
+          <View style={styles.actions}>
+            <ButtonRow>{actions}</ButtonRow>
+          </View>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(colors =>
+  StyleSheet.create({
+    modal: {margin: 0},
+    frame: {
+      flex: 1,
+      alignItems: 'center',
+      justifyContent: 'center',
+      paddingHorizontal: Spacing.lg,
+      pointerEvents: 'box-none',
+    },
+    atFoot: {justifyContent: 'flex-end'},
+    dialog: {
+      ...Shadows.floating,
+      flexShrink: 1,
+      width: '100%',
+      maxWidth: Size.dialog,
+      borderRadius: Radius.dialog,
+      backgroundColor: colors.card,
+    },
+    scroller: {borderRadius: Radius.dialog},
+    content: {gap: Spacing.md, padding: Spacing.xl},
+    actions: {paddingHorizontal: Spacing.xl, paddingBottom: Spacing.xl},
+  }),
+);

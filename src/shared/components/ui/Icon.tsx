@@ -1,0 +1,19 @@
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import {useColors, type TextTone} from '../../../theme';
+
+export type IconName = MaterialDesignIconsIconName;
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: TextTone;
+}
+
+/** Decoration only: the words beside it, or its button's label, carry the meaning. */
+export function Icon({name, size = 22, tone = 'text'}: IconProps) {
+  const colors = useColors();
+  return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[tone]} />;
+}

@@ -1,0 +1,41 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Row, Stack} from './Stack';
+import {Text} from './Text';
+
+const MIN_WORDS_WIDTH = 110;
+
+interface ItemRowProps {
+  title: string;
+  subtitle?: string;
+  /** A badge, avatar or thumbnail. */
+  leading?: ReactNode;
+  /** Stacked at the end of the row, or under the words when it would squeeze them. */
+  trailing?: ReactNode;
+}
+
+/** The usual content of a card in a list. */
+export function ItemRow({title, subtitle, leading, trailing}: ItemRowProps) {
+  const {fontScale} = useWindowDimensions();
+  return (
+    <Row>
+      {leading}
+      <Row fill wrap gap="sm" justify="flex-end">
+        <View style={[styles.words, {flexBasis: MIN_WORDS_WIDTH * fontScale}]}>
+          <Text variant="strong">{title}</Text>
+          {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+        </View>
+        {!!trailing && (
+          <Stack gap="xs" align="flex-end" style={styles.trailing}>
+            {trailing}
+          </Stack>
+        )}
+      </Row>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  words: {flexGrow: 1, flexShrink: 1},
+  trailing: {maxWidth: '100%'},
+});

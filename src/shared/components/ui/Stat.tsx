@@ -1,0 +1,18 @@
+import {View} from 'react-native';
+import {Text} from './Text';
+
+interface StatProps {
+  label: string;
+  value: string;
+  large?: boolean;
+}
+
+/** A figure under its name, such as a total. */
+export function Stat({label, value, large}: StatProps) {
+  return (
+    <View accessible>
+      <Text variant="caption">{label}</Text>
+      <Text variant={large ? 'title' : 'heading'}>{value}</Text>
+    </View>
+  );
+}
