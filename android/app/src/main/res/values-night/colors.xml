@@ -1,0 +1,3 @@
+<resources>
+    <color name="action">#5BC4D4</color>
+</resources>
