@@ -1,0 +1,23 @@
+import {StyleSheet, View} from 'react-native';
+import Pdf from 'react-native-pdf';
+import type {PdfViewerProps} from '../services/device';
+
+const FIT_WIDTH = 0;
+
+export function PdfViewer({uri, accessibilityLabel, onError}: PdfViewerProps) {
+  return (
+    <View accessibilityLabel={accessibilityLabel} style={styles.fill}>
+      <Pdf
+        source={{uri}}
+        fitPolicy={FIT_WIDTH}
+        trustAllCerts={false}
+        onError={onError}
+        style={styles.fill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+});
