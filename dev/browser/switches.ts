@@ -1,8 +1,11 @@
 /** What a person would change on the phone itself. The dev page and the app's frame share them. */
 export type Switch = 'offline' | 'cameraDenied';
 
-/** The phone of `/app` when its address names none. */
 export const SPARE_PHONE = 'spare';
+
+export function phoneInAddress(): string {
+  return new URLSearchParams(window.location.search).get('phone') ?? SPARE_PHONE;
+}
 
 export const switchKey = (phone: string, name: Switch) => `leadline/${phone}/${name}`;
 
