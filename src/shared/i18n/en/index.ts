@@ -1,6 +1,7 @@
 export {auth} from './auth';
 export {cards} from './cards';
 export {common} from './common';
+export {document} from './document';
 export {expenses} from './expenses';
 export {home} from './home';
 export {profile} from './profile';

@@ -1,0 +1,2 @@
+export {timesheetFileName} from './fileName';
+export {printTimesheet} from './printTimesheet';
