@@ -11,6 +11,7 @@ export * from './entities/signature';
 export * from './entities/timesheet';
 export * from './entities/timesheetContent';
 export * from './entities/user';
+export * from './erasure';
 export * from './limits';
 export * from './problems';
 export * from './records';
