@@ -1,0 +1,116 @@
+import {Refusal, signInSchema, type SignIn} from '@leadline/domain';
+import type {Device, Keychain, Network} from '../device';
+import {Unreachable} from './reply';
+import {request} from './request';
+
+// A minute short of the server's limit, so that no photo is sent only to meet a 401.
+const ACCESS_LIFE_MS = 14 * 60_000;
+
+interface Tokens {
+  userId: string;
+  accessToken: string;
+  refreshToken: string;
+  issuedAt: number;
+}
+
+export async function requestSignIn(network: Network, path: string, body: object): Promise<SignIn> {
+  const {data} = signInSchema.safeParse(await request(network, {method: 'POST', path, body}));
+  if (!data) {
+    throw new Unreachable('The reply holds no tokens.');
+  }
+  return data;
+}
+
+const tokensOf = ({user, accessToken, refreshToken}: SignIn, issuedAt: number): Tokens => ({
+  userId: user.id,
+  accessToken,
+  refreshToken,
+  issuedAt,
+});
+
+export const storeTokens = (keychain: Keychain, signIn: SignIn, issuedAt: number) =>
+  keychain.write(JSON.stringify(tokensOf(signIn, issuedAt)));
+
+const isUnauthorized = (error: unknown): error is Refusal =>
+  error instanceof Refusal && error.status === 401;
+
+export interface AuthorizerOptions {
+  device: Device;
+  userId: string;
+  now(): number;
+  onSignInEnded(refusal: Refusal): void;
+}
+
+type AuthorizedCall<T> = (headers: Record<string, string>) => Promise<T>;
+
+export function createAuthorizer({device, userId, now, onSignInEnded}: AuthorizerOptions) {
+  let held: Tokens | undefined;
+  let refreshing: Promise<Tokens> | undefined;
+  let ownsKeychain = true;
+
+  async function load(): Promise<Tokens> {
+    if (!held) {
+      const stored: Tokens | null = JSON.parse((await device.keychain.read()) ?? 'null');
+      // On a shared tablet the keychain may by now hold the next person's tokens.
+      if (stored?.userId !== userId) {
+        throw new Refusal(401, 'signed_out');
+      }
+      held ??= stored;
+    }
+    return held;
+  }
+
+  async function rotate({refreshToken}: Tokens): Promise<Tokens> {
+    const signIn = await requestSignIn(device.network, '/auth/refresh', {refreshToken});
+    // Stored before first use, because that use ends the old refresh token.
+    if (ownsKeychain) {
+      await storeTokens(device.keychain, signIn, now());
+    }
+    held = tokensOf(signIn, now());
+    return held;
+  }
+
+  async function successorOf(spent: Tokens): Promise<Tokens> {
+    if (held && held !== spent) {
+      return refreshing ?? held;
+    }
+    return (refreshing ??= rotate(spent).finally(() => {
+      refreshing = undefined;
+    }));
+  }
+
+  async function callWithRefresh<T>(call: AuthorizedCall<T>): Promise<T> {
+    const callWith = ({accessToken}: Tokens) => call({Authorization: `Bearer ${accessToken}`});
+    const loaded = await load();
+    const tokens = now() - loaded.issuedAt > ACCESS_LIFE_MS ? await successorOf(loaded) : loaded;
+    try {
+      return await callWith(tokens);
+    } catch (error) {
+      if (!isUnauthorized(error) || error.body.code === 'deactivated') {
+        throw error;
+      }
+      return callWith(await successorOf(tokens));
+    }
+  }
+
+  return {
+    async authorized<T>(call: AuthorizedCall<T>): Promise<T> {
+      try {
+        return await callWithRefresh(call);
+      } catch (error) {
+        if (isUnauthorized(error) && ownsKeychain) {
+          onSignInEnded(error);
+        }
+        throw error;
+      }
+    },
+
+    /** Keeps the tokens in memory alone from now on, for the one call that ends them. */
+    async leaveKeychain(): Promise<void> {
+      ownsKeychain = false;
+      await load().catch(() => {});
+    },
+  };
+}
+
+export type Authorized = ReturnType<typeof createAuthorizer>['authorized'];

@@ -1,0 +1,2 @@
+export {isPartKey} from './jsonStorage';
+export {orStorageFailure, StorageFailure, storedValue} from './storedValue';

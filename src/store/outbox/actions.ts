@@ -1,0 +1,101 @@
+import {judgeDelete, mediaKeysOf, type RecordOf, type WritableEntity} from '@leadline/domain';
+import type {UnknownAction} from '@reduxjs/toolkit';
+import type {Context} from '../context';
+import type {Media} from '../media';
+import {selectActor} from '../selectors';
+import {choicesUsed} from '../slices/forms';
+import {noticesDismissed, writeDiscarded, writeQueued, writesRetried} from '../slices/outbox';
+import {inSendingOrder, resendable} from '../sync/recovery';
+import {judgeEdit, localFacts, newItem, type Edit} from './judging';
+import type {OwnVersions} from './ownVersions';
+import type {OutboxItem, Subject} from './types';
+
+const isAuthoring = ({deed}: OutboxItem) =>
+  deed === 'created' || deed === 'edited' || deed === 'submitted';
+
+/**
+ * What screens do to the outbox. Each resolves once the change has reached storage, and rejects
+ * with a `Refusal` or a `StorageFailure`, having changed nothing.
+ */
+export function outboxActions(
+  context: Context,
+  media: Media,
+  ownVersions: OwnVersions,
+  syncNow: () => Promise<void>,
+) {
+  const {ledger} = context;
+
+  const queued = (item: OutboxItem) =>
+    writeQueued({item, isOnServer: item.record.id in ledger.stored().cache.tables[item.entity]});
+
+  async function changeAndSync(decide: Parameters<typeof ledger.transact>[0]) {
+    await ledger.transact(decide);
+    void syncNow();
+  }
+
+  // A file left behind now goes at the next sync.
+  const dropUnusedFiles = () => media.tidy().catch(() => {});
+
+  return {
+    async save<E extends WritableEntity>(entity: E, edit: Edit<E>): Promise<RecordOf<E>> {
+      let saved!: RecordOf<E>;
+      await changeAndSync(async () => {
+        const {record, item} = await judgeEdit(context, ownVersions, entity, edit);
+        saved = record;
+        const actions: UnknownAction[] = item ? [queued(item)] : [];
+        if ((item?.entity === 'reports' || item?.entity === 'expenses') && isAuthoring(item)) {
+          actions.push(choicesUsed(item.record));
+        }
+        return actions;
+      });
+      media.release(mediaKeysOf(saved));
+      return saved;
+    },
+
+    /** Whether the rules would let `save` through. */
+    canSave: <E extends WritableEntity>(entity: E, edit: Edit<E>): Promise<boolean> =>
+      judgeEdit(context, ownVersions, entity, edit).then(
+        () => true,
+        () => false,
+      ),
+
+    async deleteDraft(entity: WritableEntity, id: string): Promise<void> {
+      await changeAndSync(async state => {
+        const facts = localFacts(state);
+        const removals = await judgeDelete(entity, id, {actor: selectActor(state), facts});
+        return removals.map(({record}) =>
+          queued(newItem(context, {entity, record} as Subject, 'deleted')),
+        );
+      });
+      await dropUnusedFiles();
+    },
+
+    retry: (itemIds: string[]) => changeAndSync(() => [writesRetried(itemIds)]),
+
+    /** Gives up a refused item, with what `withFollowers` says was built on it. */
+    async discard(itemId: string): Promise<void> {
+      await changeAndSync(() => [writeDiscarded(itemId)]);
+      await dropUnusedFiles();
+    },
+
+    async dismissNotices(noticeIds: string[]): Promise<void> {
+      await ledger.commit(noticesDismissed(noticeIds));
+      await dropUnusedFiles();
+    },
+
+    /** Queues the records of all `missing` notices for a restored server. */
+    resendMissing: () =>
+      changeAndSync(state => {
+        const {outbox, cache} = state.stored;
+        const missing = outbox.notices.filter(notice => notice.kind === 'missing');
+        const items = inSendingOrder(missing).map(notice => {
+          const version = notice.kept?.version ?? 0;
+          const record = {...resendable(notice, cache.tables, selectActor(state)), version};
+          const item = newItem(context, {entity: notice.entity, record} as Subject, 'resent');
+          // The server took these once, so their project was open when they were saved.
+          return {...item, projectVersion: 0};
+        });
+        return [...items.map(queued), noticesDismissed(missing.map(notice => notice.id))];
+      }),
+  };
+}

@@ -1,0 +1,94 @@
+import {
+  judgeWrite,
+  recordFacts,
+  signaturesOn,
+  type Change,
+  type Facts,
+  type RecordOf,
+  type Timesheet,
+  type WritableEntity,
+} from '@leadline/domain';
+import {lightFormat} from 'date-fns/lightFormat';
+import {serverNow, type Context} from '../context';
+import {selectActor, selectFirm, selectTable} from '../selectors';
+import type {RootState} from '../state';
+import type {OwnVersions} from './ownVersions';
+import {keyOf, recordKey, type Deed, type OutboxItem, type SignedCopy, type Subject} from './types';
+
+/**
+ * The fields to set, laid over the record as it stands. `version` is the one that the user was
+ * looking at: give it whenever they may have been looking for a while.
+ */
+export type Edit<E extends WritableEntity> = Partial<RecordOf<E>> & {
+  id: string;
+  clearsSignatureIds?: string[];
+};
+
+export const localFacts = (state: RootState): Facts => ({
+  ...recordFacts(entity => selectTable(state, entity)),
+  // Only the server knows these.
+  wasRemoved: async () => false,
+  hasUploaded: async () => true,
+});
+
+export function newItem({device, ledger}: Context, subject: Subject, deed: Deed): OutboxItem {
+  const id = device.crypto.randomId();
+  const item = {...subject, id, idempotencyKey: id, deed, attempts: 0, dependsOn: []};
+  if (subject.entity !== 'reports' && subject.entity !== 'expenses') {
+    return item;
+  }
+  const project = ledger.stored().cache.tables.projects[subject.record.projectId];
+  return {...item, projectVersion: project?.version ?? 0};
+}
+
+function signedCopyIn(changes: Change[]): SignedCopy | undefined {
+  for (const change of changes) {
+    if (change.op === 'put' && change.signatures) {
+      const sheet = change.record as Timesheet;
+      return {sheet, signatures: signaturesOn(sheet, change.signatures)};
+    }
+  }
+  return undefined;
+}
+
+/** Runs the server's own rules on the device's copy. There is no item when nothing would change. */
+export async function judgeEdit<E extends WritableEntity>(
+  context: Context,
+  ownVersions: OwnVersions,
+  entity: E,
+  edit: Edit<E>,
+): Promise<{record: RecordOf<E>; item?: OutboxItem}> {
+  const {crypto} = context.device;
+  const state = context.ledger.store.getState();
+  const key = recordKey(entity, edit.id);
+  const shown: RecordOf<E> | undefined = selectTable(state, entity)[edit.id];
+  const latest = shown?.version ?? 0;
+  const baseVersion = Math.min(latest, ownVersions.latestFrom(key, edit.version ?? latest));
+  // Whatever the clock says, this edit comes after the version that the device has seen.
+  const after = shown ? Date.parse(shown.updatedAt) + 1 : 0;
+  const now = new Date(Math.max(serverNow(context), after)).toISOString();
+
+  const body = {...shown, ...edit, baseVersion, updatedAt: now};
+  const verdict = await judgeWrite(entity, edit.id, body, {
+    actor: selectActor(state),
+    facts: localFacts(state),
+    firm: selectFirm(state),
+    now,
+    today: lightFormat(context.now(), 'yyyy-MM-dd'),
+    sha256: text => crypto.sha256(text),
+    newId: () => crypto.randomId(),
+  });
+  const record = {...verdict.record, version: baseVersion};
+  const [change] = verdict.changes;
+  const fixesRefusal = state.stored.outbox.items.some(item => item.refusal && keyOf(item) === key);
+  if (!change && !fixesRefusal) {
+    return {record};
+  }
+  const item = newItem(
+    context,
+    {entity, record} as Subject,
+    change?.op === 'put' ? change.event : 'edited',
+  );
+  const {clearsSignatureIds} = edit;
+  return {record, item: {...item, clearsSignatureIds, signedCopy: signedCopyIn(verdict.changes)}};
+}

@@ -1,0 +1,68 @@
+import {emptyTables, ENTITIES, type AnyRecord, type Entity} from '@leadline/domain';
+import {finishAll} from '../../services/concurrency';
+import type {Device} from '../../services/device';
+import {isPartKey, orStorageFailure, storedValue} from '../../services/storage';
+import {cacheSlice, type Cache} from '../slices/cache';
+import {cacheKey} from './keys';
+
+interface Shard {
+  entity: Entity;
+  records: AnyRecord[];
+}
+
+// The large tables are spread over several keys, so that one changed record rewrites few others.
+const SHARD_COUNTS: Partial<Record<Entity, number>> = {reports: 13, expenses: 13, timesheets: 13};
+
+const shardOf = (entity: Entity, id: string) =>
+  (id.charCodeAt(0) * 31 + id.charCodeAt(id.length - 1)) % (SHARD_COUNTS[entity] ?? 1);
+
+export function cacheStorage(device: Device, userId: string) {
+  const prefix = `${cacheKey(userId)}/`;
+  const progress = storedValue<Omit<Cache, 'tables'>>(device, cacheKey(userId));
+  const shards: Record<string, ReturnType<typeof storedValue<Shard>>> = {};
+  const shardAt = (key: string) => (shards[key] ??= storedValue<Shard>(device, key));
+  // Kept across a failed write, which may have left some of these ahead of what is in memory.
+  const unsettled = new Map(ENTITIES.map(entity => [entity, new Set<number>()]));
+
+  function writeShards(entity: Entity, numbers: Set<number>, before: Cache, after: Cache) {
+    const [old, table] = [before.tables[entity], after.tables[entity]];
+    for (const id of old === table ? [] : [...Object.keys(old), ...Object.keys(table)]) {
+      if (old[id] !== table[id]) {
+        numbers.add(shardOf(entity, id));
+      }
+    }
+    const contents = new Map([...numbers].map(number => [number, [] as AnyRecord[]]));
+    for (const record of numbers.size > 0 ? Object.values<AnyRecord>(table) : []) {
+      contents.get(shardOf(entity, record.id))?.push(record);
+    }
+    return [...contents].map(([number, records]) =>
+      shardAt(`${prefix}${entity}/${number}`).write({entity, records}),
+    );
+  }
+
+  return {
+    async read(): Promise<Cache> {
+      const keys = await orStorageFailure(device.storage.getAllKeys());
+      const shardKeys = keys.filter(key => key.startsWith(prefix) && !isPartKey(key));
+      const tables = emptyTables();
+      for (const shard of await Promise.all(shardKeys.map(key => shardAt(key).read()))) {
+        shard?.records.forEach(record => {
+          (tables[shard.entity] as Record<string, AnyRecord>)[record.id] = record;
+        });
+      }
+      return {...cacheSlice.getInitialState(), ...(await progress.read()), tables};
+    },
+
+    /** Cursors go last: records ahead of their cursor are only pulled again. */
+    async write(before: Cache, after: Cache): Promise<void> {
+      await finishAll(
+        [...unsettled].flatMap(([entity, numbers]) => writeShards(entity, numbers, before, after)),
+      );
+      const {tables, ...rest} = after;
+      await progress.write(rest);
+    },
+
+    /** Memory now holds what was last written. */
+    settle: () => unsettled.forEach(numbers => numbers.clear()),
+  };
+}

@@ -1,0 +1,86 @@
+import {
+  closedBefore,
+  emptyTables,
+  ENTITIES,
+  type Actor,
+  type Entity,
+  type RecordOf,
+  type Tables,
+} from '@leadline/domain';
+import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+import {bearsOn, overlay} from './outbox/overlay';
+import type {RootState} from './state';
+
+/** Keeps the last result when a new one is shallowly equal, so that screens do not redraw. */
+export const createStableSelector = createSelectorCreator({
+  memoize: lruMemoize,
+  memoizeOptions: {resultEqualityCheck: shallowEqual},
+}).withTypes<RootState>();
+
+const createLastSelector = createSelectorCreator(lruMemoize).withTypes<RootState>();
+
+export const selectAccount = (state: RootState) => state.stored.session.user;
+export const selectFirm = (state: RootState) => state.stored.session.firm;
+export const selectLastSyncedAt = (state: RootState) => state.stored.session.lastSyncedAt;
+export const selectOutboxItems = (state: RootState) => state.stored.outbox.items;
+export const selectNotices = (state: RootState) => state.stored.outbox.notices;
+export const selectLastProjectId = (state: RootState) => state.stored.forms.lastProjectId;
+export const selectRecentCurrencies = (state: RootState) => state.stored.forms.recentCurrencies;
+export const selectIsOnline = (state: RootState) => state.link.isOnline;
+
+/** True until the first pull since signing in has finished. */
+export const selectIsFirstLoad = (state: RootState) => selectLastSyncedAt(state) === null;
+
+function selectorsFor<E extends Entity>(entity: E) {
+  const selectItems = createStableSelector([selectOutboxItems], items =>
+    items.filter(item => bearsOn(item, entity)),
+  );
+  const table = createLastSelector(
+    [state => state.stored.cache.tables[entity], selectItems, selectAccount],
+    (cached, items, {id, role}) =>
+      overlay(entity, {...emptyTables(), [entity]: cached}, items, {id, role, projectIds: []}),
+  );
+  return {table, list: createLastSelector([table], records => Object.values<RecordOf<E>>(records))};
+}
+
+const byEntity = Object.fromEntries(ENTITIES.map(entity => [entity, selectorsFor(entity)])) as {
+  [E in Entity]: ReturnType<typeof selectorsFor<E>>;
+};
+
+/** By id, as screens show them: the server's copy with the outbox laid over it. */
+export function selectTable<E extends Entity>(state: RootState, entity: E): Tables[E] {
+  return byEntity[entity].table(state);
+}
+
+/** The same records, in no particular order. */
+export function selectRecords<E extends Entity>(
+  state: RootState,
+  entity: E,
+): readonly RecordOf<E>[] {
+  return byEntity[entity].list(state);
+}
+
+const selectAssignedProjectIds = createStableSelector(
+  [state => selectRecords(state, 'projects'), selectAccount],
+  (projects, {id}) =>
+    projects.flatMap(project => (project.assigneeIds.includes(id) ? project.id : [])),
+);
+
+export const selectActor = createStableSelector(
+  [selectAccount, selectAssignedProjectIds],
+  ({id, role}, projectIds): Actor => ({id, role, projectIds}),
+);
+
+/** Long-closed projects whose settled records are not on this device. */
+export const selectUnloadedProjects = createStableSelector(
+  [
+    state => selectRecords(state, 'projects'),
+    state => state.stored.cache.horizon,
+    state => state.stored.cache.loadedProjectIds,
+  ],
+  (projects, horizon, loadedIds) =>
+    projects.filter(
+      project => horizon && closedBefore(project, horizon) && !loadedIds.includes(project.id),
+    ),
+);

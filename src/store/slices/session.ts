@@ -1,0 +1,36 @@
+import type {Account, Firm} from '@leadline/domain';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
+
+export interface Session {
+  user: Account;
+  firm: Firm;
+  /** Added to the device's clock, it gives the server's. */
+  clockOffsetMs: number;
+  lastSyncedAt: string | null;
+}
+
+export function newSession(user: Account): Session {
+  return {user, firm: {name: '', address: ''}, clockOffsetMs: 0, lastSyncedAt: null};
+}
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  // A store is only ever made for someone who is signed in, with their session preloaded.
+  initialState: {} as Session,
+  reducers: {
+    serverHeard(session, {payload}: PayloadAction<Omit<Session, 'lastSyncedAt'>>) {
+      // Equal values keep their identity, so that an idle sync redraws nothing.
+      if (!shallowEqual(session.user, payload.user)) {
+        session.user = payload.user;
+      }
+      Object.assign(session.firm, payload.firm);
+      session.clockOffsetMs = payload.clockOffsetMs;
+    },
+    syncCompleted(session, {payload}: PayloadAction<string>) {
+      session.lastSyncedAt = payload;
+    },
+  },
+});
+
+export const {serverHeard, syncCompleted} = sessionSlice.actions;

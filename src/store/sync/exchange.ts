@@ -1,0 +1,120 @@
+import {Limits, Refusal, type BatchCall, type BatchReply, type Me} from '@leadline/domain';
+import {TIMEOUT_MS} from '../../services/api';
+import {serverNow, type Context} from '../context';
+import {itemsToSend} from '../outbox/order';
+import type {OwnVersions} from '../outbox/ownVersions';
+import type {OutboxItem} from '../outbox/types';
+import {linkChanged} from '../slices/link';
+import {writesRetried, writesSent} from '../slices/outbox';
+import {bodyOf, planPull, readPull, type Pull, type PullProgress} from './pull';
+import {
+  acceptanceActions,
+  fitInBatch,
+  isAboutTheWrite,
+  refusalActions,
+  sortReplies,
+  writeCalls,
+} from './push';
+import {noticeMissing, setAsideIfRestored} from './recovery';
+
+export const LONGEST_TIMEOUT_MS = 16 * TIMEOUT_MS;
+
+/** The server answered, but could not finish some of the calls. */
+export class PartlyFailed extends Error {}
+
+/** Sends what is ready and pulls what is new, in as few round trips as the order allows. */
+export function createExchange(context: Context, ownVersions: OwnVersions) {
+  const {api, ledger, device, now} = context;
+  // A reply shows no progress, so a slow link earns more time with each failure.
+  let timeoutMs = TIMEOUT_MS;
+  const reuploadedIds = new Set<string>();
+
+  async function send(calls: BatchCall[]): Promise<BatchReply[]> {
+    const isFirstPull = ledger.stored().session.lastSyncedAt === null;
+    try {
+      return await api.batch(calls, isFirstPull ? Math.max(timeoutMs, 4 * TIMEOUT_MS) : timeoutMs);
+    } catch (error) {
+      timeoutMs = Math.min(timeoutMs * 2, LONGEST_TIMEOUT_MS);
+      throw error;
+    }
+  }
+
+  /** Returns the items that the server stumbled on. */
+  async function settle(items: OutboxItem[], replies: BatchReply[]): Promise<OutboxItem[]> {
+    const {accepted, refused, failed} = sortReplies(items, replies);
+    // The server drops an upload that waits too long for its record, so send it again, once.
+    const lackingFiles = refused.flatMap(({item, refusal}) =>
+      refusal.body.code === 'file_missing' && !reuploadedIds.has(item.id) ? item.id : [],
+    );
+    accepted.forEach(({item, reply}) => reply && ownVersions.note(item, reply.version));
+    await ledger.transact(({stored}) => [
+      ...acceptanceActions(accepted, stored.cache.tables),
+      ...refused.flatMap(({item, refusal}) => refusalActions(item, refusal)),
+      writesRetried(lackingFiles),
+    ]);
+    lackingFiles.forEach(id => reuploadedIds.add(id));
+    return failed;
+  }
+
+  async function receive(pull: Pull, [meReply, ...pages]: BatchReply[]): Promise<PullProgress> {
+    const me = bodyOf<Me>(meReply);
+    let progress: PullProgress = 'failed';
+    if (me) {
+      await ledger.transact(state => setAsideIfRestored(state, me.epoch));
+      await ledger.transact(state => {
+        const result = readPull(state, pull, me, pages, now());
+        progress = result.progress;
+        return result.actions;
+      });
+    }
+    return progress;
+  }
+
+  return async function exchange(): Promise<void> {
+    // A small call first, so that a dead link does not mark writes as sent and stop them merging.
+    if (!ledger.store.getState().link.isOnline) {
+      await api.me();
+    }
+    const failedIds = new Set<string>();
+    const readyItems = () => {
+      const {outbox, cache, session} = ledger.stored();
+      return session.user.mustChangePassword ? [] : itemsToSend(outbox, cache.tables, failedIds);
+    };
+    let mostWrites: number = Limits.batchCalls;
+    let progress: PullProgress = 'more';
+
+    while (progress === 'more' || readyItems().length > 0) {
+      let items: OutboxItem[] = [];
+      await ledger.transact(() => {
+        items = fitInBatch(readyItems().slice(0, mostWrites));
+        return [writesSent(items.map(item => item.id))];
+      });
+      const pull = planPull(ledger.stored(), serverNow(context));
+      const hasRoomToPull = items.length + pull.calls.length <= Limits.batchCalls;
+      let replies: BatchReply[];
+      try {
+        replies = await send([...writeCalls(items), ...(hasRoomToPull ? pull.calls : [])]);
+      } catch (error) {
+        const [first, second] = items;
+        if (!(error instanceof Refusal && isAboutTheWrite(error) && first)) {
+          throw error;
+        }
+        // The envelope was refused, as for its size: halve it until one write is to blame.
+        mostWrites = second ? Math.ceil(items.length / 2) : Limits.batchCalls;
+        await ledger.commit(...(second ? [] : refusalActions(first, error)));
+        continue;
+      }
+      ledger.store.dispatch(linkChanged({isOnline: true}));
+      if (items.length > 0) {
+        (await settle(items, replies)).forEach(item => failedIds.add(item.id));
+      }
+      progress = hasRoomToPull ? await receive(pull, replies.slice(items.length)) : 'more';
+    }
+
+    if (progress === 'failed' || failedIds.size > 0) {
+      throw new PartlyFailed();
+    }
+    timeoutMs = TIMEOUT_MS;
+    await ledger.transact(state => noticeMissing(state, () => device.crypto.randomId()));
+  };
+}

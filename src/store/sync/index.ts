@@ -1,0 +1,37 @@
+import {coalesce, createQueue, finishAll} from '../../services/concurrency';
+import type {Context} from '../context';
+import type {Media} from '../media';
+import type {OwnVersions} from '../outbox/ownVersions';
+import {selectUnloadedProjects} from '../selectors';
+import {createExchange, PartlyFailed} from './exchange';
+import {fetchOldProjects, PROJECTS_PER_BATCH} from './oldProjects';
+import {startScheduler} from './scheduler';
+import {uploadFiles} from './uploads';
+
+/** Records and files travel in separate lanes, so that no record waits behind another's photos. */
+export function startSync(context: Context, media: Media, ownVersions: OwnVersions) {
+  const inRecordLane = createQueue();
+  const exchange = createExchange(context, ownVersions);
+  const exchangeRecords = coalesce(() => inRecordLane(exchange));
+  const sendFiles = coalesce(() => uploadFiles(context, media, exchangeRecords));
+
+  const scheduler = startScheduler(context, async () => {
+    const exchanged = exchangeRecords();
+    // One write that the server stumbles on must not hold back every file.
+    await exchanged.catch(error => (error instanceof PartlyFailed ? undefined : exchanged));
+    await finishAll([exchanged, sendFiles(), media.fetchAhead()]);
+    await media.tidy();
+  });
+
+  async function loadOldProjects(projectIds: readonly string[]): Promise<void> {
+    const unloaded = () =>
+      selectUnloadedProjects(context.ledger.store.getState()).flatMap(({id}) =>
+        projectIds.includes(id) ? id : [],
+      );
+    while (unloaded().length > 0) {
+      await inRecordLane(() => fetchOldProjects(context, unloaded().slice(0, PROJECTS_PER_BATCH)));
+    }
+  }
+
+  return {...scheduler, loadOldProjects};
+}

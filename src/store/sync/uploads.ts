@@ -1,0 +1,75 @@
+import {Refusal} from '@leadline/domain';
+import {finishAll} from '../../services/concurrency';
+import type {Context} from '../context';
+import type {Media} from '../media';
+import {filesToSend, unsentFilesOf} from '../outbox/order';
+import {uploadEnded, uploadMoved} from '../slices/link';
+import {fileUploaded, writesRefused} from '../slices/outbox';
+import {isAboutTheWrite} from './push';
+
+// The second keeps the link full while the first waits for its reply. More would only lose more
+// half-sent bytes to a dropout.
+const PARALLEL_UPLOADS = 2;
+
+/** Uploads until no file waits, calling `sendRecords` each time that a record has all of its own. */
+export async function uploadFiles(
+  {api, ledger}: Context,
+  media: Media,
+  sendRecords: () => Promise<void>,
+): Promise<void> {
+  const {dispatch} = ledger.store;
+  const underWay = new Set<string>();
+  const sendings: Promise<void>[] = [];
+
+  function itemsAwaiting(key: string) {
+    const {outbox, cache} = ledger.stored();
+    return outbox.items
+      .map(item => ({id: item.id, unsent: unsentFilesOf(item, outbox, cache.tables)}))
+      .filter(({unsent}) => unsent.includes(key));
+  }
+
+  function nextFile(): string | undefined {
+    const {outbox, cache, session} = ledger.stored();
+    const waiting = session.user.mustChangePassword ? [] : filesToSend(outbox, cache.tables);
+    return waiting.find(key => !underWay.has(key));
+  }
+
+  async function upload(key: string): Promise<void> {
+    const uri = await media.locate(key);
+    if (!uri) {
+      throw new Refusal(422, 'file_missing');
+    }
+    await api.upload(key, uri, fraction => dispatch(uploadMoved({key, fraction})));
+    let completesRecord = false;
+    await ledger.transact(() => {
+      completesRecord = itemsAwaiting(key).some(({unsent}) => unsent.length === 1);
+      return [fileUploaded(key)];
+    });
+    if (completesRecord) {
+      const sending = sendRecords();
+      // Its failure is reported once the uploads end.
+      sending.catch(() => {});
+      sendings.push(sending);
+    }
+  }
+
+  async function work(): Promise<void> {
+    for (let key = nextFile(); key; key = nextFile()) {
+      underWay.add(key);
+      try {
+        await upload(key);
+      } catch (error) {
+        if (!(error instanceof Refusal && isAboutTheWrite(error))) {
+          throw error;
+        }
+        const ids = itemsAwaiting(key).map(({id}) => id);
+        await ledger.commit(writesRefused({ids, reason: error.body}));
+      } finally {
+        underWay.delete(key);
+        dispatch(uploadEnded(key));
+      }
+    }
+  }
+
+  await finishAll(Array.from({length: PARALLEL_UPLOADS}, work)).finally(() => finishAll(sendings));
+}
