@@ -1,12 +1,31 @@
 // These packages give React Native ES modules or JSX.
 const UNTRANSPILED = [
   '@?react-native[^/]*',
+  '@dr.pogodin',
   '@react-navigation',
   '@shopify/flash-list',
   '@reduxjs/toolkit',
   'immer',
   'react-redux',
 ];
+
+const phone = {
+  displayName: 'phone',
+  preset: '@react-native/jest-preset',
+  testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
+  setupFiles: ['<rootDir>/test/setup/phone.js'],
+  transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
+  transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
+};
+
+/** The adapters in src/native, with each platform's own modules and the libraries' JavaScript. */
+const nativeOn = (platform, other) => ({
+  ...phone,
+  displayName: platform,
+  haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+  testMatch: ['<rootDir>/test/native/*.test.tsx', `!**/*.${other}.test.tsx`],
+  setupFilesAfterEnv: ['<rootDir>/test/native/support/nativeModules.js'],
+});
 
 module.exports = {
   testTimeout: 30000,
@@ -16,13 +35,8 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{domain,server,src,test}/**/*.test.ts'],
     },
-    {
-      displayName: 'phone',
-      preset: '@react-native/jest-preset',
-      testMatch: ['<rootDir>/{src,test}/**/*.test.tsx'],
-      setupFiles: ['<rootDir>/test/setup/phone.js'],
-      transform: {'\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js'},
-      transformIgnorePatterns: [`node_modules/(?!(${UNTRANSPILED.join('|')})/)`],
-    },
+    {...phone, testPathIgnorePatterns: ['/test/native/']},
+    nativeOn('ios', 'android'),
+    nativeOn('android', 'ios'),
   ],
 };
