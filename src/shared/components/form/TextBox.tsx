@@ -1,7 +1,7 @@
 import {useId, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
-import {useColors} from '../../../theme';
+import {Typography, useColors} from '../../../theme';
 import {IconButton} from '../ui/IconButton';
 import {FieldFrame, fullLabel, type FieldWords} from './FieldFrame';
 import {useControlStyles} from './useControlStyles';
@@ -105,5 +105,5 @@ export function TextBox({
 }
 
 const styles = StyleSheet.create({
-  tall: {minHeight: 96, lineHeight: 21},
+  tall: {minHeight: 96, lineHeight: Typography.body.lineHeight},
 });

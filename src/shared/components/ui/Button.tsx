@@ -92,7 +92,7 @@ const useStyles = themedStyles(colors =>
     quiet: {paddingHorizontal: Spacing.md},
     danger: {backgroundColor: colors.card, borderWidth: 1, borderColor: colors.refused},
     destructive: {backgroundColor: colors.refused},
-    inRow: {flexGrow: 1, minWidth: '46%'},
+    inRow: {flexGrow: 1, minWidth: '46%', paddingHorizontal: Spacing.sm},
     disabled: {backgroundColor: colors.neutralTint, borderColor: colors.neutralTint},
     pressed: {opacity: 0.7},
     hidden: {opacity: 0},

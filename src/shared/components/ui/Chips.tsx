@@ -35,7 +35,7 @@ export function Chips<Value extends string>({
             style={styles.target}>
             {({pressed}) => (
               <View style={[styles.chip, pressed && styles.pressed, isChosen && styles.chosen]}>
-                <Text variant="captionStrong" tone={isChosen ? 'onInverse' : 'text'} align="center">
+                <Text variant="tag" tone={isChosen ? 'onInverse' : 'text'} align="center">
                   {option.label}
                 </Text>
               </View>
@@ -61,7 +61,7 @@ export function Chips<Value extends string>({
 const useStyles = themedStyles(colors =>
   StyleSheet.create({
     scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -Spacing.lg, marginVertical: -SLOP},
-    group: {flexDirection: 'row', columnGap: Spacing.sm},
+    group: {flexDirection: 'row', columnGap: SLOP},
     line: {paddingHorizontal: Spacing.lg},
     wrapped: {flexWrap: 'wrap', marginVertical: -Spacing.xs},
     target: {flexShrink: 1, paddingVertical: SLOP},

@@ -18,6 +18,7 @@ interface DialogProps {
   /** Sits at the foot of the screen, within reach of a thumb. A tap outside cancels it. */
   sheet?: boolean;
   onCancel(): void;
+  onOpened?(): void;
   /** It has left the screen, and iOS can present something else. */
   onClosed?(): void;
 }
@@ -30,6 +31,7 @@ export function Dialog({
   actions,
   sheet,
   onCancel,
+  onOpened,
   onClosed,
 }: DialogProps) {
   const styles = useStyles();
@@ -54,7 +56,8 @@ export function Dialog({
       onBackButtonPress={onCancel}
       // The second half of a double tap lands on the backdrop, and must not answer a question.
       onBackdropPress={sheet ? onCancel : undefined}
-      onModalHide={onClosed}
+      onModalShow={() => onOpened?.()}
+      onModalHide={() => onClosed?.()}
       style={styles.modal}>
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, sheet && styles.atFoot]}>
         <View
@@ -99,6 +102,8 @@ const useStyles = themedStyles(colors =>
       flexShrink: 1,
       width: '100%',
       maxWidth: Size.dialog,
+      borderWidth: 1,
+      borderColor: colors.divider,
       borderRadius: Radius.dialog,
       backgroundColor: colors.card,
     },

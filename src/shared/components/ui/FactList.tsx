@@ -14,10 +14,10 @@ interface FactRowProps {
 export function FactRow({label, value, stacked}: FactRowProps) {
   const styles = useStyles();
   return (
-    <Stack gap="xs" style={!stacked && styles.inline}>
+    <View style={stacked ? styles.stacked : styles.inline}>
       <Text variant="caption">{label}</Text>
       {typeof value === 'object' ? value : <Text selectable>{value}</Text>}
-    </Stack>
+    </View>
   );
 }
 
@@ -41,6 +41,7 @@ export function FactList({children}: PropsWithChildren) {
 
 const useStyles = themedStyles(colors =>
   StyleSheet.create({
+    stacked: {gap: Spacing.xs},
     inline: {
       flexDirection: 'row',
       flexWrap: 'wrap',

@@ -1,9 +1,11 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Spacing} from '../../../theme';
 import {Row, Stack} from './Stack';
 import {Text} from './Text';
 
 const MIN_WORDS_WIDTH = 110;
+const CRAMPED_WIDTH = 360;
 
 interface ItemRowProps {
   title: string;
@@ -16,17 +18,18 @@ interface ItemRowProps {
 
 /** The usual content of a card in a list. */
 export function ItemRow({title, subtitle, leading, trailing}: ItemRowProps) {
-  const {fontScale} = useWindowDimensions();
+  const {width, fontScale} = useWindowDimensions();
+  const isCramped = width / fontScale < CRAMPED_WIDTH;
   return (
     <Row>
       {leading}
-      <Row fill wrap gap="sm" justify="flex-end">
+      <Row fill wrap gap="sm">
         <View style={[styles.words, {flexBasis: MIN_WORDS_WIDTH * fontScale}]}>
           <Text variant="strong">{title}</Text>
           {!!subtitle && <Text variant="caption">{subtitle}</Text>}
         </View>
         {!!trailing && (
-          <Stack gap="xs" align="flex-end" style={styles.trailing}>
+          <Stack gap="xs" align="flex-end" style={[styles.trailing, isCramped && styles.inLine]}>
             {trailing}
           </Stack>
         )}
@@ -38,4 +41,5 @@ export function ItemRow({title, subtitle, leading, trailing}: ItemRowProps) {
 const styles = StyleSheet.create({
   words: {flexGrow: 1, flexShrink: 1},
   trailing: {maxWidth: '100%'},
+  inLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: Spacing.sm},
 });

@@ -1,5 +1,6 @@
 import {useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {TextBox, type TextBoxProps} from '../form/TextBox';
 import {Button} from './Button';
 import {Dialog} from './Dialog';
@@ -43,6 +44,7 @@ export function QuestionDialog({
   const [text, setText] = useState(input?.initialValue ?? '');
   const [hasTried, setHasTried] = useState(false);
   const answer = useRef<string | null>(null);
+  const inputRef = useRef<TextInput>(null);
   const error = input?.validate?.(text.trim()) ?? undefined;
 
   function close(value: string | null) {
@@ -53,12 +55,23 @@ export function QuestionDialog({
     }
   }
 
+  function accept() {
+    if (error) {
+      setHasTried(true);
+      inputRef.current?.focus();
+    } else {
+      close(text.trim());
+    }
+  }
+
   return (
     <Dialog
       isOpen={isOpen}
       title={title}
       message={message}
       onCancel={() => close(null)}
+      // Android raises no keyboard for an input focused before its dialog is up.
+      onOpened={() => inputRef.current?.focus()}
       onClosed={() => onAnswered(answer.current)}
       actions={
         <>
@@ -72,14 +85,14 @@ export function QuestionDialog({
           <Button
             variant={destructive ? 'destructive' : 'primary'}
             label={confirmLabel}
-            onPress={() => (error ? setHasTried(true) : close(text.trim()))}
+            onPress={accept}
           />
         </>
       }>
       {children}
       {input && (
         <TextBox
-          autoFocus
+          inputRef={inputRef}
           label={input.label}
           hint={input.hint}
           optional={input.optional}

@@ -31,7 +31,8 @@ export function Steps({labels, current}: StepsProps) {
           <Text
             variant={index === current ? 'captionStrong' : 'caption'}
             tone={index === current ? 'action' : 'secondary'}
-            numberOfLines={1}>
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}>
             {label}
           </Text>
         </View>
