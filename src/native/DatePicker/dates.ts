@@ -1,4 +1,5 @@
-import {formatISO, parseISO} from 'date-fns';
+import {formatISO} from 'date-fns/formatISO';
+import {parseISO} from 'date-fns/parseISO';
 import type {DatePickerProps} from '../../services/device';
 
 // The pickers deal in instants. Both conversions use local time, so that the day never shifts.
