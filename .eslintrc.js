@@ -60,6 +60,15 @@ module.exports = {
         ],
       },
     },
+    {
+      files: ['src/**', 'domain/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          {name: 'date-fns', message: "Use 'date-fns/NAME', or the phone loads every function."},
+        ],
+      },
+    },
     {files: ['*.test.*', 'test/**'], env: {jest: true, node: true}},
     {files: ['*.test.*'], rules: {'import/no-restricted-paths': 'off'}},
   ],

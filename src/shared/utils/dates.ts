@@ -1,12 +1,10 @@
-import {
-  format,
-  isSameMonth,
-  isSameYear,
-  isThisYear,
-  isToday,
-  isYesterday,
-  parseISO,
-} from 'date-fns';
+import {format} from 'date-fns/format';
+import {isSameMonth} from 'date-fns/isSameMonth';
+import {isSameYear} from 'date-fns/isSameYear';
+import {isThisYear} from 'date-fns/isThisYear';
+import {isToday} from 'date-fns/isToday';
+import {isYesterday} from 'date-fns/isYesterday';
+import {parseISO} from 'date-fns/parseISO';
 import {i18n} from '../i18n';
 
 // Each formatter takes a `YYYY-MM-DD` date or an ISO instant. Unlike `new Date`, `parseISO` reads
