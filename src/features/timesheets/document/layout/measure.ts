@@ -13,9 +13,10 @@ const BY_RANGE: [from: number, width: number][] = [
   [0x03ac, 60],
   [0x0400, 76], // Cyrillic capitals
   [0x0430, 60], // Small Cyrillic, Armenian, Hebrew
-  [0x0600, 54], // Arabic
-  [0x0900, 54], // Devanagari
-  [0x0980, 80], // Other Indic scripts
+  [0x0600, 52], // Arabic
+  [0x0900, 62], // Devanagari
+  [0x093a, 14], // Its vowel signs
+  [0x0958, 80], // Other Indic scripts
   [0x0e00, 56], // Thai, Lao
   [0x0f00, 100],
   [0x1e00, 62], // Vietnamese, Greek with accents

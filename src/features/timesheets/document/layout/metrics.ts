@@ -19,6 +19,7 @@ export const Type = {
   strong: {size: 13, leading: 18, bold: true},
   body: {size: 13, leading: 18, bold: false},
   label: {size: 11, leading: 16, bold: false},
+  fine: {size: 10, leading: 14, bold: false},
 } satisfies Record<string, TextStyle>;
 
 /** The width of `span` out of `count` equal columns, with the gutters between them. */

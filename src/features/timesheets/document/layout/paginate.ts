@@ -1,20 +1,5 @@
+import type {Block} from './block';
 import {Page, Type} from './metrics';
-
-export interface Piece {
-  height: number;
-  html: string;
-}
-
-/** A band across the page that may be cut between its lines of body text. */
-export interface Block {
-  lineCount: number;
-  /** The height of everything but those lines, which each part of a cut block has again. */
-  frame: number;
-  draw(fromLine: number, toLine: number): string;
-  /** Stands above the first of the blocks that share it, on every page. */
-  header?: Piece;
-  keepWithNext?: boolean;
-}
 
 /** A block of up to this many lines moves to the next page whole. */
 const NEVER_CUT = 6;
@@ -26,7 +11,7 @@ const MOST_KEPT = Page.height * 0.6;
 const heightOf = (block: Block, lines = block.lineCount) => block.frame + lines * Type.body.leading;
 
 const headerBetween = (above: Block | undefined, block: Block) =>
-  block.header === above?.header ? undefined : block.header;
+  block.header?.table === above?.header?.table ? undefined : block.header;
 
 /** The height of the blocks that must share a page with the end of this one. */
 function keptAfter(blocks: readonly Block[], index: number): number {

@@ -18,6 +18,9 @@ const CLUSTER =
   /[\u{1f1e6}-\u{1f1ff}]{2}|.(?:\u094d?\u200d.|\u094d.|\p{M}|[\u{1f3fb}-\u{1f3ff}])*/gu;
 
 function breakParagraph(paragraph: string, width: number, style: TextStyle): string[] {
+  if (measure(paragraph, style) <= width) {
+    return [paragraph];
+  }
   const lines: string[] = [];
   let line = '';
   let used = 0;

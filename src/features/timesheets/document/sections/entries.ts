@@ -1,34 +1,35 @@
 import {sumHours, type TimesheetEntry} from '@leadline/domain';
 import {formatWeekday} from '../../../../shared/utils';
+import type {Block} from '../layout/block';
 import {div, escapeHtml, paragraphs} from '../layout/markup';
 import {measure} from '../layout/measure';
 import {Space, TEXT_WIDTH, Type} from '../layout/metrics';
-import {FEWEST_LINES, type Block} from '../layout/paginate';
+import {FEWEST_LINES} from '../layout/paginate';
 import {wrap, wrapName} from '../layout/wrap';
 import {printedHours, t} from '../words';
 
-const Width = {date: 76, narrowestPerson: 60, widestPerson: 140, kind: 48, hours: 52};
+const Width = {date: 78, narrowestPerson: 60, widestPerson: 140, kind: 48, hours: 52};
 
 export const ROW_FRAME = 2 * Space.small + Space.rule;
 export const COLUMN_HEADS_HEIGHT = Space.large + Type.strong.leading + Space.small + Space.rule;
 
-/** The summary gets whatever the names and kinds on this sheet do not need. */
-function columnsFor(entries: readonly TimesheetEntry[]) {
-  const names = entries.map(entry => Math.ceil(measure(entry.personName, Type.body)) + 1);
-  const person = Math.min(Math.max(Width.narrowestPerson, ...names), Width.widestPerson);
-  const hasKinds = entries.some(entry => entry.kind !== 'work');
-  const others = [Width.date, person, ...(hasKinds ? [Width.kind] : []), Width.hours];
-  const summary = others.reduce((left, width) => left - width - Space.medium, TEXT_WIDTH);
+type Cells = Record<'date' | 'person' | 'summary' | 'kind' | 'hours', string>;
 
-  const row = (
-    classes: string,
-    cells: Record<'date' | 'person' | 'summary' | 'kind' | 'hours', string>,
-  ) =>
+/** A summary gets whatever the sheet's names and its own row's kind do not need. */
+function columnsFor(entries: readonly TimesheetEntry[]) {
+  const names = entries.map(entry => Math.ceil(measure(entry.personName, Type.body)) + Space.small);
+  const person = Math.min(Math.max(Width.narrowestPerson, ...names), Width.widestPerson);
+  const summary = (kind: string) =>
+    [Width.date, person, ...(kind ? [Width.kind] : []), Width.hours].reduce(
+      (left, width) => left - width - Space.medium,
+      TEXT_WIDTH,
+    );
+  const row = (classes: string, cells: Cells) =>
     div(`row ruled ${classes}`, [
       div('left', cells.date, Width.date),
       div('left', cells.person, person),
-      div('prose', cells.summary, summary),
-      hasKinds ? div('label kind right', cells.kind, Width.kind) : '',
+      div('', cells.summary, summary(cells.kind)),
+      cells.kind && div('label kind right', cells.kind, Width.kind),
       div('figure', cells.hours, Width.hours),
     ]);
   return {person, summary, row};
@@ -46,6 +47,7 @@ function totalRow(entries: readonly TimesheetEntry[]): string {
 export function entryBlocks(entries: readonly TimesheetEntry[]): Block[] {
   const columns = columnsFor(entries);
   const header = {
+    table: 'entries',
     height: COLUMN_HEADS_HEIGHT,
     html: columns.row('column-heads strong', {
       date: escapeHtml(t('columns.date')),
@@ -62,7 +64,8 @@ export function entryBlocks(entries: readonly TimesheetEntry[]): Block[] {
 
   const rows = entries.map((entry, index): Block => {
     const person = wrapName(entry.personName, columns.person, Type.body);
-    const summary = wrap(entry.summary, columns.summary, Type.body);
+    const kind = escapeHtml(kinds[entry.kind]);
+    const summary = wrap(entry.summary, columns.summary(kind), Type.body);
     return {
       header,
       lineCount: Math.max(1, person.length, summary.length),
@@ -73,7 +76,7 @@ export function entryBlocks(entries: readonly TimesheetEntry[]): Block[] {
           date: (weekdays[entry.date] ??= escapeHtml(formatWeekday(entry.date))),
           person: paragraphs(person.length > FEWEST_LINES ? person.slice(from, to) : person),
           summary: paragraphs(summary.slice(from, to)),
-          kind: from === 0 ? escapeHtml(kinds[entry.kind]) : '',
+          kind,
           hours: from === 0 ? printedHours(entry.hours) : continued,
         }),
     };

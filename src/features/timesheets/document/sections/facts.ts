@@ -2,7 +2,7 @@ import type {Timesheet} from '@leadline/domain';
 import {formatDate} from '../../../../shared/utils';
 import {div, escapeHtml, paragraphs} from '../layout/markup';
 import {columnWidth, Space, Type} from '../layout/metrics';
-import type {Block} from '../layout/paginate';
+import type {Block} from '../layout/block';
 import {wrap, wrapName} from '../layout/wrap';
 import {t} from '../words';
 import {fitsLetterhead} from './margins';

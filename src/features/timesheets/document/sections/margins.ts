@@ -1,7 +1,7 @@
 import {timesheetReference, type Timesheet} from '@leadline/domain';
 import {div, escapeHtml, paragraphs} from '../layout/markup';
 import {columnWidth, Space, Type} from '../layout/metrics';
-import type {Piece} from '../layout/paginate';
+import type {Piece} from '../layout/block';
 import {wrap, wrapName} from '../layout/wrap';
 import {t} from '../words';
 

@@ -2,7 +2,7 @@ import {SIGNATURE_ROLES, type Signature, type Timesheet} from '@leadline/domain'
 import {formatDate} from '../../../../shared/utils';
 import {div, escapeHtml, paragraphs} from '../layout/markup';
 import {columnWidth, Space, Type} from '../layout/metrics';
-import type {Block, Piece} from '../layout/paginate';
+import {sideBySide, type Block, type Piece} from '../layout/block';
 import {wrapName} from '../layout/wrap';
 import {t} from '../words';
 
@@ -11,17 +11,26 @@ export type DrawnSignature = Signature & {pngBase64: string};
 const BOX_WIDTH = columnWidth(1, SIGNATURE_ROLES.length);
 const BOX_EDGES = 2 * (Space.medium + Space.rule);
 
+/** Longer names and titles are set in fine print, so that the boxes fit on one page. */
+const LONGEST_AT_FULL_SIZE = 100;
+
+function caption(text: string, usual: 'strong' | 'body'): Piece {
+  const style = text.length > LONGEST_AT_FULL_SIZE ? 'fine' : usual;
+  const lines = wrapName(text, BOX_WIDTH - BOX_EDGES, Type[style]);
+  return {height: lines.length * Type[style].leading, html: div(style, paragraphs(lines))};
+}
+
 function signed({pngBase64, signerName, signerTitle, signedAt}: DrawnSignature): Piece {
-  const name = wrapName(signerName, BOX_WIDTH - BOX_EDGES, Type.strong);
-  const title = wrapName(signerTitle ?? '', BOX_WIDTH - BOX_EDGES, Type.body);
+  const name = caption(signerName, 'strong');
+  const title = caption(signerTitle ?? '', 'body');
   const utc = new Date(signedAt).toISOString();
   const time = t('signedAt', {date: formatDate(utc.slice(0, 10)), time: utc.slice(11, 16)});
   return {
-    height: Space.ink + (name.length + title.length + 1) * Type.body.leading,
+    height: Space.ink + name.height + title.height + Type.body.leading,
     html: [
       div('ink', `<img alt="" src="data:image/png;base64,${escapeHtml(pngBase64)}">`),
-      div('strong', paragraphs(name)),
-      paragraphs(title),
+      name.html,
+      title.html,
       div('quiet', escapeHtml(time)),
     ].join(''),
   };
@@ -43,10 +52,5 @@ export function signatureBlock(sheet: Timesheet, signatures: readonly DrawnSigna
       html: div('signature left', [label, content.html], BOX_WIDTH),
     };
   });
-  const html = boxes.map(box => box.html);
-  return {
-    lineCount: 0,
-    frame: Space.large + Math.max(...boxes.map(box => box.height)),
-    draw: () => div('row signatures', html),
-  };
+  return sideBySide('signatures', boxes, Space.large);
 }

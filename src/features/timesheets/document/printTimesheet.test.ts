@@ -1,0 +1,107 @@
+import {entriesOf, signedTimesheet} from '../../../../test/samples/printedTimesheet';
+import {printTimesheet, timesheetFileName} from '.';
+
+const pagesOf = html => html.split('<div class="page">').slice(1);
+
+/** A printer whose first prints spill onto one page too many. Its "file" is the markup. */
+function printer(spills = 0) {
+  const render = jest.fn(async html => ({
+    uri: html,
+    pageCount: pagesOf(html).length + (render.mock.calls.length <= spills ? 1 : 0),
+  }));
+  return {render};
+}
+
+async function textOf(signed) {
+  const pages = pagesOf(await printTimesheet(printer(), signed));
+  return pages.join('').replace(/(<[^>]+>)+/g, ' ');
+}
+
+describe('the watermark', () => {
+  test.each([0, 1, 2])('stays with %i signatures', async signed => {
+    expect(await textOf(signedTimesheet({signed}))).toContain('NOT FINAL');
+  });
+
+  test.each([{contentHash: 'f'.repeat(64)}, {revision: 1}, {timesheetId: 'another'}])(
+    'stays, and the signature is left out, when the customer signed %j',
+    async other => {
+      const signed = signedTimesheet();
+      Object.assign(signed.signatures[2], other);
+      const text = await textOf(signed);
+
+      expect(text).toContain('NOT FINAL');
+      expect(text).toContain('Customer Not yet signed');
+    },
+  );
+});
+
+describe('the figures', () => {
+  test('7.1 and 8.2 make 15.30, with no subtotals for one person and one kind', async () => {
+    const text = await textOf(signedTimesheet({entries: entriesOf(2), totalHours: 99}));
+
+    expect(text).toContain('Total · 2 days worked 15.30');
+    expect(text).not.toContain('Hours by');
+  });
+
+  test('hours are added up by kind', async () => {
+    const [first, ...rest] = entriesOf(5);
+    const text = await textOf(signedTimesheet({entries: [{...first, kind: 'travel'}, ...rest]}));
+
+    expect(text).toContain('42.60 Hours by kind Work 27.30 Travel 7.10 Standby 8.20');
+  });
+
+  test('namesakes are added up apart, and a day with no hours is not a day worked', async () => {
+    const [first, second] = entriesOf(2);
+    const entries = [first, {...first, personId: 'namesake', hours: 3}, {...second, hours: 0}];
+
+    expect(await textOf(signedTimesheet({entries}))).toContain(
+      'Total · 1 day worked 10.10 Hours by person Amira Haddad 7.10 Amira Haddad 3.00',
+    );
+  });
+});
+
+test('an empty draft prints without the labels of what it lacks', async () => {
+  const blank = {entries: [], clientReference: null, workSummary: '', signed: 0};
+  const text = await textOf(signedTimesheet(blank));
+
+  expect(text).toContain('Total · 0 days worked 0.00');
+  expect(text).not.toMatch(/Client reference|Personnel|Work summary/);
+});
+
+test('no field can add markup', async () => {
+  const typed = '"><script>';
+  const signed = signedTimesheet({
+    heading: Object.fromEntries(
+      Object.keys(signedTimesheet().sheet.heading).map(key => [key, typed]),
+    ),
+    clientReference: typed,
+    workSummary: typed,
+    entries: entriesOf(32).map(entry => ({...entry, personName: typed, summary: typed})),
+    signers: [{signerName: typed, signerTitle: typed, pngBase64: typed}],
+  });
+
+  expect(await printTimesheet(printer(), signed)).not.toContain('<script');
+});
+
+test('prints again until the pages come out as planned', async () => {
+  const pdf = printer(2);
+  const file = await printTimesheet(pdf, signedTimesheet());
+
+  expect(pdf.render).toHaveBeenCalledTimes(3);
+  expect(pdf.render).toHaveBeenLastCalledWith(file);
+});
+
+test('hands back no PDF whose page numbers are wrong', async () => {
+  await expect(printTimesheet(printer(Infinity), signedTimesheet())).rejects.toThrow(
+    'does not fit on A4 pages',
+  );
+});
+
+test.each([
+  [{}, 'Timesheet-MS-014-20261201-7F3A-r2.pdf'],
+  [{signed: 2}, 'Timesheet-MS-014-20261201-7F3A-r2-NOT-FINAL.pdf'],
+  [{status: 'void'}, 'Timesheet-MS-014-20261201-7F3A-r2-VOID.pdf'],
+  [{heading: {projectCode: '../Ø 7%:測量'}}, 'Timesheet-Ø-7-測量-20261201-7F3A-r2.pdf'],
+])('the file of a sheet with %j is %s', (changes, name) => {
+  expect(timesheetFileName(signedTimesheet(changes).sheet)).toBe(name);
+});
