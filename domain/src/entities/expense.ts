@@ -114,7 +114,8 @@ async function review(write: ExpenseWrite, current: Expense): Promise<Change[]> 
     throw conflict(current.reviewerId ? 'already_reviewed' : 'expense_not_submitted', current);
   }
   requireOwnName(actor, input.reviewerId);
-  if (isStale(write) || differs<ExpenseInput>(input, current, CONTENT)) {
+  const read = {...input, paidWith: input.paidWith ?? current.paidWith};
+  if (isStale(write) || differs<ExpenseInput>(read, current, [...CONTENT, 'paidWith'])) {
     throw input.baseVersion === current.version
       ? forbidden('not_owner')
       : conflict('changed_since_read', current);

@@ -1,5 +1,6 @@
 import {Problem} from '../problems';
 import {invalidField, Refusal} from '../refusal';
+import type {Facts} from '../writing/facts';
 import {pick, type Write} from '../writing/write';
 import {reportIdsOf, type Timesheet, type TimesheetInput} from './timesheet';
 import {entryProblems, headingFor, type TimesheetContent} from './timesheetContent';
@@ -51,11 +52,12 @@ export async function proposedContent(write: TimesheetWrite): Promise<TimesheetC
   };
 }
 
-/** Checks new content against the rules, and takes erased people's names out of it. */
-export async function acceptedContent(
-  content: TimesheetContent,
-  {facts}: TimesheetWrite,
-): Promise<TimesheetContent> {
+async function peopleOn({entries}: TimesheetContent, facts: Facts) {
+  const ids = entries.map(entry => entry.personId);
+  return byId(await facts.getMany('users', ids));
+}
+
+export async function requireSoundEntries(content: TimesheetContent, facts: Facts): Promise<void> {
   const problems = entryProblems(content);
   if (problems[0]) {
     const fields = problems.map(({index, field, code}) => [
@@ -64,19 +66,27 @@ export async function acceptedContent(
     ]);
     throw new Refusal(422, problems[0].code, {fields: Object.fromEntries(fields)});
   }
-  const personIds = content.entries.map(entry => entry.personId);
-  const people = byId(await facts.getMany('users', personIds));
+  const people = await peopleOn(content, facts);
   const reports = byId(await facts.getMany('reports', reportIdsOf(content)));
-  const entries = content.entries.map((entry, index) => {
-    const person = people.get(entry.personId);
-    if (!person) {
+  content.entries.forEach((entry, index) => {
+    if (!people.has(entry.personId)) {
       throw invalidField(`entries.${index}.personId`, 'person_unknown');
     }
     const report = reports.get(entry.reportId);
     if (report && report.projectId !== content.projectId) {
       throw invalidField(`entries.${index}.reportId`, 'report_of_other_project');
     }
-    return isErased(person) ? {...entry, personName: FORMER_STAFF_NAME} : entry;
+  });
+}
+
+export async function withoutErasedNames(
+  content: TimesheetContent,
+  facts: Facts,
+): Promise<TimesheetContent> {
+  const people = await peopleOn(content, facts);
+  const entries = content.entries.map(entry => {
+    const person = people.get(entry.personId);
+    return person && isErased(person) ? {...entry, personName: FORMER_STAFF_NAME} : entry;
   });
   return {...content, entries};
 }

@@ -6,7 +6,12 @@ import {isStale, nextVersion, requireOwnName, wrongStep} from '../writing/write'
 import type {Signature} from './signature';
 import {canEditTimesheet, canReturnTimesheet, type Timesheet} from './timesheet';
 import {encodeContent, type TimesheetContent} from './timesheetContent';
-import {acceptedContent, proposedContent, type TimesheetWrite} from './timesheetProposal';
+import {
+  proposedContent,
+  requireSoundEntries,
+  withoutErasedNames,
+  type TimesheetWrite,
+} from './timesheetProposal';
 
 /** A write to a sheet that exists, with the signatures that it holds. */
 interface Revise extends TimesheetWrite {
@@ -14,8 +19,9 @@ interface Revise extends TimesheetWrite {
   held: Signature[];
 }
 
+/** The content of an unsigned revision. Only signed ones keep an erased person's name. */
 async function sealed(proposal: TimesheetContent, write: TimesheetWrite) {
-  const content = await acceptedContent(proposal, write);
+  const content = await withoutErasedNames(proposal, write.facts);
   const contentHash = write.sha256(encodeContent(content));
   return {...content, totalHours: sumHours(content.entries), contentHash};
 }
@@ -29,8 +35,10 @@ async function create(write: TimesheetWrite): Promise<Change[]> {
   if (input.status === 'void') {
     throw wrongStep(write);
   }
+  const proposal = await proposedContent(write);
+  await requireSoundEntries(proposal, write.facts);
   const sheet: Timesheet = {
-    ...(await sealed(await proposedContent(write), write)),
+    ...(await sealed(proposal, write)),
     ...nextVersion(write),
     ownerId: actor.id,
     revision: 1,
@@ -66,7 +74,11 @@ function unsigned(write: Revise, changed: Partial<Timesheet>, event: HistoryEven
   return [put('timesheets', sheet, event), ...held.map(one => removal('signatures', one))];
 }
 
-function returnOrVoid(write: Revise, status: 'draft' | 'void'): Change[] {
+async function returnOrVoid(
+  write: Revise,
+  status: 'draft' | 'void',
+  content: TimesheetContent,
+): Promise<Change[]> {
   const {actor, current} = write;
   const {statusReason} = write.input;
   if (actor.role !== 'manager') {
@@ -79,7 +91,8 @@ function returnOrVoid(write: Revise, status: 'draft' | 'void'): Change[] {
   if (status === 'draft' && !canReturnTimesheet(actor, current)) {
     throw wrongStep(write);
   }
-  return unsigned(write, {status, statusReason}, status === 'void' ? 'voided' : 'returned');
+  const changed = {...(await sealed(content, write)), status, statusReason};
+  return unsigned(write, changed, status === 'void' ? 'voided' : 'returned');
 }
 
 function attachPdf(write: Revise, isSameContent: boolean): Change[] {
@@ -105,7 +118,7 @@ function attachPdf(write: Revise, isSameContent: boolean): Change[] {
 async function revise(write: Revise): Promise<Change[]> {
   const {actor, input, current, held} = write;
   if (input.status === 'void') {
-    return returnOrVoid(write, 'void');
+    return returnOrVoid(write, 'void', current);
   }
   const proposal = await proposedContent(write);
   const isSameContent = encodeContent(proposal) === encodeContent(current);
@@ -119,15 +132,19 @@ async function revise(write: Revise): Promise<Change[]> {
   if (isSameContent) {
     const asksForDraft = input.status === 'draft' && (agreesToClear || input.statusReason);
     if (asksForDraft && held.length > 0) {
-      return returnOrVoid(write, 'draft');
+      return returnOrVoid(write, 'draft', current);
     }
     if (agreesToClear) {
       requireConsent(write);
     }
     return [];
   }
-  const content = await sealed(proposal, write);
+  await requireSoundEntries(proposal, write.facts);
+  if (input.status === 'draft' && input.statusReason && canReturnTimesheet(actor, current)) {
+    return returnOrVoid(write, 'draft', proposal);
+  }
   requireConsent(write);
+  const content = await sealed(proposal, write);
   return unsigned(write, content, held.length > 0 ? 'signatures_cleared' : 'edited');
 }
 
