@@ -34,7 +34,10 @@ export interface Token {
   predecessor?: string;
 }
 
+/** Left by a record that was removed, or that moved out of a project's sight. */
 export interface Tombstone {
+  id: string;
+  stamp: number;
   audience: Audience;
   projectId: string | null;
 }
@@ -45,7 +48,7 @@ type ByRecord<T> = Record<Entity, Record<string, T>>;
 interface Contents {
   tables: Tables;
   history: ByRecord<HistoryEntry[]>;
-  tombstones: ByRecord<Tombstone>;
+  tombstones: Record<Entity, Tombstone[]>;
   stamps: ByRecord<number>;
   lastStamp: number;
   /** Which step of a record's history each keyed write left as its latest. */
@@ -56,7 +59,8 @@ interface Contents {
   lastSyncedAt: Record<string, string>;
 }
 
-const byRecord = <T>() => Object.fromEntries(ENTITIES.map(entity => [entity, {}])) as ByRecord<T>;
+const byEntity = <T>(make: () => T) =>
+  Object.fromEntries(ENTITIES.map(entity => [entity, make()])) as Record<Entity, T>;
 
 export const instantOf = (ms: number) => new Date(ms).toISOString();
 
@@ -76,9 +80,9 @@ export class Database {
 
   contents: Contents = {
     tables: emptyTables(),
-    history: byRecord(),
-    tombstones: byRecord(),
-    stamps: byRecord(),
+    history: byEntity(() => ({})),
+    tombstones: byEntity(() => []),
+    stamps: byEntity(() => ({})),
     lastStamp: 0,
     writes: {},
     files: {},
@@ -89,7 +93,9 @@ export class Database {
 
   readonly facts: Facts = {
     ...recordFacts(entity => this.contents.tables[entity]),
-    wasRemoved: async (entity, id) => id in this.contents.tombstones[entity],
+    wasRemoved: async (entity, id) =>
+      !(id in this.contents.tables[entity]) &&
+      this.contents.tombstones[entity].some(tombstone => tombstone.id === id),
     hasUploaded: async (userId, key) => !!this.contents.files[key]?.uploaderIds.includes(userId),
   };
 
@@ -117,29 +123,44 @@ export class Database {
     return {id: userId, role: this.account(userId).role, projectIds};
   }
 
-  /** Makes the record, or its removal, part of everyone's next pull. */
-  stamp(entity: Entity, id: string): void {
-    this.contents.lastStamp = Math.max(this.contents.lastStamp + 1, this.settings.now());
-    this.contents.stamps[entity][id] = this.contents.lastStamp;
+  historyOf<E extends Entity>(entity: E, id: string): HistoryEntry<E>[] {
+    return (this.contents.history[entity][id] ?? []) as HistoryEntry<E>[];
   }
 
   store(changes: Change[], byUserId: string | null): void {
-    const {tables, history, tombstones} = this.contents;
+    const {tables, history, stamps} = this.contents;
     for (const change of changes) {
       const {entity, record} = change;
+      const {id} = record;
       const table: Record<string, AnyRecord> = tables[entity];
-      if (change.op === 'put') {
-        const {event, signatures} = change;
-        table[record.id] = record;
-        const entries = (history[entity][record.id] ??= []);
-        entries.push({at: this.now, byUserId, event, record, signatures});
-      } else {
-        delete table[record.id];
-        delete history[entity][record.id];
-        const audience = audienceOf(entity, record);
-        tombstones[entity][record.id] = {audience, projectId: projectIdOf(record)};
+      if (change.op === 'remove') {
+        this.leaveTombstone(entity, record);
+        [table, history[entity], stamps[entity]].forEach(byId => delete byId[id]);
+        continue;
       }
-      this.stamp(entity, record.id);
+      const before = table[id] ?? record;
+      const seenOn = audienceOf(entity, before).projectId;
+      if (seenOn && seenOn !== audienceOf(entity, record).projectId) {
+        this.leaveTombstone(entity, before);
+      }
+      const {event, signatures} = change;
+      table[id] = record;
+      stamps[entity][id] = this.nextStamp();
+      (history[entity][id] ??= []).push({at: this.now, byUserId, event, record, signatures});
     }
+  }
+
+  private leaveTombstone(entity: Entity, record: AnyRecord): void {
+    this.contents.tombstones[entity].push({
+      id: record.id,
+      stamp: this.nextStamp(),
+      audience: audienceOf(entity, record),
+      projectId: projectIdOf(record),
+    });
+  }
+
+  private nextStamp(): number {
+    this.contents.lastStamp = Math.max(this.contents.lastStamp + 1, this.settings.now());
+    return this.contents.lastStamp;
   }
 }

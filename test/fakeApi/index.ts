@@ -1,11 +1,4 @@
-import {
-  Limits,
-  put,
-  type Account,
-  type Entity,
-  type HistoryEntry,
-  type Role,
-} from '@leadline/domain';
+import {Limits, put, type Account, type Entity, type Role} from '@leadline/domain';
 import {startSignIn} from './accounts';
 import {Database, type Settings, type Token} from './database';
 import type {Fault, FaultScope} from './faults';
@@ -112,8 +105,7 @@ export function createFakeApi(settings: Partial<Settings> = {}) {
       return db.contents.tables;
     },
 
-    history: <E extends Entity>(entity: E, id: string) =>
-      (db.contents.history[entity][id] ?? []) as HistoryEntry<E>[],
+    history: <E extends Entity>(entity: E, id: string) => db.historyOf(entity, id),
 
     /** The stored files' bytes, by key. */
     get files() {

@@ -9,6 +9,7 @@ import {
   requireReach,
   type Actor,
   type AnyRecord,
+  type Entity,
   type MediaExtension,
 } from '@leadline/domain';
 import {sha256, type Database} from './database';
@@ -41,27 +42,25 @@ export function storeFile(db: Database, actor: Actor, bytes: Uint8Array): string
   return key;
 }
 
-/** The expenses that hold the file now, and the timesheets that held it in a signed revision. */
-function recordsWith({contents}: Database, key: string) {
+const isDraft = (record: AnyRecord) => 'status' in record && record.status === 'draft';
+
+/** Every version that holds the file. A draft's earlier versions keep no receipts. */
+export function versionsHolding({contents}: Database, key: string) {
   const holds = (record: AnyRecord) => mediaKeysOf(record).includes(key);
-  return {
-    expenses: Object.values(contents.tables.expenses).filter(holds),
-    timesheets: Object.values(contents.tables.timesheets).filter(({id}) =>
-      contents.history.timesheets[id]?.some(step =>
-        [step.record, ...(step.signatures ?? [])].some(holds),
-      ),
-    ),
-  };
+  return (['expenses', 'timesheets'] as const).flatMap(entity =>
+    Object.values(contents.history[entity])
+      .flatMap(steps => steps.filter(step => step === steps.at(-1) || !isDraft(step.record)))
+      .filter(({record, signatures = []}) => [record, ...signatures].some(holds))
+      .map(({record}) => ({entity: entity as Entity, record})),
+  );
 }
 
 export function readFile(db: Database, actor: Actor, key: string) {
   requireReach(actor, 'expenses');
   const file = Object.hasOwn(db.contents.files, key) ? db.contents.files[key] : undefined;
-  const {expenses, timesheets} = recordsWith(db, key);
   const mayRead =
     file?.uploaderIds.includes(actor.id) ||
-    expenses.some(expense => canSee(actor, 'expenses', expense)) ||
-    timesheets.some(sheet => canSee(actor, 'timesheets', sheet));
+    versionsHolding(db, key).some(({entity, record}) => canSee(actor, entity, record));
   if (!file || !mayRead) {
     throw notFound();
   }

@@ -37,30 +37,26 @@ export function pull(db: Database, actor: Actor, entity: Entity, query: unknown)
   const {tables, tombstones, stamps, lastStamp} = db.contents;
   const isAskedFor = (id: string | null) => !projectId || id === projectId;
 
-  function isSent(id: string): boolean {
-    const record = tables[entity][id];
-    if (!record) {
-      const gone = tombstones[entity][id]!;
-      return !!since && isAskedFor(gone.projectId) && isInAudience(actor, entity, gone.audience);
-    }
-    return (
-      isAskedFor(projectIdOf(record)) &&
-      canSee(actor, entity, record) &&
-      !(horizon && isArchived(db, entity, id, horizon))
-    );
-  }
-
   const after = since ? Date.parse(since) : -Infinity;
-  const rows = Object.entries(stamps[entity])
-    .filter(([id, stamp]) => stamp > after && isSent(id))
-    .sort(([, a], [, b]) => a - b);
+  const isVisible = (id: string) =>
+    id in tables[entity] && canSee(actor, entity, tables[entity][id]!);
+
+  const changed = Object.entries(stamps[entity])
+    .filter(([id, stamp]) => stamp > after && isVisible(id))
+    .filter(([id]) => !horizon || !isArchived(db, entity, id, horizon))
+    .map(([id, stamp]) => ({stamp, record: viewOf(actor, entity, tables[entity][id]!)}))
+    .filter(({record}) => isAskedFor(projectIdOf(record)));
+  const gone = (since ? tombstones[entity] : [])
+    .filter(tombstone => tombstone.stamp > after && isAskedFor(tombstone.projectId))
+    .filter(({id, audience}) => isInAudience(actor, entity, audience) && !isVisible(id));
+
+  const rows = [...changed, ...gone].sort((a, b) => a.stamp - b.stamp);
   const page = rows.slice(0, db.settings.pageSize);
-  const ids = page.map(([id]) => id);
   const more = rows.length > page.length;
   return {
-    records: ids.flatMap(id => tables[entity][id] ?? []).map(one => viewOf(actor, entity, one)),
-    removed: ids.filter(id => id in tombstones[entity]),
-    cursor: instantOf(more ? page.at(-1)![1] : lastStamp),
+    records: page.flatMap(row => ('record' in row ? row.record : [])),
+    removed: page.flatMap(row => ('record' in row ? [] : row.id)),
+    cursor: instantOf(more ? page.at(-1)!.stamp : lastStamp),
     more,
   };
 }
@@ -69,7 +65,8 @@ export async function readHistory(db: Database, actor: Actor, entity: Entity, id
   if (!(await findVisible(entity, id, {actor, facts: db.facts}))) {
     throw notFound();
   }
-  const entries = (db.contents.history[entity][id] ?? [])
+  const entries = db
+    .historyOf(entity, id)
     .filter(({record}) => canSee(actor, entity, record))
     .map(entry => ({...entry, record: viewOf(actor, entity, entry.record)}));
   return {entries};

@@ -14,6 +14,7 @@ import {
   type WriteReply,
 } from '@leadline/domain';
 import {sha256, type Database} from './database';
+import {erase} from './erasure';
 
 interface Put<E extends Entity> {
   entity: E;
@@ -35,18 +36,21 @@ async function storeOnce<E extends Entity>(db: Database, actor: Actor, write: Pu
   const context = contextFor(db, actor);
   const key = parseOrRefuse(optionalKey, write.idempotencyKey);
   const writeName = [actor.id, key, entity, id].join(' ');
-  const steps = () => db.contents.history[entity][id] ?? [];
+  const steps = () => db.historyOf(entity, id);
 
   const earlier = db.contents.writes[writeName];
   if (earlier) {
     const current = await findVisible(entity, id, context);
-    const versionAt = (step: number) => steps()[step]?.record as RecordOf<E> | undefined;
+    const versionAt = (step: number) => steps()[step]?.record;
     const replaced = earlier.wonConflict ? versionAt(earlier.step - 1) : undefined;
     return {record: versionAt(earlier.step) ?? current!, replaced};
   }
 
   const verdict = await judgeWrite(entity, id, body, context);
   db.store(verdict.changes, actor.id);
+  if (verdict.changes.some(change => change.op === 'put' && change.event === 'erased')) {
+    erase(db, db.contents.tables['deletion-requests'][id]!.userId, actor.id);
+  }
   if (key) {
     db.contents.writes[writeName] = {step: steps().length - 1, wonConflict: !!verdict.replaced};
   }
