@@ -1,0 +1,20 @@
+import './access/routes';
+import './access/contents';
+import './topics/signIn';
+import './topics/users';
+import './topics/erasure';
+import './topics/projects';
+import './topics/reports';
+import './topics/expenses';
+import './topics/cards';
+import './topics/timesheets';
+import './topics/signing';
+import './topics/revisions';
+import './topics/media';
+import './topics/plainClient';
+import './topics/badInput';
+import './topics/conflicts';
+import './topics/batch';
+import './topics/pulling';
+
+export {runAgainst} from './support/firm';
