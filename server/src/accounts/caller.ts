@@ -1,0 +1,70 @@
+import {accountSchema, forbidden, Refusal, type Account, type Actor} from '@leadline/domain';
+import {sql} from 'kysely';
+import type {Database} from '../database/connect';
+import type {Clock} from '../database/schema';
+import {sha256} from '../hashing';
+
+/** Who sent a request, with the clock as it stood at that same moment. */
+export interface Caller {
+  signInId: string;
+  account: Account;
+  actor: Actor;
+  clock: Clock;
+  lastSyncedAt: string | null;
+}
+
+export const accountColumns = accountSchema.keyof().options.map(name => `users.${name}` as const);
+
+export const signedOut = () => new Refusal(401, 'signed_out');
+
+export function requireActive(user: Account): void {
+  if (!user.active) {
+    throw new Refusal(401, 'deactivated', {user});
+  }
+}
+
+export function requireOwnPassword(account: Account): void {
+  if (account.mustChangePassword) {
+    throw forbidden('password_change_required');
+  }
+}
+
+export function requireAdmin({role}: Actor): void {
+  if (role !== 'admin') {
+    throw forbidden();
+  }
+}
+
+/** One query, which is all that a sync with nothing new needs. */
+export async function authenticate(db: Database, authorization = ''): Promise<Caller> {
+  const [, token] = /^Bearer +(\S+)$/i.exec(authorization) ?? [];
+  if (!token) {
+    throw signedOut();
+  }
+  const found = await db
+    .selectFrom('tokens')
+    .innerJoin('signIns', 'signIns.id', 'tokens.signInId')
+    .innerJoin('users', 'users.id', 'signIns.userId')
+    .select([
+      ...accountColumns,
+      'signInId',
+      sql<boolean>`expires_at > now()`.as('isFresh'),
+      sql<Clock>`(select to_json(clock) from clock)`.as('clock'),
+      sql<string | null>`(select last_synced_at from activity where user_id = users.id)`.as(
+        'lastSyncedAt',
+      ),
+      sql<string[]>`array(select project_id::text from assignments where user_id = users.id)`.as(
+        'projectIds',
+      ),
+    ])
+    .where('hash', '=', sha256(token))
+    .where('kind', '=', 'access')
+    .executeTakeFirstOrThrow(signedOut);
+  const {signInId, isFresh, clock, lastSyncedAt, projectIds, ...account} = found;
+  requireActive(account);
+  if (!isFresh) {
+    throw signedOut();
+  }
+  const actor = {id: account.id, role: account.role, projectIds};
+  return {signInId, account, actor, clock, lastSyncedAt};
+}

@@ -1,0 +1,43 @@
+import {Refusal} from '@leadline/domain';
+import {connect, type Database} from '../database/connect';
+import {migrate} from '../database/migrate';
+import {readSettings} from '../settings';
+import {DatabaseError} from 'pg';
+
+function wordsFor(error: NodeJS.ErrnoException): string {
+  if (error instanceof Refusal && error.body.fields) {
+    const faults = Object.entries(error.body.fields);
+    return faults.map(([option, message]) => `--${option}: ${message}`).join('\n');
+  }
+  if (error.syscall === 'listen') {
+    return `The server cannot listen (${error.message}). Check HOST and PORT.`;
+  }
+  if (error instanceof DatabaseError || error instanceof AggregateError || error.syscall) {
+    return `PostgreSQL cannot be used (${error.message || error.code}). Check DATABASE_URL.`;
+  }
+  return error.message;
+}
+
+/** Tells the operator what to put right, where a stack would only bury it. */
+export function explainFailure(error: Error): void {
+  console.error(wordsFor(error));
+  process.exitCode = 1;
+}
+
+/** Runs an operator's command on the migrated database, and prints what it gives. */
+export function runCommand(command: (db: Database) => Promise<string>): void {
+  async function run() {
+    const db = connect(readSettings().databaseUrl);
+    try {
+      await migrate(db);
+      console.log(await command(db));
+    } finally {
+      await db.destroy();
+    }
+  }
+  run().catch(explainFailure);
+}
+
+/** The password has the last line to itself, for scripts. */
+export const temporaryPasswordNotice = (email: string, password: string) =>
+  `${email} can sign in with this temporary password for seven days:\n${password}`;

@@ -1,0 +1,53 @@
+import {CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect} from 'kysely';
+import {Pool, TypeOverrides, types} from 'pg';
+import type {Schema} from './schema';
+
+/** The pool, or an open transaction. */
+export type Database = Kysely<Schema>;
+
+// The last keeps a frozen process from holding the clock, and with it every write, for ever.
+const SESSION = `
+  set time zone 'UTC';
+  set datestyle = iso;
+  set jit = off;
+  set default_transaction_isolation = 'read committed';
+  set idle_in_transaction_session_timeout = '60s'`;
+
+/** Values as records hold them, so that a row needs no conversion. */
+function recordTypes() {
+  const overrides = new TypeOverrides();
+  overrides.setTypeParser(types.builtins.DATE, String);
+  overrides.setTypeParser(types.builtins.NUMERIC, Number);
+  overrides.setTypeParser(types.builtins.INT8, Number);
+  overrides.setTypeParser(types.builtins.TIMESTAMPTZ, text => new Date(text).toISOString());
+  return overrides;
+}
+
+export function connect(databaseUrl: string): Database {
+  const pool = new Pool({
+    connectionString: databaseUrl,
+    application_name: 'leadline',
+    connectionTimeoutMillis: 30_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    types: recordTypes(),
+  });
+  // A cut connection fails its own query and leaves the pool. Unheard, it would end the process.
+  const carryOn = () => {};
+  pool.on('error', carryOn).on('connect', client => client.on('error', carryOn));
+
+  return new Kysely<Schema>({
+    dialect: new PostgresDialect({
+      pool,
+      async onCreateConnection(connection) {
+        await connection.executeQuery(CompiledQuery.raw(SESSION));
+      },
+    }),
+    plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
+  });
+}
+
+/** Joins the transaction that `db` already is, or opens one. */
+export function inTransaction<T>(db: Database, work: (trx: Database) => Promise<T>): Promise<T> {
+  return db.isTransaction ? work(db) : db.transaction().execute(work);
+}

@@ -1,0 +1,37 @@
+import {
+  canSee,
+  findVisible,
+  notFound,
+  viewOf,
+  type Actor,
+  type Entity,
+  type HistoryEntry,
+} from '@leadline/domain';
+import type {Database} from '../database/connect';
+import {storedFacts} from './storedFacts';
+
+export const versionsOf = (db: Database, entity: Entity, id: string) =>
+  db.selectFrom('history').where('entity', '=', entity).where('recordId', '=', id);
+
+/** Oldest first, as far as the actor may see each version. */
+export async function readHistory(
+  db: Database,
+  actor: Actor,
+  entity: Entity,
+  id: string,
+): Promise<HistoryEntry[]> {
+  if (!(await findVisible(entity, id, {actor, facts: storedFacts(db)}))) {
+    throw notFound();
+  }
+  const entries = await versionsOf(db, entity, id)
+    .select(['at', 'byUserId', 'event', 'record', 'signatures'])
+    .orderBy('stamp')
+    .execute();
+  return entries
+    .filter(entry => canSee(actor, entity, entry.record))
+    .map(entry => ({
+      ...entry,
+      record: viewOf(actor, entity, entry.record),
+      signatures: entry.signatures ?? undefined,
+    }));
+}

@@ -1,0 +1,107 @@
+import {
+  canSee,
+  Limits,
+  requireReach,
+  viewOf,
+  type Actor,
+  type AnyRecord,
+  type Entity,
+  type Page,
+  type PageQuery,
+} from '@leadline/domain';
+import {sql} from 'kysely';
+import type {Caller} from '../accounts/caller';
+import type {Database} from '../database/connect';
+import {isAnyOf} from '../database/fragments';
+import type {Schema, Stamp} from '../database/schema';
+import {recordFilter, tombstoneFilter} from './filters';
+import {recordsFrom, selectRecords} from './tables';
+
+/** One timesheet can run to megabytes, so a page of them also ends at about this many characters. */
+const TIMESHEET_PAGE_LENGTH = 2_000_000;
+
+/** The changes that one page is taken from. */
+interface Pull {
+  db: Database;
+  actor: Actor;
+  entity: Entity;
+  query: PageQuery;
+  after: Stamp;
+  until: Stamp;
+}
+
+type Tombstone = Pick<Schema['tombstones'], 'stamp' | 'recordId'>;
+
+/** One row more than a page holds, which tells whether another follows. */
+const oldestFirst = ({after, until}: Pull) =>
+  sql`stamp > ${after} and stamp <= ${until} order by stamp limit ${Limits.pageRecords + 1}`;
+
+async function changedRecords(pull: Pull) {
+  const {db, actor, entity, query} = pull;
+  const {rows} = await sql<AnyRecord & {stamp: Stamp}>`
+    select stamp, ${recordsFrom(entity)}
+    where ${recordFilter(actor, entity, query)} and ${oldestFirst(pull)}`.execute(db);
+  return rows;
+}
+
+async function newTombstones(pull: Pull) {
+  const {db, actor, entity, query} = pull;
+  const {rows} = await sql<Tombstone>`
+    select stamp, record_id from tombstones
+    where ${tombstoneFilter(actor, entity, query)} and ${oldestFirst(pull)}`.execute(db);
+  return rows;
+}
+
+async function cutToLength(pull: Pull): Promise<Pull> {
+  const {db, actor, query} = pull;
+  const {rows} = await sql<{stamp: Stamp; jsonLength: number}>`
+    select stamp, json_length from timesheets
+    where ${recordFilter(actor, 'timesheets', query)} and ${oldestFirst(pull)}`.execute(db);
+  let length = 0;
+  const last = rows.find(row => (length += row.jsonLength) > TIMESHEET_PAGE_LENGTH);
+  return {...pull, until: last?.stamp ?? pull.until};
+}
+
+/** A record that moved is not removed for those who see it where it is now. */
+async function removedIds({db, actor, entity}: Pull, tombstones: Tombstone[]): Promise<string[]> {
+  const ids = new Set(tombstones.map(tombstone => tombstone.recordId));
+  const moved = ids.size > 0 ? await selectRecords(db, entity, isAnyOf('id', [...ids])) : [];
+  moved.filter(record => canSee(actor, entity, record)).forEach(({id}) => ids.delete(id));
+  return [...ids];
+}
+
+const cursorAt = (stamp: Stamp) => new Date(stamp).toISOString();
+
+/**
+ * Reads no further than the clock stood when the caller was looked up. Every change up to there is
+ * committed, so the cursor can never pass one.
+ */
+export async function readPage(
+  db: Database,
+  {actor, clock}: Caller,
+  entity: Entity,
+  query: PageQuery,
+): Promise<Page> {
+  requireReach(actor, entity);
+  const after = query.since ? Date.parse(query.since) : 0;
+  if ((clock.latest[entity] ?? 0) <= after) {
+    return {records: [], removed: [], cursor: cursorAt(clock.stamp), more: false};
+  }
+  const whole = {db, actor, entity, query, after, until: clock.stamp};
+  const pull = entity === 'timesheets' ? await cutToLength(whole) : whole;
+  const [rows, tombstones] = await Promise.all([
+    changedRecords(pull),
+    query.since ? newTombstones(pull) : [],
+  ]);
+
+  const stamps = [...rows, ...tombstones].map(row => row.stamp).sort((a, b) => a - b);
+  const firstLeftOut = stamps[Limits.pageRecords];
+  const end = firstLeftOut ? firstLeftOut - 1 : pull.until;
+  const isOnPage = ({stamp}: {stamp: Stamp}) => stamp <= end;
+  return {
+    records: rows.filter(isOnPage).map(({stamp, ...record}) => viewOf(actor, entity, record)),
+    removed: await removedIds(pull, tombstones.filter(isOnPage)),
+    cursor: cursorAt(end),
+    more: end < clock.stamp,
+  };
+}

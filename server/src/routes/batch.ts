@@ -1,0 +1,117 @@
+import {parse as parseQuery} from 'node:querystring';
+import {Readable} from 'node:stream';
+import {
+  batchReplySchema,
+  batchSchema,
+  notFound,
+  type BatchCall,
+  type BatchReply,
+} from '@leadline/domain';
+import type {FastifyReply, FastifyRequest} from 'fastify';
+import {z} from 'zod';
+import {authenticate, requireOwnPassword, type Caller} from '../accounts/caller';
+import type {Api, Services} from '../http/api';
+import {refusalFor} from '../http/refusals';
+import {requireClearWay, type Step} from '../writing/queue';
+import {callRoutes, statusOf} from './calls';
+
+/** A reply longer than this is sent as it is made, at the pace that the client reads it. */
+const LONGEST_HELD_REPLY = 256 * 1024;
+
+const NO_SUCH_STEP: Step = {after: [], failed: true};
+
+function batchRunner(services: Services) {
+  const routes = new Map(callRoutes(services).map(one => [`${one.method} ${one.url}`, one]));
+
+  function answer({method, path, body, idempotencyKey}: BatchCall, caller: Caller, step: Step) {
+    requireClearWay(step);
+    const [, first, id = '', rest, search = ''] =
+      /^(\/[^/?]+)(?:\/([^/?]+))?([^?]*)(?:\?(.*))?$/.exec(path) ?? [];
+    const route = routes.get(`${method} ${first}${id && '/:id'}${rest}`);
+    if (!route) {
+      throw notFound();
+    }
+    if (!route.openTo) {
+      requireOwnPassword(caller.account);
+    }
+    return route.answer({caller, id, query: parseQuery(search), body, idempotencyKey, step});
+  }
+
+  /** Writes in a row are queued at once, to share a transaction. A read waits for those before it. */
+  return async function* replies(request: FastifyRequest, calls: BatchCall[]) {
+    let caller: Caller | undefined = request.caller;
+    const steps: Step[] = [];
+    const writes: Promise<BatchReply>[] = [];
+
+    async function replyTo(call: BatchCall): Promise<BatchReply> {
+      const after = (call.after ?? []).map(index => steps[index] ?? NO_SUCH_STEP);
+      const step = {after, failed: false};
+      steps.push(step);
+      try {
+        const asker =
+          call.method === 'GET'
+            ? (caller ??= await authenticate(services.db, request.headers.authorization))
+            : request.caller;
+        const body = await answer(call, asker, step);
+        return {status: statusOf(body), body};
+      } catch (error) {
+        step.failed = true;
+        const {status, body} = refusalFor(error, request.log);
+        return {status, body};
+      }
+    }
+
+    for (const call of calls) {
+      if (call.method === 'GET') {
+        yield* writes.splice(0);
+        yield replyTo(call);
+      } else {
+        writes.push(replyTo(call));
+        // A write moves the clock, and may change what its author sees.
+        caller = undefined;
+      }
+    }
+    yield* writes;
+  };
+}
+
+async function* asJson(replies: AsyncIterable<BatchReply>) {
+  let text = '{"replies":[';
+  let separator = '';
+  for await (const reply of replies) {
+    text += separator + JSON.stringify(reply);
+    separator = ',';
+    if (text.length > LONGEST_HELD_REPLY) {
+      yield text;
+      text = '';
+    }
+  }
+  yield `${text}]}`;
+}
+
+async function sendJson(reply: FastifyReply, pieces: AsyncGenerator<string, void>) {
+  const first = (await pieces.next()).value ?? '';
+  reply.type('application/json');
+  if (first.length <= LONGEST_HELD_REPLY) {
+    return reply.send(first);
+  }
+  const stream = Readable.from(pieces, {objectMode: false});
+  stream.unshift(first);
+  return reply.send(stream);
+}
+
+export function addBatchRoute(app: Api, services: Services): void {
+  const run = batchRunner(services);
+  app.post(
+    '/batch',
+    {
+      config: {openTo: 'temporary password'},
+      schema: {
+        summary: 'Run /me and entity calls in order, each on its own',
+        body: batchSchema,
+        response: {200: z.object({replies: z.array(batchReplySchema)})},
+      },
+    },
+    (request, reply) => sendJson(reply, asJson(run(request, request.body.calls))),
+  );
+}

@@ -1,0 +1,55 @@
+import {removeExpiredSignIns} from './accounts/signIns';
+import {addRoutes, createApp} from './app';
+import {connect, type Database} from './database/connect';
+import {migrate} from './database/migrate';
+import type {Api} from './http/api';
+import {removeAbandonedFiles} from './media/attachments';
+import type {Settings} from './settings';
+import {withLedger} from './writing/ledger';
+
+const TIDY_EVERY_MS = 6 * 3_600_000;
+
+export interface RunningServer {
+  url: string;
+  /** Takes no new request, finishes the open ones, and lets go of the database. */
+  close(): Promise<void>;
+}
+
+async function tidy(app: Api, db: Database): Promise<void> {
+  try {
+    await removeExpiredSignIns(db);
+    await withLedger(db, ledger => removeAbandonedFiles(ledger.db));
+  } catch (err) {
+    app.log.error({err}, 'tidying failed');
+  }
+}
+
+/** Migrates the database and serves the API. */
+export async function startServer(settings: Settings): Promise<RunningServer> {
+  const {databaseUrl, firm, host, port} = settings;
+  const db = connect(databaseUrl);
+  const app = createApp(settings);
+  const tidying = setInterval(tidy, TIDY_EVERY_MS, app, db);
+
+  async function close() {
+    clearInterval(tidying);
+    // Node closes only the connections that are idle now, and would wait out the others' keep-alive.
+    const closingIdle = setInterval(() => app.server.closeIdleConnections(), 100);
+    await app.close();
+    clearInterval(closingIdle);
+    await db.destroy();
+  }
+
+  try {
+    await migrate(db);
+    await tidy(app, db);
+    await addRoutes(app, db, firm);
+    if (!firm.name) {
+      app.log.warn('FIRM_NAME is not set, so timesheets will name no firm');
+    }
+    return {url: await app.listen({host, port}), close};
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

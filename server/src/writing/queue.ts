@@ -1,0 +1,108 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {Limits, Refusal, type Firm, type WriteReply} from '@leadline/domain';
+import type {Database} from '../database/connect';
+import {withLedger, type Ledger} from './ledger';
+import {applyWrite, decide, type Write} from './write';
+
+/** A call's place in a batch. It is skipped if a step that it comes after has failed. */
+export interface Step {
+  after: Step[];
+  failed: boolean;
+}
+
+interface Job {
+  write: Write;
+  step: Step;
+  resolve(reply: WriteReply | undefined): void;
+  reject(error: unknown): void;
+}
+
+export function requireClearWay(step: Step): void {
+  if (step.after.some(earlier => earlier.failed)) {
+    throw new Refusal(424, 'skipped');
+  }
+}
+
+/**
+ * Writes are judged one at a time, in the order that they came. Those that gather while one
+ * transaction runs share the next, and none is answered before its commit.
+ */
+export class WriteQueue {
+  private waiting: Job[] = [];
+  private isRunning = false;
+
+  constructor(
+    private readonly db: Database,
+    private readonly firm: Firm,
+  ) {}
+
+  push(write: Write, step: Step = {after: [], failed: false}): Promise<WriteReply | undefined> {
+    if (!this.isRunning) {
+      this.isRunning = true;
+      setImmediate(() => this.drain());
+    }
+    return new Promise((resolve, reject) => this.waiting.push({write, step, resolve, reject}));
+  }
+
+  private async drain(): Promise<void> {
+    while (this.waiting.length > 0) {
+      await this.commit(this.waiting.splice(0, Limits.batchCalls));
+    }
+    this.isRunning = false;
+  }
+
+  private async commit(jobs: Job[]): Promise<void> {
+    let isMidway = false;
+    try {
+      const answers = await withLedger(this.db, async ledger => {
+        isMidway = true;
+        const judged = await this.judgeInTurn(ledger, jobs);
+        await ledger.flush();
+        isMidway = false;
+        return judged;
+      });
+      answers.forEach(answer => answer());
+    } catch (error) {
+      // A fault midway has stored nothing and may be one write's doing: halving finds that write.
+      if (isMidway && jobs.length > 1) {
+        await this.commit(jobs.splice(0, jobs.length / 2));
+        return this.commit(jobs);
+      }
+      for (const job of jobs) {
+        job.step.failed = true;
+        job.reject(error);
+      }
+    }
+  }
+
+  /** Gives, for each job, the function that answers it. */
+  private async judgeInTurn(ledger: Ledger, jobs: Job[]): Promise<(() => void)[]> {
+    const occasion = () => ({firm: this.firm, now: new Date().toISOString()});
+    if (jobs.length > 1) {
+      // A rehearsal side by side gathers everyone's lookups into a few queries.
+      await Promise.allSettled(jobs.map(job => decide(ledger, job.write, occasion())));
+    }
+    const answers = [];
+    const writtenAt = new Map<string, string>();
+    for (const {write, step, resolve, reject} of jobs) {
+      // Within one millisecond, a second write to a record would tie with the first and lose.
+      while (writtenAt.get(write.id) === occasion().now) {
+        await sleep(1);
+      }
+      try {
+        requireClearWay(step);
+        const reply = await applyWrite(ledger, write, occasion());
+        writtenAt.set(write.id, reply?.updatedAt ?? '');
+        step.failed = false;
+        answers.push(() => resolve(reply));
+      } catch (error) {
+        if (!(error instanceof Refusal)) {
+          throw error;
+        }
+        step.failed = true;
+        answers.push(() => reject(error));
+      }
+    }
+    return answers;
+  }
+}

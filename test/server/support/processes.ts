@@ -1,0 +1,70 @@
+import {execFile, spawn} from 'node:child_process';
+import {once} from 'node:events';
+import path from 'node:path';
+import {promisify} from 'node:util';
+import {ROOT} from '../../../dev/settings';
+
+export const FIRM = {name: 'Fathom Marine Surveys', address: '4 Harbour Road, Aberdeen'};
+
+export type Variables = Record<string, string>;
+
+export interface ServerProcess {
+  url: string;
+  pid: number;
+  /** All that it has printed. */
+  output(): string;
+  /** Gives the exit code. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
+}
+
+const nodeArguments = (file: string) => ['--require', 'tsx/cjs', path.join('server/src', file)];
+
+const optionsFor = (databaseUrl: string, variables?: Variables) => ({
+  cwd: ROOT,
+  env: {
+    ...process.env,
+    DATABASE_URL: databaseUrl,
+    HOST: '127.0.0.1',
+    PORT: '0',
+    FIRM_NAME: FIRM.name,
+    FIRM_ADDRESS: FIRM.address,
+    TRUST_PROXY: '',
+    LOG_LEVEL: 'info',
+    ...variables,
+  },
+});
+
+/** The production entry point as a process, on a free port. */
+export async function spawnServer(url: string, variables?: Variables): Promise<ServerProcess> {
+  const child = spawn(process.execPath, nodeArguments('main.ts'), optionsFor(url, variables));
+  const ended = once(child, 'close');
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.setEncoding('utf8').on('data', text => (output += text));
+  }
+  const listening = new Promise<string>((resolve, reject) => {
+    child.stdout.on('data', function watch() {
+      const address = /listening at (http[^"]+)"/.exec(output)?.[1];
+      if (address) {
+        child.stdout.off('data', watch);
+        resolve(address);
+      }
+    });
+    ended.then(() => reject(new Error(`The server did not start: ${output}`)), reject);
+  });
+  return {
+    url: await listening,
+    pid: child.pid!,
+    output: () => output,
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return (await ended)[0];
+    },
+  };
+}
+
+/** Runs a file of `server/src/commands` and gives what it printed. */
+export async function runCommand(databaseUrl: string, name: string, ...options: string[]) {
+  const command = [...nodeArguments(`commands/${name}.ts`), ...options];
+  return (await promisify(execFile)(process.execPath, command, optionsFor(databaseUrl))).stdout;
+}
