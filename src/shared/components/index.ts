@@ -2,6 +2,7 @@ export {CheckListField, ChoiceField, SelectField} from './form/choiceFields';
 export {DateField} from './form/DateField';
 export {FieldFrame} from './form/FieldFrame';
 export {Form} from './form/Form';
+export {HoursField} from './form/HoursField';
 export {SearchField} from './form/SearchField';
 export {Select} from './form/Select';
 export {TextBox} from './form/TextBox';
@@ -13,6 +14,12 @@ export {ActionBar} from './layout/ActionBar';
 export {Column} from './layout/Column';
 export {List} from './layout/List';
 export {BannerContext, Screen} from './layout/Screen';
+
+export {DeliveryNote} from './records/DeliveryNote';
+export {OldProjectsNote} from './records/OldProjectsNote';
+export {RefusalCallout} from './records/RefusalCallout';
+export {UnavailableScreen} from './records/UnavailableScreen';
+export {WhenLoaded} from './records/WhenLoaded';
 
 export {Avatar} from './ui/Avatar';
 export {BarChart} from './ui/BarChart';

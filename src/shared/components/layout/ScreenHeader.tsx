@@ -6,6 +6,7 @@ import {Spacing} from '../../../theme';
 import {IconButton} from '../ui/IconButton';
 import {Row, Stack} from '../ui/Stack';
 import {Text} from '../ui/Text';
+import {useIsTab} from './useIsTab';
 
 /** The header never scrolls away, so very large text must leave room for the body. */
 const MAX_FONT_SCALE = 1.5;
@@ -23,12 +24,14 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
-  variant = 'pushed',
+  variant: chosenVariant,
   headerAction,
   onBack,
 }: ScreenHeaderProps) {
   const {t} = useTranslation();
   const navigation = useContext(NavigationContext);
+  const isTab = useIsTab();
+  const variant = chosenVariant ?? (isTab ? 'root' : 'pushed');
   return (
     <Row gap="xs" style={styles.header}>
       {variant !== 'root' && (

@@ -1,3 +1,6 @@
 export const auth = {
-  title: 'Sign in',
+  signIn: 'Sign in',
+  email: 'Email',
+  password: 'Password',
+  reasons: {deactivated: 'Your account was deactivated.', ended: 'Sign in again to continue.'},
 } as const;

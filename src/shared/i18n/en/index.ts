@@ -1,3 +1,5 @@
+export {Problem as problems} from '@leadline/domain';
+export {app} from './app';
 export {auth} from './auth';
 export {cards} from './cards';
 export {common} from './common';

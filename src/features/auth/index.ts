@@ -1,0 +1,4 @@
+export {AccessGate} from './components/AccessGate';
+export {SignInScreen} from './screens/SignInScreen';
+
+export const authScreens = {};

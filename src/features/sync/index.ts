@@ -1,0 +1,3 @@
+export {SyncBanner} from './components/SyncBanner';
+
+export const syncScreens = {};

@@ -1,0 +1,32 @@
+import type {Entity} from '@leadline/domain';
+import {useTranslation} from 'react-i18next';
+import {keyOf, recordKey, selectOutboxItems, useAppSelector} from '../../../store';
+import {useAppNavigation} from '../../navigation';
+import {reasonText} from '../../utils';
+import {Callout} from '../ui/Callout';
+
+interface RefusalCalloutProps {
+  entity: Entity;
+  id: string;
+}
+
+/** On a record's own screen: why the server refused it, if it did. */
+export function RefusalCallout({entity, id}: RefusalCalloutProps) {
+  const {t} = useTranslation('app');
+  const navigation = useAppNavigation();
+  const refusal = useAppSelector(
+    state => selectOutboxItems(state).find(item => keyOf(item) === recordKey(entity, id))?.refusal,
+  );
+  return refusal ? (
+    <Callout
+      tone="refused"
+      icon="cloud-alert-outline"
+      title={t('delivery.refusedTitle')}
+      text={reasonText(refusal)}
+      action={{
+        label: t('delivery.review'),
+        onPress: () => navigation.navigate('Sync', undefined, {pop: true}),
+      }}
+    />
+  ) : null;
+}

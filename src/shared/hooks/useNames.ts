@@ -1,0 +1,10 @@
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useTable} from '../../store';
+
+/** Gives a person's name by their id. */
+export function useNames() {
+  const {t} = useTranslation('app');
+  const users = useTable('users');
+  return useCallback((id: string) => users[id]?.name ?? t('unknownPerson'), [users, t]);
+}

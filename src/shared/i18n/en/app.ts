@@ -1,0 +1,44 @@
+export const app = {
+  tabs: {
+    Home: 'Home',
+    Projects: 'Projects',
+    Expenses: 'Expenses',
+    Timesheets: 'Timesheets',
+    Cards: 'Cards',
+    Users: 'Users',
+    Profile: 'Profile',
+  },
+  unreadable: {
+    title: 'Your saved work could not be read',
+    text: 'Nothing has been changed or deleted. Try again, and restart the phone if it keeps happening.',
+  },
+  unavailable: {
+    title: 'Not available',
+    heading: 'This is no longer here for you',
+    text: 'It may have been deleted, or your role or projects may have changed.',
+  },
+  failure: {
+    title: 'That did not work',
+    offline: 'This needs a connection to the server. Try again when you have signal.',
+    storage: 'This phone could not store it. Free some space and try again; nothing here is lost.',
+    unexpected: 'Something went wrong. Try again.',
+  },
+  delivery: {
+    waiting: 'Waiting to send',
+    blocked: 'Waiting for another change to be fixed',
+    refused: 'Not sent: needs attention',
+    refusedTitle: 'The server refused your last change',
+    review: 'Open sync',
+  },
+  oldProjects: {
+    loading: 'Loading the records of older projects…',
+    missing_one: 'Records of one project that closed over 90 days ago are not included.',
+    missing_other: 'Records of {{count}} projects that closed over 90 days ago are not included.',
+    load: 'Load them',
+  },
+  hours: {
+    hint: 'For example 7.5 or 7:30',
+    reading: 'Counts as {{hours}} h',
+  },
+  unknownPerson: 'Unknown person',
+} as const;

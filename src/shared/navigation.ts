@@ -1,0 +1,36 @@
+import {useNavigation, useRoute} from '@react-navigation/native';
+import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+
+/** Each screen and what it is opened with. `counted` shows a list as its tile on Home counts it. */
+export type Routes = {
+  Home: undefined;
+
+  Projects: {counted?: boolean} | undefined;
+  Project: {id: string};
+  ProjectEditor: {id?: string} | undefined;
+
+  Reports: {counted?: boolean} | undefined;
+  Report: {id?: string; projectId?: string; date?: string} | undefined;
+
+  Expenses: {counted?: boolean} | undefined;
+  Expense: {id?: string; projectId?: string} | undefined;
+
+  Timesheets: {counted?: boolean} | undefined;
+  Timesheet: {id?: string; projectId?: string} | undefined;
+  SignedCopy: {noticeId: string};
+
+  Cards: {counted?: boolean} | undefined;
+  CardApplication: {id?: string} | undefined;
+
+  Users: undefined;
+  User: {id: string};
+  DeletionRequests: undefined;
+  Profile: undefined;
+
+  Sync: undefined;
+};
+
+export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<Routes>>();
+
+export const useParams = <Name extends keyof Routes>() =>
+  (useRoute().params ?? {}) as NonNullable<Routes[Name]>;
