@@ -3,7 +3,7 @@ import HtmlWebpackPlugin from 'html-webpack-plugin';
 import {DefinePlugin, type Configuration} from 'webpack';
 import {ROOT} from './settings';
 
-/** Two pages: the app alone as `app.html`, and the dev page that frames it as `index.html`. */
+/** Two pages: the app alone at `/app`, and the dev page that frames it at `/`. */
 export function webpackConfig(mode: 'development' | 'production') {
   const isDevelopment = mode === 'development';
   return {
@@ -55,7 +55,7 @@ export function webpackConfig(mode: 'development' | 'production') {
       new DefinePlugin({__DEV__: isDevelopment}),
       new HtmlWebpackPlugin({
         template: 'dev/browser/index.html',
-        filename: 'app.html',
+        filename: 'app/index.html',
         chunks: ['app'],
         favicon: 'src/assets/mark.svg',
       }),

@@ -1,7 +1,8 @@
 import {EMAIL_FIELD, PASSWORD_FIELD} from '../browser/signInForm';
 
 function fill(field: HTMLInputElement, text: string) {
-  field.setRangeText(text, 0, field.value.length);
+  // Through the element's own setter, since React ignores a change that it saw being assigned.
+  Reflect.set(HTMLInputElement.prototype, 'value', text, field);
   field.dispatchEvent(new Event('input', {bubbles: true}));
 }
 

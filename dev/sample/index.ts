@@ -6,7 +6,7 @@ import {Story} from './story';
 import {planTimesheets} from './timesheets';
 
 /** The last months of a survey firm, up to yesterday. */
-export function sampleFirm(): Story {
+export function sampleStory(): Story {
   const story = new Story();
   const projectIds = planProjects(story);
   planTimesheets(story, projectIds, planReports(story, projectIds));

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {RecordOf, WritableEntity} from '@leadline/domain';
-import {format, subDays} from 'date-fns';
+import {format} from 'date-fns/format';
+import {subDays} from 'date-fns/subDays';
 import type {Person} from '../logins';
 
 /** The server's write path, as one person at one moment. */

@@ -1,6 +1,7 @@
 // What tools that run the server in their own process, or fill its database, may use.
 export {hashPassword} from './accounts/passwordCheck';
 export {setPassword} from './accounts/passwords';
+export {addRoutes, createApp} from './app';
 export {connect, type Database} from './database/connect';
 export {migrate} from './database/migrate';
 export {storeFile} from './media/files';
