@@ -24,15 +24,11 @@ export async function resetPassword({id}, by = admin) {
   return (await by.post(`/users/${id}/password-reset`)).body.temporaryPassword;
 }
 
-async function moveIn(person, email, temporaryPassword) {
-  await person.signIn(email, temporaryPassword);
-  await person.changePassword(`password ${unique()}`);
-  return person;
-}
-
 export async function hire(role, person = new Person(), by = admin) {
   const user = await by.save(newUser({role}));
-  return moveIn(person, user.email, await resetPassword(user, by));
+  await person.signIn(user.email, await resetPassword(user, by));
+  await person.changePassword(`password ${unique()}`);
+  return person;
 }
 
 /** Lends the second manager the administrator's role. */
@@ -45,14 +41,14 @@ export async function withSecondAdmin(work) {
   }
 }
 
-/** `start` gives an API that holds only its first administrator, with a temporary password. */
+/** `start` gives an API that holds only its first administrator, and that person's login. */
 export function runAgainst(start) {
   let api;
 
   beforeAll(async () => {
     api = await start();
     connectTo(api.fetch);
-    const founder = await moveIn(new Person(), api.email, api.temporaryPassword);
+    const founder = await new Person().signIn(api.admin.email, api.admin.password);
     await hire('admin', admin, founder);
     const {user} = await founder.get('/me');
     const body = {...user, baseVersion: user.version, active: false};
