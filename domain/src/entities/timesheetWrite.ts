@@ -3,7 +3,7 @@ import {conflict, forbidden, invalidField} from '../refusal';
 import {sumHours} from '../values/hours';
 import {put, removal, type Change, type HistoryEvent} from '../writing/change';
 import {isStale, nextVersion, requireOwnName, wrongStep} from '../writing/write';
-import type {Signature} from './signature';
+import {signaturesOn, type Signature} from './signature';
 import {canEditTimesheet, canReturnTimesheet, type Timesheet} from './timesheet';
 import {encodeContent, type TimesheetContent} from './timesheetContent';
 import {
@@ -112,7 +112,7 @@ function attachPdf(write: Revise, isSameContent: boolean): Change[] {
   // The file shows exactly this revision, so no clock has a say.
   const stamp = nextVersion({...write, input: {...input, baseVersion: current.version}});
   const sheet = {...current, ...stamp, pdfKey: input.pdfKey};
-  return [{...put('timesheets', sheet, 'pdf_attached'), signatures: held}];
+  return [{...put('timesheets', sheet, 'pdf_attached'), signatures: signaturesOn(sheet, held)}];
 }
 
 async function revise(write: Revise): Promise<Change[]> {
