@@ -1,1 +1,3 @@
-export const homeScreens = {};
+import {HomeScreen} from './screens/HomeScreen';
+
+export const homeScreens = {Home: HomeScreen};

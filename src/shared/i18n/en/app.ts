@@ -8,6 +8,12 @@ export const app = {
     Users: 'Users',
     Profile: 'Profile',
   },
+  roles: {
+    engineer: 'Field engineer',
+    manager: 'Project manager',
+    admin: 'Administrator',
+    none: 'Awaiting access',
+  },
   unreadable: {
     title: 'Your saved work could not be read',
     text: 'Nothing has been changed or deleted. Try again, and restart the phone if it keeps happening.',

@@ -1,3 +1,9 @@
 export const home = {
-  title: 'Home',
+  greeting: {
+    morning: 'Good morning, {{name}}',
+    afternoon: 'Good afternoon, {{name}}',
+    evening: 'Good evening, {{name}}',
+  },
+  lastSynced: 'last synced {{time}}',
+  neverSynced: 'not synced yet',
 } as const;

@@ -1,0 +1,22 @@
+import {startOfHour} from 'date-fns/startOfHour';
+import {useSyncExternalStore} from 'react';
+import {AppState} from 'react-native';
+
+const POLL_INTERVAL_MS = 60_000;
+
+function subscribeToClock(onChange: () => void) {
+  const timer = setInterval(onChange, POLL_INTERVAL_MS);
+  // Timers are suspended while the app is in the background.
+  const appStateSubscription = AppState.addEventListener('change', onChange);
+  return () => {
+    clearInterval(timer);
+    appStateSubscription.remove();
+  };
+}
+
+const getHourTimestamp = () => startOfHour(Date.now()).getTime();
+
+/** The start of the current local hour. Re-renders the caller when the hour or the date changes. */
+export function useCurrentHour(): Date {
+  return new Date(useSyncExternalStore(subscribeToClock, getHourTimestamp));
+}
