@@ -1,15 +1,12 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
-import {SyncBanner} from '../../features/sync';
-import {BannerContext} from '../../shared/components';
+import {SyncBannerProvider} from '../../features/sync';
 import {useColors, useScheme} from '../../theme';
 import {RoleTabs} from './RoleTabs';
 import {SCREENS} from './screens';
 
 const Stack = createNativeStackNavigator();
-
-const banner = <SyncBanner />;
 
 function useNavigationTheme() {
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
@@ -23,7 +20,7 @@ function useNavigationTheme() {
 /** Every screen can be pushed, so a tab's list also opens from Home with a filter of its own. */
 export function RootNavigator() {
   return (
-    <BannerContext value={banner}>
+    <SyncBannerProvider>
       <NavigationContainer theme={useNavigationTheme()} documentTitle={{enabled: false}}>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           <Stack.Screen name="Tabs" component={RoleTabs} />
@@ -32,6 +29,6 @@ export function RootNavigator() {
           ))}
         </Stack.Navigator>
       </NavigationContainer>
-    </BannerContext>
+    </SyncBannerProvider>
   );
 }

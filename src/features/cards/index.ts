@@ -1,1 +1,3 @@
+export {useCountedApplications} from './hooks/useCountedApplications';
+
 export const cardScreens = {};

@@ -1,3 +1,3 @@
-export {SyncBanner} from './components/SyncBanner';
+export {SyncBannerProvider} from './components/SyncBannerProvider';
 
 export const syncScreens = {};

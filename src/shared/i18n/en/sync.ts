@@ -1,5 +1,21 @@
 export const sync = {
   title: 'Sync',
-  offline_one: 'Offline – {{count}} change pending',
-  offline_other: 'Offline – {{count}} changes pending',
+  bannerHint: 'Opens the sync screen',
+  percent: '{{percent}}%',
+  attention_one: '{{count}} change needs attention',
+  attention_other: '{{count}} changes need attention',
+  status: {
+    offline_one: 'Offline – {{count}} change pending',
+    offline_other: 'Offline – {{count}} changes pending',
+    storageError: 'Sync paused – free some space on this phone',
+    serverError_zero: 'Server problem – trying again',
+    serverError_one: 'Server problem – {{count}} change pending',
+    serverError_other: 'Server problem – {{count}} changes pending',
+    firstSync_zero: 'Loading your records…',
+    firstSync_one: 'Loading your records – {{count}} so far',
+    firstSync_other: 'Loading your records – {{count}} so far',
+    sending_one: 'Sending {{count}} change…',
+    sending_other: 'Sending {{count}} changes…',
+    synced: 'Everything is synced',
+  },
 } as const;
