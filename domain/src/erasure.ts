@@ -32,12 +32,21 @@ interface Scrubbing extends ErasureSubject {
   redactorOf(ownerId?: string): Redact;
 }
 
-const goes: {[E in Entity]?: (record: RecordOf<E>, userId: string) => boolean} = {
+const removalRules: {[E in Entity]?: (record: RecordOf<E>, userId: string) => boolean} = {
   reports: ({authorId, status}, id) => authorId === id && status === 'draft',
   expenses: ({userId, status}, id) => userId === id && ['draft', 'rejected'].includes(status),
   'card-applications': ({userId}, id) => userId === id,
   timesheets: (sheet, id) => sheet.ownerId === id && isUnsignedDraft(sheet),
 };
+
+/** True when erasing `userId` deletes `record` rather than redacting it. */
+export function isRemovedByErasure<E extends Entity>(
+  entity: E,
+  record: RecordOf<E>,
+  userId: string,
+): boolean {
+  return removalRules[entity]?.(record, userId) ?? false;
+}
 
 function redacted<R>(record: R, redact: Redact, fields: {[K in keyof R]?: 'name' | 'text'}): R {
   const texts = Object.entries(fields).map(([key, kind]) => {
@@ -112,7 +121,7 @@ export function planErasure(subject: ErasureSubject): Erasure {
     identity,
     scrub,
     changeTo(entity, record) {
-      if (goes[entity]?.(record, userId)) {
+      if (isRemovedByErasure(entity, record, userId)) {
         return removal(entity, record);
       }
       const scrubbed = scrub(entity, record);

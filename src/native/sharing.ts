@@ -15,4 +15,8 @@ export const sharing: Sharing = {
     await copyFile(toPath(uri), copy);
     await Share.open({url: toUri(copy), type: mimeType, failOnCancel: false});
   },
+
+  async shareText(text) {
+    await Share.open({message: text, failOnCancel: false});
+  },
 };

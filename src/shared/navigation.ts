@@ -22,10 +22,15 @@ export type Routes = {
   Cards: {counted?: boolean} | undefined;
   CardApplication: {id?: string} | undefined;
 
-  Users: undefined;
+  Users: {counted?: boolean} | undefined;
   User: {id: string};
+  AddUser: undefined;
+  EditUser: {id: string};
   DeletionRequests: undefined;
+  DeletionRequest: {id: string};
   Profile: undefined;
+  ChangePassword: undefined;
+  DataDeletion: undefined;
 
   Sync: undefined;
 };

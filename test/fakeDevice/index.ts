@@ -25,6 +25,7 @@ export function createFakePhone(server: Server, randomId: () => string = randomU
     /** What is on the signature pad. */
     drawing: null as Drawing | null,
     shared: [] as {fileName: string; bytes: Buffer}[],
+    sharedTexts: [] as string[],
     setConnected(isConnected: boolean) {
       phone.isConnected = isConnected;
       watchers.forEach(watcher => watcher(isConnected));
@@ -80,6 +81,9 @@ export function createFakePhone(server: Server, randomId: () => string = randomU
     sharing: {
       async shareFile({uri, fileName}) {
         phone.shared.push({fileName, bytes: disk.bytesAt(uri)});
+      },
+      async shareText(text) {
+        phone.sharedTexts.push(text);
       },
     },
     camera: {

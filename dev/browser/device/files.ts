@@ -63,4 +63,6 @@ export const sharing: Sharing = {
     link.click();
     URL.revokeObjectURL(link.href);
   },
+
+  shareText: text => navigator.clipboard.writeText(text),
 };

@@ -43,9 +43,14 @@ export const isErased = (user: User) => user.email === null;
 
 const isActiveAdmin = (user: Pick<User, 'role' | 'active'>) => user.role === 'admin' && user.active;
 
+/** True when no user other than `userId` is an active administrator. */
+export function isLastAdmin(userId: string, users: readonly User[]): boolean {
+  return !users.some(user => user.id !== userId && isActiveAdmin(user));
+}
+
 export async function hasOtherAdmin(userId: string, facts: Facts): Promise<boolean> {
   const admins = await facts.find('users', {role: 'admin', active: true});
-  return admins.some(admin => admin.id !== userId);
+  return !isLastAdmin(userId, admins);
 }
 
 function eventOf(before: User | undefined, after: User): HistoryEvent {

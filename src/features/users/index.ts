@@ -1,1 +1,3 @@
+export {AdminTasks} from './components/AdminTasks';
+
 export const userScreens = {};

@@ -48,4 +48,6 @@ export interface Transfers {
 export interface Sharing {
   /** Opens the share sheet. Cancelling it resolves too. */
   shareFile(file: {uri: FileUri; fileName: string; mimeType: string}): Promise<void>;
+  /** Opens the share sheet with plain text. Also resolves on cancellation. */
+  shareText(text: string): Promise<void>;
 }

@@ -9,6 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type {z} from 'zod';
+import {Unreachable} from '../../services/api';
 import {failureText, problemText, translateProblem} from './failures';
 
 /**
@@ -43,21 +44,29 @@ export function ruleResolver<Values extends FieldValues, Output>(
   };
 }
 
-/** Shows why a save failed: under the fields at fault, or else at the top of the `Form`. */
+/**
+ * Shows a submit `error` under the invalid fields, or else as the form's root error.
+ * `offlineMessage` replaces the generic message for an unreachable server.
+ */
 export function showFailure<Values extends FieldValues>(
   form: Pick<UseFormReturn<Values>, 'getValues' | 'setError'>,
   error: unknown,
+  offlineMessage?: string,
 ): void {
-  const refused = Object.entries((error instanceof Refusal && error.body.fields) || {});
-  const onForm = refused.filter(([name]) => get(form.getValues(), name) !== undefined);
-  onForm.forEach(([name, message], index) =>
+  if (error instanceof Unreachable && offlineMessage) {
+    form.setError('root', {message: offlineMessage});
+    return;
+  }
+  const fieldErrors = Object.entries((error instanceof Refusal && error.body.fields) || {});
+  const formErrors = fieldErrors.filter(([name]) => get(form.getValues(), name) !== undefined);
+  formErrors.forEach(([name, message], index) =>
     form.setError(
       name as FieldPath<Values>,
       {message: translateProblem(message)},
       {shouldFocus: index === 0},
     ),
   );
-  if (onForm.length === 0) {
+  if (formErrors.length === 0) {
     form.setError('root', {message: failureText(error)});
   }
 }

@@ -76,6 +76,8 @@ export function TextBox({
           accessibilityHint={error ?? hint}
           secureTextEntry={isSecret && !isRevealed}
           placeholderTextColor={colors.secondary}
+          // Keeps the keyboard open while focus moves to the next input.
+          submitBehavior={props.enterKeyHint === 'next' ? 'submit' : undefined}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);

@@ -16,8 +16,11 @@ interface ScreenProps extends ScreenHeaderProps {
   /** Replaces the white header with this content on the header colour. */
   header?: ReactNode;
   hideBanner?: boolean;
-  /** A `fixed` body has no margins and doesn't scroll: it is for a `List`, a viewer or a pad. */
-  body?: 'scroll' | 'centered' | 'fixed';
+  /**
+   * A `fixed` body has no margins and doesn't scroll: it is for a `List`, a viewer or a pad.
+   * A `cover` is centred on the header colour.
+   */
+  body?: 'scroll' | 'centered' | 'cover' | 'fixed';
   /** An `ActionBar`, which stays above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -36,6 +39,7 @@ export function Screen({
   const banner = useContext(BannerContext);
   const {top, left, right} = useSafeAreaInsets();
   const bottom = useBottomInset();
+  const isCover = body === 'cover';
 
   // Edge to edge, Android no longer resizes for the keyboard, so both platforms take padding.
   // The keyboard covers the home bar, and the offset takes back the room left for that.
@@ -44,7 +48,11 @@ export function Screen({
       role="main"
       behavior="padding"
       keyboardVerticalOffset={-bottom}
-      style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
+      style={[
+        styles.screen,
+        isCover && styles.brandHeader,
+        {paddingLeft: left, paddingRight: right},
+      ]}>
       <View
         style={[
           {paddingTop: top},
@@ -57,10 +65,10 @@ export function Screen({
         {body === 'fixed' ? (
           children
         ) : (
-          <ScrollBody centered={body === 'centered'}>{children}</ScrollBody>
+          <ScrollBody centered={isCover || body === 'centered'}>{children}</ScrollBody>
         )}
         <WhileInFront>
-          <StatusBar barStyle={header || isDark ? 'light-content' : 'dark-content'} />
+          <StatusBar barStyle={header || isCover || isDark ? 'light-content' : 'dark-content'} />
           <ToastOutlet />
         </WhileInFront>
       </View>

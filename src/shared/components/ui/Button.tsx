@@ -19,6 +19,8 @@ interface ButtonProps extends Action {
   /** `danger` offers something that can't be undone; `destructive` confirms it. */
   variant?: keyof typeof LABEL_TONES;
   disabled?: boolean;
+  /** Shows the spinner for an action started elsewhere, such as by the keyboard's submit key. */
+  busy?: boolean;
   /** For when the visible label needs its surroundings to make sense. */
   'aria-label'?: string;
 }
@@ -32,19 +34,21 @@ export function Button({
   onPress,
   variant = 'primary',
   disabled,
+  busy,
   'aria-label': spokenLabel = label,
 }: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
   const isInRow = useContext(InButtonRow);
-  const {press, isBusy, isLocked} = useGuardedPress(onPress);
+  const {press, isBusy: isPressPending, isLocked} = useGuardedPress(onPress);
+  const isBusy = busy || isPressPending;
   const tone = disabled ? 'secondary' : LABEL_TONES[variant];
   return (
     <Pressable
       role="button"
       aria-label={spokenLabel}
       aria-busy={isBusy}
-      disabled={disabled || isLocked}
+      disabled={disabled || isBusy || isLocked}
       onPress={press}
       style={({pressed}) => [
         styles.button,
