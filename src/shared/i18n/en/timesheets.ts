@@ -1,3 +1,42 @@
 export const timesheets = {
   title: 'Timesheets',
+  timesheet: 'Timesheet',
+  hours: '{{hours}} h',
+  totalHours: 'Total hours',
+  entryCount_one: '{{count}} entry',
+  entryCount_other: '{{count}} entries',
+  chart: 'Hours per day: {{workedDays}} of {{dayCount}} days have hours, at most {{maxHours}}',
+  reference: 'Reference',
+  revision: 'Revision {{revision}}',
+  steps: {period: 'Period', entries: 'Entries', signatures: 'Signatures', pdf: 'PDF'},
+  status: {
+    draft: 'Draft',
+    returned: 'Returned',
+    prepared: 'Prepared',
+    approved: 'Approved',
+    customer_signed: 'Signed',
+    void: 'Void',
+  },
+  turn: {
+    mine: {
+      prepared_by: 'Waiting for you to sign',
+      approved_by: 'Waiting for you to approve',
+      customer: 'Waiting for you to hand it to the customer',
+    },
+    other: {
+      prepared_by: 'Waiting for {{owner}} to sign',
+      approved_by: 'Waiting for a manager to approve',
+      customer: 'Waiting for the customer to sign',
+    },
+  },
+  list: {
+    search: 'Search reference, project or client',
+    filter: 'Status',
+    filters: {all: 'All', mine: 'Waiting for me', awaiting: 'Awaiting signature'},
+    add: 'Add timesheet',
+    emptyTitle: 'No timesheets yet',
+    emptyText: 'A timesheet turns submitted daily reports into a signed PDF for the client.',
+    waitingTitle: 'Timesheets to sign',
+    seeAll: 'See all',
+  },
 } as const;

@@ -1,0 +1,75 @@
+import {TIMESHEET_STATUSES} from '@leadline/domain';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Button, Chips, OldProjectsNote, Screen, SearchField} from '../../../shared/components';
+import {useAppNavigation, useParams} from '../../../shared/navigation';
+import {selectUnloadedProjects, useActor, useAppSelector} from '../../../store';
+import {TimesheetList} from '../components/TimesheetList';
+import {useBillableProjects} from '../hooks/useBillableProjects';
+import {useSortedTimesheets} from '../hooks/useTimesheets';
+import {matchesFilter, searchTimesheets, type TimesheetFilter} from '../listing';
+
+const TURN_FILTERS = ['all', 'mine', 'awaiting'] as const;
+
+export function TimesheetsScreen() {
+  const {t} = useTranslation(['timesheets', 'common']);
+  const {counted} = useParams<'Timesheets'>();
+  const navigation = useAppNavigation();
+  const actor = useActor();
+  const allSheets = useSortedTimesheets();
+  const canAdd = useBillableProjects().length > 0;
+  const unloadedProjects = useAppSelector(selectUnloadedProjects);
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState<TimesheetFilter>(counted ? 'awaiting' : 'all');
+
+  const sheets = useMemo(
+    () => searchTimesheets(allSheets, query).filter(sheet => matchesFilter(sheet, filter, actor)),
+    [allSheets, query, filter, actor],
+  );
+  const unloadedIds = useMemo(() => unloadedProjects.map(({id}) => id), [unloadedProjects]);
+  const isSearching = query.trim() !== '';
+  const includesArchive = isSearching || filter === 'customer_signed' || filter === 'void';
+  const filterOptions = [
+    ...TURN_FILTERS.map(value => ({value, label: t(`list.filters.${value}`)})),
+    ...TIMESHEET_STATUSES.map(value => ({value, label: t(`status.${value}`)})),
+  ];
+
+  function clearFilters() {
+    setQuery('');
+    setFilter('all');
+  }
+
+  return (
+    <Screen
+      title={t('title')}
+      body="fixed"
+      headerAction={
+        canAdd && (
+          <Button
+            icon="plus"
+            label={t('common:add')}
+            aria-label={t('list.add')}
+            onPress={() => navigation.navigate('Timesheet')}
+          />
+        )
+      }>
+      <TimesheetList
+        sheets={sheets}
+        isFiltered={isSearching || filter !== 'all'}
+        onClearFilters={clearFilters}
+        header={
+          <>
+            <SearchField label={t('list.search')} value={query} onChange={setQuery} />
+            <Chips
+              label={t('list.filter')}
+              options={filterOptions}
+              value={filter}
+              onChange={setFilter}
+            />
+            {includesArchive && <OldProjectsNote projectIds={unloadedIds} />}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
