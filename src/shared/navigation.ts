@@ -14,6 +14,9 @@ export type Routes = {
 
   Expenses: {counted?: boolean} | undefined;
   Expense: {id?: string; projectId?: string} | undefined;
+  ExpenseReview: {ids: string[]; initialId?: string};
+  ExpenseBulkApproval: {ids: string[]};
+  ReceiptViewer: {receiptKeys: string[]; initialIndex: number};
 
   Timesheets: {counted?: boolean} | undefined;
   Timesheet: {id?: string; projectId?: string} | undefined;

@@ -1,1 +1,6 @@
-export const expenseScreens = {};
+import {ExpensesScreen} from './screens/ExpensesScreen';
+
+export {ProjectExpenses} from './components/list/ProjectExpenses';
+export {useCountedExpenses} from './hooks/useCountedExpenses';
+
+export const expenseScreens = {Expenses: ExpensesScreen};

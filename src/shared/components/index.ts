@@ -14,6 +14,7 @@ export {ActionBar} from './layout/ActionBar';
 export {Column} from './layout/Column';
 export {List} from './layout/List';
 export {BannerContext, Screen} from './layout/Screen';
+export {ScrollBody} from './layout/ScrollBody';
 
 export {DeliveryNote} from './records/DeliveryNote';
 export {OldProjectsNote} from './records/OldProjectsNote';

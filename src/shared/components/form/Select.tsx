@@ -32,7 +32,7 @@ export function Select<Value extends string>({
 
   const chosen = options.find(option => option.value === value);
   const face = {
-    chosen: chosen?.label,
+    chosen: chosen?.shortLabel ?? chosen?.label,
     placeholder: placeholder ?? t('form.choose'),
     icon: 'chevron-down',
   } as const;

@@ -3,6 +3,8 @@ import type {IconName} from './Icon';
 export interface Option<Value extends string = string> {
   value: Value;
   label: string;
+  /** Replaces `label` in a closed `Select` that is too narrow for it. */
+  shortLabel?: string;
 }
 
 /** What every control that picks one of several options takes. */

@@ -1,0 +1,87 @@
+import {
+  decimalsOf,
+  formatMoney,
+  latestDateAt,
+  type Expense,
+  type ExpenseStatus,
+  type Project,
+} from '@leadline/domain';
+import {i18n} from '../../shared/i18n';
+import {searchMatcher} from '../../shared/utils';
+
+/** An empty string disables that filter. */
+export interface ExpenseFilters {
+  status: ExpenseStatus | '';
+  projectId: string;
+  userId: string;
+  /** `YYYY-MM` */
+  month: string;
+  query: string;
+}
+
+export const EMPTY_FILTERS: ExpenseFilters = {
+  status: '',
+  projectId: '',
+  userId: '',
+  month: '',
+  query: '',
+};
+
+export const getMonth = (date: string) => date.slice(0, 7);
+
+/** Returns the amount as displayed, and without grouping with either decimal mark. */
+function getAmountSearchTerms(expense: Expense): string[] {
+  const plainAmount = expense.amount.toFixed(decimalsOf(expense.currency));
+  return [formatMoney(expense), plainAmount, plainAmount.replace('.', ',')];
+}
+
+export function filterExpenses(
+  expenses: readonly Expense[],
+  {status, projectId, userId, month, query}: ExpenseFilters,
+  getUserName: (userId: string) => string,
+): Expense[] {
+  const filteredExpenses = expenses.filter(
+    expense =>
+      (!status || expense.status === status) &&
+      (!projectId || expense.projectId === projectId) &&
+      (!userId || expense.userId === userId) &&
+      (!month || getMonth(expense.date) === month),
+  );
+  if (!query.trim()) {
+    return filteredExpenses;
+  }
+  const matchesQuery = searchMatcher(query);
+  const categoryLabels = i18n.t('category', {ns: 'expenses', returnObjects: true});
+  return filteredExpenses.filter(expense =>
+    matchesQuery(
+      expense.description,
+      expense.projectCode,
+      categoryLabels[expense.category],
+      getUserName(expense.userId),
+      ...getAmountSearchTerms(expense),
+    ),
+  );
+}
+
+/**
+ * Returns the projects whose archived expenses may match `filters`. An archived expense is
+ * approved, and is dated no later than `horizon`.
+ */
+export function findMissingProjects(
+  unloadedProjects: readonly Project[],
+  {status, projectId, month}: ExpenseFilters,
+  horizon: string | null,
+): Project[] {
+  const excludesApproved = status !== '' && status !== 'approved';
+  if (!horizon || excludesApproved || month > getMonth(latestDateAt(horizon))) {
+    return [];
+  }
+  return unloadedProjects.filter(project => !projectId || project.id === projectId);
+}
+
+/** Whether `filters` name the project, or a month in which it ran. */
+export function isProjectTargeted(project: Project, {projectId, month}: ExpenseFilters): boolean {
+  const hadStarted = getMonth(project.startDate) <= month;
+  const hadClosed = project.closedAt !== null && getMonth(project.closedAt) < month;
+  return project.id === projectId || (hadStarted && !hadClosed);
+}

@@ -1,0 +1,55 @@
+import type {Project} from '@leadline/domain';
+import {eachMonthOfInterval} from 'date-fns/eachMonthOfInterval';
+import {lightFormat} from 'date-fns/lightFormat';
+import {parseISO} from 'date-fns/parseISO';
+import sortBy from 'lodash/sortBy';
+import {useMemo} from 'react';
+import type {Option} from '../../../shared/components';
+import {useNames} from '../../../shared/hooks/useNames';
+import {formatMonth, joinFacts} from '../../../shared/utils';
+import {selectUnloadedProjects, useAppSelector, useTable} from '../../../store';
+import {getMonth} from '../filters';
+import {selectExpenses} from '../selectors';
+
+function listProjectMonths({startDate, closedAt}: Project): string[] {
+  const interval = {start: parseISO(startDate), end: parseISO(closedAt ?? startDate)};
+  return eachMonthOfInterval(interval).map(month => lightFormat(month, 'yyyy-MM'));
+}
+
+/** The projects, users and months that have expenses, on the device or in the server's archive. */
+export function useFilterOptions(): Record<'projects' | 'users' | 'months', Option[]> {
+  const expenses = useAppSelector(selectExpenses);
+  const unloadedProjects = useAppSelector(selectUnloadedProjects);
+  const projectsById = useTable('projects');
+  const getUserName = useNames();
+
+  const projects = useMemo(() => {
+    const codesById = new Map(expenses.map(({projectId, projectCode}) => [projectId, projectCode]));
+    unloadedProjects.forEach(({id, code}) => codesById.set(id, code));
+    const options = [...codesById].map(([id, storedCode]) => {
+      const code = projectsById[id]?.code ?? storedCode;
+      return {value: id, label: joinFacts(code, projectsById[id]?.name), shortLabel: code};
+    });
+    return sortBy(options, 'label');
+  }, [expenses, unloadedProjects, projectsById]);
+
+  const users = useMemo(() => {
+    const userIds = new Set(expenses.map(({userId}) => userId));
+    return [...userIds]
+      .map(id => ({value: id, label: getUserName(id)}))
+      .sort((first, second) => first.label.localeCompare(second.label));
+  }, [expenses, getUserName]);
+
+  const months = useMemo(() => {
+    const uniqueMonths = new Set([
+      ...expenses.map(({date}) => getMonth(date)),
+      ...unloadedProjects.flatMap(listProjectMonths),
+    ]);
+    return [...uniqueMonths]
+      .sort()
+      .reverse()
+      .map(month => ({value: month, label: formatMonth(month)}));
+  }, [expenses, unloadedProjects]);
+
+  return {projects, users, months};
+}
