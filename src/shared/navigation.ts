@@ -10,7 +10,8 @@ export type Routes = {
   ProjectEditor: {id?: string} | undefined;
 
   Reports: {counted?: boolean} | undefined;
-  Report: {id?: string; projectId?: string; date?: string} | undefined;
+  /** `isMerged`: the unsaved values of report `id` include text typed for a duplicate of it. */
+  Report: {id?: string; projectId?: string; date?: string; isMerged?: boolean} | undefined;
 
   Expenses: {counted?: boolean} | undefined;
   Expense: {id?: string; projectId?: string} | undefined;

@@ -1,1 +1,8 @@
-export const reportScreens = {};
+import {ReportScreen} from './screens/ReportScreen';
+import {ReportsScreen} from './screens/ReportsScreen';
+
+export {ProjectReports} from './components/ProjectReports';
+export {useCountedReports} from './hooks/useCountedReports';
+export {selectOwnReports, selectUnsavedNewReport} from './selectors';
+
+export const reportScreens = {Reports: ReportsScreen, Report: ReportScreen};

@@ -17,6 +17,9 @@ export const formatDate = formatAs('d MMM yyyy');
 /** "Thu 7 Jan" */
 export const formatWeekday = formatAs('EEE d MMM');
 
+/** "Thu 7 Jan 2027" */
+export const formatFullDate = formatAs('EEE d MMM yyyy');
+
 /** "January 2027", also from `YYYY-MM`. */
 export const formatMonth = formatAs('MMMM yyyy');
 

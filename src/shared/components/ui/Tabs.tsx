@@ -39,7 +39,6 @@ const useStyles = themedStyles(colors =>
       flexGrow: 1,
       minHeight: Size.touch,
       justifyContent: 'center',
-      paddingHorizontal: Spacing.xs,
       borderRadius: Radius.card,
       borderWidth: Spacing.xs,
       borderColor: colors.neutralTint,

@@ -1,0 +1,77 @@
+import {canDelete, type Report} from '@leadline/domain';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDialogs, useToast} from '../../../shared/components';
+import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useDevice} from '../../../shared/hooks/useDevice';
+import {useRefusalErrors} from '../../../shared/hooks/useRefusalErrors';
+import {useWorkProjects} from '../../../shared/hooks/useWorkProjects';
+import {useAppNavigation, useParams} from '../../../shared/navigation';
+import {showFailure, today} from '../../../shared/utils';
+import {useActor, useWorkspace} from '../../../store';
+import {buildEmptyValues, buildFormValues, type ReportInput, type SaveStatus} from '../reportForm';
+import {useDuplicateReport} from './useDuplicateReport';
+import {useReportForm} from './useReportForm';
+
+/** Edits `report`. When it is undefined, or is deleted elsewhere meanwhile, a save creates one. */
+export function useReportEditor(report: Report | undefined) {
+  const {t} = useTranslation('reports');
+  const params = useParams<'Report'>();
+  const navigation = useAppNavigation();
+  const workspace = useWorkspace();
+  const actor = useActor();
+  const dialogs = useDialogs();
+  const showToast = useToast();
+  const attempt = useAttempt();
+  const {crypto} = useDevice();
+  const {likeliest: defaultProject} = useWorkProjects();
+
+  const [newId] = useState(() => crypto.randomId());
+  const [initialVersion] = useState(report?.version);
+  const [defaultValues] = useState(() => {
+    const projectId = params.projectId ?? defaultProject?.id ?? '';
+    const date = params.date ?? today();
+    return report ? buildFormValues(report) : buildEmptyValues({projectId, date});
+  });
+  const id = report?.id ?? newId;
+  const reportForm = useReportForm(params.id, defaultValues);
+  const duplicate = useDuplicateReport(reportForm, id, !report);
+  useRefusalErrors(reportForm.form, 'reports', id);
+
+  async function closeEditor(toastText: string) {
+    showToast(toastText);
+    await reportForm.closeForm(() => navigation.goBack());
+  }
+
+  async function storeReport(input: ReportInput, status: SaveStatus) {
+    try {
+      await workspace.save('reports', {...input, id, authorId: actor.id, version: initialVersion});
+    } catch (error) {
+      showFailure(reportForm.form, error);
+      return;
+    }
+    await closeEditor(t(`editor.saved.${status}`));
+  }
+
+  function saveReport(status: SaveStatus) {
+    if (duplicate) {
+      return duplicate.openReport();
+    }
+    return reportForm.submitForm(status, input => storeReport(input, status));
+  }
+
+  async function deleteDraft() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('editor.delete.title'),
+      message: t('editor.delete.message'),
+      confirmLabel: t('editor.delete.confirm'),
+      destructive: true,
+    });
+    if (isConfirmed && (await attempt(() => workspace.deleteDraft('reports', id)))) {
+      await closeEditor(t('editor.delete.done'));
+    }
+  }
+
+  const isDeletable = !!report && canDelete(actor, 'reports', report);
+  return {reportForm, duplicate, isDeletable, saveReport, deleteDraft};
+}

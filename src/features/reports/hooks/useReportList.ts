@@ -1,0 +1,47 @@
+import {useDeferredValue, useMemo, useState} from 'react';
+import {
+  selectUnloadedProjects,
+  useActor,
+  useAppSelector,
+  useRecords,
+  useTable,
+} from '../../../store';
+import {
+  COUNTED_VIEW,
+  filterReports,
+  searchReports,
+  sortReports,
+  type ReportView,
+} from '../reportList';
+
+export function useReportList(isCounted: boolean) {
+  const actor = useActor();
+  const allReports = useRecords('reports');
+  const projects = useTable('projects');
+  const users = useTable('users');
+  const unloadedProjects = useAppSelector(selectUnloadedProjects);
+  const [view, setView] = useState<ReportView>(isCounted ? COUNTED_VIEW : 'all');
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+
+  const reportsInView = useMemo(
+    () => sortReports(filterReports(allReports, view, actor)),
+    [allReports, view, actor],
+  );
+  const reports = useMemo(
+    () => searchReports(reportsInView, deferredQuery, {projects, users}),
+    [reportsInView, deferredQuery, projects, users],
+  );
+  const unloadedProjectIds = useMemo(() => {
+    // Only submitted reports stay on the server, so these two views are always complete.
+    const isViewComplete = view === 'ownDrafts' || view === 'reopened';
+    return isViewComplete ? [] : unloadedProjects.map(project => project.id);
+  }, [unloadedProjects, view]);
+
+  function clearFilters() {
+    setView('all');
+    setQuery('');
+  }
+
+  return {reports, unloadedProjectIds, view, setView, query, setQuery, clearFilters};
+}
