@@ -7,7 +7,7 @@ import * as field from '../values/fields';
 import {amountProblem} from '../values/money';
 import {plainDigits} from '../values/typed';
 import {put, type Change} from '../writing/change';
-import {nextVersion, pick, requireOwnName, wrongStep, type Write} from '../writing/write';
+import {isStale, nextVersion, pick, requireOwnName, wrongStep, type Write} from '../writing/write';
 import {hasOtherAdmin} from './user';
 
 export const CARD_TYPES = ['credit', 'petrol'] as const;
@@ -127,7 +127,7 @@ function cancel(write: CardWrite, current: CardApplication): Change[] {
   return [put('card-applications', cancelled, 'status_changed')];
 }
 
-async function process(write: CardWrite): Promise<Change[]> {
+async function processApplication(write: CardWrite): Promise<Change[]> {
   const {actor, current, facts} = write;
   const {status, last4, adminNote} = write.input;
   if (!current || actor.role !== 'admin') {
@@ -136,7 +136,8 @@ async function process(write: CardWrite): Promise<Change[]> {
   if (!canProcessApplication(actor, current, await hasOtherAdmin(actor.id, facts))) {
     throw forbidden('own_application');
   }
-  if (!CARD_STEPS[current.status].includes(status)) {
+  // A step with a stale `baseVersion` would decide on a limit that the administrator never read.
+  if (isStale(write) || !CARD_STEPS[current.status].includes(status)) {
     throw wrongStep(write);
   }
   if (status === 'issued' && !last4) {
@@ -149,7 +150,7 @@ async function process(write: CardWrite): Promise<Change[]> {
 export async function judgeCardApplication(write: CardWrite): Promise<Change[]> {
   const {actor, input, current} = write;
   if (input.status !== 'submitted' && input.status !== 'cancelled') {
-    return process(write);
+    return processApplication(write);
   }
   if (current && current.userId !== actor.id) {
     throw forbidden('not_owner');

@@ -95,6 +95,18 @@ describe('card applications', () => {
     expect(await owner.find(application)).toMatchObject({...step, requestedLimit: 2000});
   });
 
+  test('a step is refused when the application changed after the administrator read it', async () => {
+    const original = await applicationAt('submitted');
+    const edited = await owner.save(original, {requestedLimit: 90000});
+
+    const response = await attempt(admin, original, {
+      ...stepTo('under_review'),
+      updatedAt: '9000-01-01T00:00:00.000Z',
+    });
+
+    expect(response).toMatchObject(conflictWith(edited));
+  });
+
   test('a late cancellation does not undo an issued card', async () => {
     const approved = await applicationAt('approved');
     const issued = await admin.save(approved, stepTo('issued'));
