@@ -24,7 +24,8 @@ export type Routes = {
   SignedCopy: {noticeId: string};
 
   Cards: {counted?: boolean} | undefined;
-  CardApplication: {id?: string} | undefined;
+  CardApplication: {id: string};
+  CardApplicationEditor: {id?: string} | undefined;
 
   Users: {counted?: boolean} | undefined;
   User: {id: string};
@@ -37,6 +38,7 @@ export type Routes = {
   DataDeletion: undefined;
 
   Sync: undefined;
+  SyncNotice: {id: string};
 };
 
 export const useAppNavigation = () => useNavigation<NativeStackNavigationProp<Routes>>();

@@ -1,3 +1,4 @@
+export {AmountField} from './form/AmountField';
 export {CheckListField, ChoiceField, SelectField} from './form/choiceFields';
 export {DateField} from './form/DateField';
 export {FieldFrame} from './form/FieldFrame';
