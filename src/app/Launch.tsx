@@ -1,5 +1,5 @@
 import {useEffect, useMemo, useSyncExternalStore} from 'react';
-import {AccessGate, SignInScreen} from '../features/auth';
+import {SignInScreen} from '../features/auth';
 import {useDevice} from '../shared/hooks/useDevice';
 import {createLauncher, LauncherContext} from '../store';
 import {RootNavigator} from './navigation/RootNavigator';
@@ -31,9 +31,7 @@ export function Launch() {
       )}
       {phase.name === 'signedIn' && (
         <WorkspaceProvider workspace={phase.workspace}>
-          <AccessGate>
-            <RootNavigator />
-          </AccessGate>
+          <RootNavigator />
         </WorkspaceProvider>
       )}
     </LauncherContext>

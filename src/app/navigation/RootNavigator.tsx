@@ -1,9 +1,13 @@
 import {DarkTheme, DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
+import {AwaitingAccessScreen, RequiredPasswordChangeScreen} from '../../features/auth';
 import {SyncBannerProvider} from '../../features/sync';
+import {UnavailableScreen} from '../../shared/components';
+import {useAccount} from '../../store';
 import {useColors, useScheme} from '../../theme';
 import {RoleTabs} from './RoleTabs';
+import {canOpenRoute, type RouteName} from './routeAccess';
 import {SCREENS} from './screens';
 
 const Stack = createNativeStackNavigator();
@@ -17,16 +21,34 @@ function useNavigationTheme() {
   );
 }
 
+function RootScreen() {
+  const {role, mustChangePassword} = useAccount();
+  if (mustChangePassword) {
+    return <RequiredPasswordChangeScreen />;
+  }
+  return role === 'none' ? <AwaitingAccessScreen /> : <RoleTabs />;
+}
+
 /** Every screen can be pushed, so a tab's list also opens from Home with a filter of its own. */
 export function RootNavigator() {
+  const account = useAccount();
   return (
     <SyncBannerProvider>
       <NavigationContainer theme={useNavigationTheme()} documentTitle={{enabled: false}}>
         <Stack.Navigator screenOptions={{headerShown: false}}>
-          <Stack.Screen name="Tabs" component={RoleTabs} />
-          {Object.entries(SCREENS).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
+          <Stack.Screen name="Tabs" component={RootScreen} />
+          {Object.entries(SCREENS).map(([name, component]) => {
+            const isAllowed = canOpenRoute(account, name as RouteName);
+            return (
+              <Stack.Screen
+                key={name}
+                name={name}
+                component={isAllowed ? component : UnavailableScreen}
+                // A changed `navigationKey` closes this route and leaves the others open.
+                navigationKey={isAllowed ? 'allowed' : 'denied'}
+              />
+            );
+          })}
         </Stack.Navigator>
       </NavigationContainer>
     </SyncBannerProvider>

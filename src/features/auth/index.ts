@@ -1,4 +1,8 @@
-export {AccessGate} from './components/AccessGate';
+import {ChangePasswordScreen} from './screens/ChangePasswordScreen';
+
+export {SignOutButton} from './components/SignOutButton';
+export {AwaitingAccessScreen} from './screens/AwaitingAccessScreen';
+export {RequiredPasswordChangeScreen} from './screens/RequiredPasswordChangeScreen';
 export {SignInScreen} from './screens/SignInScreen';
 
-export const authScreens = {};
+export const authScreens = {ChangePassword: ChangePasswordScreen};

@@ -1,1 +1,4 @@
-export const profileScreens = {};
+import {DataDeletionScreen} from './screens/DataDeletionScreen';
+import {ProfileScreen} from './screens/ProfileScreen';
+
+export const profileScreens = {Profile: ProfileScreen, DataDeletion: DataDeletionScreen};

@@ -26,7 +26,6 @@ export const users = {
     email: 'Email',
     emailHint: 'They sign in with this. Leadline sends no email.',
     role: 'Role',
-    state: 'Account',
     lastSynced: 'Last synced',
     password: 'Password',
     createdAt: 'Added',
@@ -34,12 +33,14 @@ export const users = {
   detail: {
     title: 'Account',
     edit: 'Edit name and email',
-    neverSynced: 'Never synced',
+    neverSynced: 'Never',
     needsConnection: 'Needs a connection',
-    ownPassword: 'Chosen',
+    ownPassword: 'Their own',
     noOwnPassword: 'Not chosen yet',
     lastAdmin:
-      'You are the only administrator. Make someone else one before you change your role or deactivate this account.',
+      'This is the only administrator. Make someone else one before changing this role or deactivating the account.',
+    deletionRequested: 'They asked on {{date}} to have their data deleted.',
+    openRequest: 'Review the request',
     erased: 'This person’s data was erased at their request. The account cannot be used again.',
   },
   add: {
@@ -63,7 +64,9 @@ export const users = {
     title: 'Role for {{name}}',
     save: 'Save role',
     takesEffect: 'It takes effect when their phone next syncs.',
-    ownDemotion:
+    ownTitle: 'Stop being an administrator?',
+    ownConfirm: 'Change my role',
+    ownMessage:
       'You will no longer be able to manage users. Only another administrator can undo this.',
     done: 'Role saved',
     descriptions: {
@@ -74,19 +77,19 @@ export const users = {
     },
   },
   deactivate: {
-    label: 'Deactivate account',
+    label: 'Deactivate',
     title: 'Deactivate {{name}}?',
     message:
       'They are signed out at their next sync and cannot sign in. Their records stay. Work that their phone has not sent yet arrives only if you reactivate them.',
     ownMessage: 'You will be signed out. Only another administrator can let you back in.',
-    confirm: 'Deactivate',
+    confirm: 'Yes, deactivate',
     done: 'Account deactivated',
   },
   reactivate: {
-    label: 'Reactivate account',
+    label: 'Reactivate',
     title: 'Reactivate {{name}}?',
     message: 'They can sign in again with their password. Role: {{role}}.',
-    confirm: 'Reactivate',
+    confirm: 'Yes, reactivate',
     done: 'Account reactivated',
   },
   reset: {
@@ -94,7 +97,7 @@ export const users = {
     title: 'Reset the password of {{name}}?',
     message:
       'Their password stops working and every phone of theirs, a lost one too, is signed out when it next connects. You get a temporary password to pass on.',
-    confirm: 'Reset',
+    confirm: 'Yes, reset',
     needsConnection: 'Resetting a password needs a connection.',
   },
   temporaryPassword: {
@@ -102,6 +105,7 @@ export const users = {
     message: '{{name}} signs in as {{email}} with this password, and then chooses their own.',
     warning: 'It is shown only this once, and works for seven days.',
     share: 'Share',
+    shareFailed: 'Sharing did not work. Press and hold the password to copy it.',
     shareText:
       'Sign in to Leadline within seven days.\nEmail: {{email}}\nTemporary password: {{password}}',
   },
@@ -130,10 +134,10 @@ export const users = {
   },
   request: {
     title: 'Deletion request',
-    status: 'Status',
-    requestedAt: 'Requested',
-    completedAt: 'Completed',
+    erased:
+      'The personal data was erased on {{date}}. Submitted work and signed timesheets were kept.',
     recordsTitle: 'Records that will be deleted',
+    recordCount: '{{label}}: {{value}}',
     records: {
       reports: 'Draft reports',
       expenses: 'Draft and rejected expenses',
@@ -142,7 +146,7 @@ export const users = {
     },
     issuedCard:
       'They hold a card ending {{last4}}. Cancel it first: Leadline will keep no record of it.',
-    lastAdmin: 'You are the only administrator. Make someone else one first.',
+    lastAdmin: 'This is the only administrator. Make someone else one first.',
     erase: 'Erase personal data',
     confirmTitle: 'Erase the data of {{name}}?',
     confirmMessage: 'This cannot be undone.',

@@ -1,0 +1,29 @@
+import type {Account, Role} from '@leadline/domain';
+import type {Routes} from '../../shared/navigation';
+
+export type RouteName = keyof Routes;
+
+/** The only routes that role `none` can open. */
+const ACCOUNT_ROUTES: RouteName[] = ['Profile', 'ChangePassword', 'DataDeletion', 'Sync'];
+
+const REQUIRED_ROLES: Partial<Record<RouteName, Role>> = {
+  ProjectEditor: 'manager',
+  Users: 'admin',
+  User: 'admin',
+  AddUser: 'admin',
+  EditUser: 'admin',
+  DeletionRequests: 'admin',
+  DeletionRequest: 'admin',
+};
+
+/** Checks the account only. Each screen checks access to its own record. */
+export function canOpenRoute({role, mustChangePassword}: Account, routeName: RouteName): boolean {
+  if (mustChangePassword) {
+    return false;
+  }
+  if (role === 'none') {
+    return ACCOUNT_ROUTES.includes(routeName);
+  }
+  const requiredRole = REQUIRED_ROLES[routeName];
+  return requiredRole === undefined || requiredRole === role;
+}

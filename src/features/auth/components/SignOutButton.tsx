@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {Button, Callout, useDialogs} from '../../../shared/components';
+import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {selectChangeCounts, selectIsOnline, useAppSelector, useLauncher} from '../../../store';
+
+/** Always confirms, because signing in again requires a connection. */
+export function SignOutButton() {
+  const {t} = useTranslation('auth');
+  const dialogs = useDialogs();
+  const runAction = useAttempt();
+  const {signOut} = useLauncher();
+  const isOnline = useAppSelector(selectIsOnline);
+  const pendingCount = useAppSelector(selectChangeCounts).pending;
+  const hasPendingChanges = pendingCount > 0;
+
+  async function confirmSignOut() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('signOut.title'),
+      message: t(isOnline ? 'signOut.online' : 'signOut.offline'),
+      children: hasPendingChanges && (
+        <Callout
+          tone="waiting"
+          icon="cloud-upload-outline"
+          title={t('signOut.pending', {count: pendingCount})}
+          text={t('signOut.pendingText')}
+        />
+      ),
+      confirmLabel: t(hasPendingChanges ? 'signOut.confirmPending' : 'signOut.confirm'),
+      destructive: hasPendingChanges || !isOnline,
+    });
+    if (isConfirmed) {
+      await runAction(signOut);
+    }
+  }
+
+  return <Button variant="outline" label={t('signOut.label')} onPress={confirmSignOut} />;
+}

@@ -1,0 +1,64 @@
+import {isErased, type User} from '@leadline/domain';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {
+  ActionBar,
+  Button,
+  Form,
+  Screen,
+  UnavailableScreen,
+  useLeaveGuard,
+  useToast,
+} from '../../../shared/components';
+import {useAppNavigation, useParams} from '../../../shared/navigation';
+import {showFailure} from '../../../shared/utils';
+import {useRecord, useWorkspace} from '../../../store';
+import {IdentityFields} from '../components/IdentityFields';
+import {userResolver} from '../userForm';
+
+interface EditUserFormProps {
+  user: User;
+}
+
+function EditUserForm({user}: EditUserFormProps) {
+  const {t} = useTranslation(['users', 'common']);
+  const navigation = useAppNavigation();
+  const showToast = useToast();
+  const workspace = useWorkspace();
+  const [baseVersion] = useState(user.version);
+  const form = useForm({
+    defaultValues: {name: user.name, email: user.email ?? '', role: user.role},
+    resolver: userResolver,
+  });
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
+
+  const handleSubmit = form.handleSubmit(async ({name, email}) => {
+    try {
+      await workspace.save('users', {id: user.id, version: baseVersion, name, email});
+      showToast(t('edit.done'));
+      leaveScreen(navigation.goBack);
+    } catch (error) {
+      showFailure(form, error);
+    }
+  });
+
+  return (
+    <Screen
+      title={t('edit.title')}
+      footer={
+        <ActionBar>
+          <Button label={t('common:save')} onPress={handleSubmit} />
+        </ActionBar>
+      }>
+      <Form control={form.control}>
+        <IdentityFields form={form} />
+      </Form>
+    </Screen>
+  );
+}
+
+export function EditUserScreen() {
+  const user = useRecord('users', useParams<'EditUser'>().id);
+  return user && !isErased(user) ? <EditUserForm user={user} /> : <UnavailableScreen />;
+}
