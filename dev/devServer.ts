@@ -32,11 +32,11 @@ async function requireFreePort(port: number): Promise<void> {
   await once(probe.close(), 'close');
 }
 
-/** Serves the dev page, the app and the API on one port. Gives the address once the app is built. */
+/** Serves the dev page, the app and the API on one port. Returns its URL after the first build. */
 export async function startDevServer(port: number, api: MountedApi, chromiumPath: string) {
   await requireFreePort(port);
   const compiler = webpack(webpackConfig('development'));
-  const built = new Promise(resolve => compiler.hooks.done.tap('startDevServer', resolve));
+  const firstBuild = new Promise(resolve => compiler.hooks.done.tap('startDevServer', resolve));
   const server = new WebpackDevServer(
     {
       host: HOST,
@@ -44,12 +44,18 @@ export async function startDevServer(port: number, api: MountedApi, chromiumPath
       static: false,
       hot: false,
       compress: false,
-      client: {logging: 'warn', overlay: {errors: true, warnings: false, runtimeErrors: false}},
-      setupMiddlewares: bundle => [...bundle, pdfRoute(lazyBrowser(chromiumPath)), api.handle],
+      client: {
+        logging: 'warn',
+        overlay: {errors: true, warnings: false, runtimeErrors: false},
+        // Connects to the page's own host. The server rejects a socket whose Host (127.0.0.1 by
+        // default) differs from its Origin (localhost), which breaks live reload.
+        webSocketURL: 'auto://0.0.0.0:0/ws',
+      },
+      setupMiddlewares: middlewares => [...middlewares, pdfRoute(lazyBrowser(chromiumPath)), api.handle],
     },
     compiler,
   );
   await server.start();
-  await built;
+  await firstBuild;
   return `http://localhost:${(server.server!.address() as AddressInfo).port}`;
 }
