@@ -27,7 +27,8 @@ export interface Erasure {
   changeTo<E extends Entity>(entity: E, record: RecordOf<E>): Change | undefined;
 }
 
-interface Scrubbing extends ErasureSubject {
+interface Scrubbing extends Pick<ErasureSubject, 'sha256'> {
+  userId?: string;
   /** The redactor for a text of this person's. */
   redactorOf(ownerId?: string): Redact;
 }
@@ -100,6 +101,17 @@ const scrubbers: {[E in Entity]?: (record: RecordOf<E>, scrubbing: Scrubbing) =>
 const distinct = (values: (string | null | undefined)[]) => [
   ...new Set(values.flatMap(value => value ?? [])),
 ];
+
+/** Removes an already erased `identity` from a colleague's record. */
+export function scrubIdentity<E extends Entity>(
+  entity: E,
+  record: RecordOf<E>,
+  {identity, users, sha256}: Pick<ErasureSubject, 'users' | 'sha256'> & {identity: Identity},
+): RecordOf<E> {
+  const emails = identity.emails.filter(email => !users.some(user => user.email === email));
+  const {others} = redactorsFor({...identity, emails}, distinct(users.map(user => user.name)));
+  return scrubbers[entity]?.(record, {sha256, redactorOf: () => others}) ?? record;
+}
 
 /** Decides what completing a deletion request does to records. It stores nothing itself. */
 export function planErasure(subject: ErasureSubject): Erasure {

@@ -5,9 +5,10 @@ import {migrate} from './database/migrate';
 import type {Api} from './http/api';
 import {removeAbandonedFiles} from './media/attachments';
 import type {Settings} from './settings';
+import {removeExpiredTerms} from './writing/erasedTerms';
 import {withLedger} from './writing/ledger';
 
-const TIDY_EVERY_MS = 6 * 3_600_000;
+const CLEANUP_INTERVAL_MS = 6 * 3_600_000;
 
 export interface RunningServer {
   url: string;
@@ -15,13 +16,18 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-async function tidy(app: Api, db: Database): Promise<void> {
+async function removeExpiredData(app: Api, db: Database): Promise<void> {
   try {
     await removeExpiredSignIns(db);
+    await removeExpiredTerms(db);
     await withLedger(db, ledger => removeAbandonedFiles(ledger.db));
   } catch (err) {
-    app.log.error({err}, 'tidying failed');
+    app.log.error({err}, 'removing expired data failed');
   }
+}
+
+function throwListenError(error: Error): never {
+  throw new Error(`The server cannot listen (${error.message}). Check HOST and PORT.`);
 }
 
 /** Migrates the database and serves the API. */
@@ -29,25 +35,25 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   const {databaseUrl, firm, host, port} = settings;
   const db = connect(databaseUrl);
   const app = createApp(settings);
-  const tidying = setInterval(tidy, TIDY_EVERY_MS, app, db);
+  const cleanupTimer = setInterval(removeExpiredData, CLEANUP_INTERVAL_MS, app, db);
 
   async function close() {
-    clearInterval(tidying);
+    clearInterval(cleanupTimer);
     // Node closes only the connections that are idle now, and would wait out the others' keep-alive.
-    const closingIdle = setInterval(() => app.server.closeIdleConnections(), 100);
+    const idleConnectionTimer = setInterval(() => app.server.closeIdleConnections(), 100);
     await app.close();
-    clearInterval(closingIdle);
+    clearInterval(idleConnectionTimer);
     await db.destroy();
   }
 
   try {
     await migrate(db);
-    await tidy(app, db);
+    await removeExpiredData(app, db);
     await addRoutes(app, db, firm);
     if (!firm.name) {
       app.log.warn('FIRM_NAME is not set, so timesheets will name no firm');
     }
-    return {url: await app.listen({host, port}), close};
+    return {url: await app.listen({host, port}).catch(throwListenError), close};
   } catch (error) {
     await close();
     throw error;

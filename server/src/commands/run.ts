@@ -4,13 +4,10 @@ import {migrate} from '../database/migrate';
 import {readSettings} from '../settings';
 import {DatabaseError} from 'pg';
 
-function wordsFor(error: NodeJS.ErrnoException): string {
+function formatError(error: NodeJS.ErrnoException): string {
   if (error instanceof Refusal && error.body.fields) {
-    const faults = Object.entries(error.body.fields);
-    return faults.map(([option, message]) => `--${option}: ${message}`).join('\n');
-  }
-  if (error.syscall === 'listen') {
-    return `The server cannot listen (${error.message}). Check HOST and PORT.`;
+    const fieldErrors = Object.entries(error.body.fields);
+    return fieldErrors.map(([option, message]) => `--${option}: ${message}`).join('\n');
   }
   if (error instanceof DatabaseError || error instanceof AggregateError || error.syscall) {
     return `PostgreSQL cannot be used (${error.message || error.code}). Check DATABASE_URL.`;
@@ -20,7 +17,7 @@ function wordsFor(error: NodeJS.ErrnoException): string {
 
 /** Tells the operator what to put right, where a stack would only bury it. */
 export function explainFailure(error: Error): void {
-  console.error(wordsFor(error));
+  console.error(formatError(error));
   process.exitCode = 1;
 }
 

@@ -4,6 +4,7 @@ import {records} from './migrations/0001_records';
 import {sync} from './migrations/0002_sync';
 import {signIns} from './migrations/0003_sign_ins';
 import {media} from './migrations/0004_media';
+import {erasedTerms} from './migrations/0005_erased_terms';
 
 /** A released migration never changes: add another. */
 const MIGRATIONS = {
@@ -11,6 +12,7 @@ const MIGRATIONS = {
   '0002_sync': sync,
   '0003_sign_ins': signIns,
   '0004_media': media,
+  '0005_erased_terms': erasedTerms,
 };
 
 const migrations = Object.fromEntries(

@@ -1,4 +1,4 @@
-import type {Account, Entity, HistoryEntry, Signature} from '@leadline/domain';
+import type {Account, Entity, HistoryEntry, Signature, TermDigest} from '@leadline/domain';
 import type {Generated} from 'kysely';
 
 /** Milliseconds since 1970, from the clock. No two changes share one. */
@@ -31,6 +31,7 @@ export interface Schema {
   tombstones: OfRecord &
     StoredAudience & {stamp: Stamp; projectId: string | null; cause: 'deleted' | 'moved'};
   replays: {fingerprint: string; stamp: Stamp; wonConflict: boolean};
+  erasedTerms: TermDigest & {expiresAt: string};
 
   passwords: {userId: string; hash: string; expiresAt: string | null};
   signIns: {id: Generated<string>; userId: string};

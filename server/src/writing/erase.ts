@@ -6,9 +6,10 @@ import {sha256} from '../hashing';
 import {removeUnusedFiles} from '../media/attachments';
 import {selectRecords} from '../records/tables';
 import type {Author} from './entry';
+import {storeErasedTerms} from './erasedTerms';
 import type {Ledger} from './ledger';
 
-const RECORDS_AT_ONCE = 50;
+const BATCH_SIZE = 50;
 
 const historyOf = (db: Database, entity: Entity, ids: string[]) =>
   db
@@ -70,17 +71,18 @@ async function eraseAccess(db: Database, userId: string, {identity}: Erasure) {
   await db.deleteFrom('passwordTries').where(isAnyOf('emailHash', emailHashes)).execute();
 }
 
-export async function erase(ledger: Ledger, userId: string, author: Author): Promise<void> {
+export async function eraseUser(ledger: Ledger, userId: string, author: Author): Promise<void> {
   const {db} = ledger;
   await ledger.flush();
   const erasure = await plan(ledger, userId, author.at);
   await eraseAccess(db, userId, erasure);
+  await storeErasedTerms(db, erasure);
 
   for (const {entity, ids} of await candidates(db, userId, erasure)) {
     while (ids.length > 0) {
-      const some = ids.splice(0, RECORDS_AT_ONCE);
-      await scrubHistory(db, erasure, entity, some);
-      const records = await ledger.facts.getMany(entity, some);
+      const batchIds = ids.splice(0, BATCH_SIZE);
+      await scrubHistory(db, erasure, entity, batchIds);
+      const records = await ledger.facts.getMany(entity, batchIds);
       const changes = records.flatMap(record => erasure.changeTo(entity, record) ?? []);
       await ledger.add(changes, author);
       await ledger.flush();

@@ -1,4 +1,4 @@
-import type {Change} from '@leadline/domain';
+import type {Change, TermDigest} from '@leadline/domain';
 import {sql} from 'kysely';
 import {inTransaction, type Database} from '../database/connect';
 import {insertAll, together} from '../database/fragments';
@@ -16,6 +16,7 @@ export class Ledger {
   facts: PendingFacts;
   private entries: Entry[] = [];
   private replays = new Map<string, Replay>();
+  private erasedTerms?: Promise<TermDigest[]>;
 
   constructor(
     readonly db: Database,
@@ -47,6 +48,12 @@ export class Ledger {
     return (await this.facts.rows('replays', {fingerprint}))[0];
   }
 
+  /** Cached until the next flush, since an erasure in this transaction adds terms. */
+  async loadErasedTerms(): Promise<TermDigest[]> {
+    this.erasedTerms ??= this.db.selectFrom('erasedTerms').selectAll().execute();
+    return this.erasedTerms;
+  }
+
   async flush(): Promise<void> {
     const {db, clock, entries, replays} = this;
     if (entries.length + replays.size > 0) {
@@ -59,6 +66,7 @@ export class Ledger {
     }
     this.entries = [];
     this.replays = new Map();
+    this.erasedTerms = undefined;
     this.facts = pendingFacts(storedFacts(db));
   }
 }

@@ -4,6 +4,7 @@ import {
   judgeDelete,
   judgeWrite,
   latestDateAt,
+  redactVerdict,
   Refusal,
   viewOf,
   type Account,
@@ -18,7 +19,7 @@ import {
 import {requireActive, requireOwnPassword} from '../accounts/caller';
 import {sha256} from '../hashing';
 import {versionsOf} from '../records/history';
-import {erase} from './erase';
+import {eraseUser} from './erase';
 import type {Ledger} from './ledger';
 
 export interface Write {
@@ -80,7 +81,9 @@ async function decidePut(ledger: Ledger, write: Write, context: WriteContext): P
   if (reply) {
     return {changes: [], reply};
   }
-  const {changes, record, replaced} = await judgeWrite(entity, id, body, context);
+  const verdict = await judgeWrite(entity, id, body, context);
+  const erasedTerms = await ledger.loadErasedTerms();
+  const {changes, record, replaced} = await redactVerdict(entity, verdict, erasedTerms, context);
   return {changes, fingerprint, reply: replyWith(context.actor, entity, record, replaced)};
 }
 
@@ -112,7 +115,7 @@ export async function applyWrite(ledger: Ledger, write: Write, occasion: Occasio
   }
   for (const change of changes) {
     if (change.op === 'put' && change.event === 'erased' && 'requestedAt' in change.record) {
-      await erase(ledger, change.record.userId, author);
+      await eraseUser(ledger, change.record.userId, author);
     }
   }
   return reply;
