@@ -1,4 +1,4 @@
-import {CamelCasePlugin, CompiledQuery, Kysely, PostgresDialect} from 'kysely';
+import {CamelCasePlugin, Kysely, PostgresDialect} from 'kysely';
 import {Pool, TypeOverrides, types} from 'pg';
 import type {Schema} from './schema';
 
@@ -6,7 +6,7 @@ import type {Schema} from './schema';
 export type Database = Kysely<Schema>;
 
 // The last keeps a frozen process from holding the clock, and with it every write, for ever.
-const SESSION = `
+const SESSION_SETTINGS = `
   set time zone 'UTC';
   set datestyle = iso;
   set jit = off;
@@ -23,6 +23,9 @@ function recordTypes() {
   return overrides;
 }
 
+/** A lost connection also rejects its query. An `error` event with no handler ends the process. */
+const ignoreError = () => {};
+
 export function connect(databaseUrl: string): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
@@ -31,18 +34,16 @@ export function connect(databaseUrl: string): Database {
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
     types: recordTypes(),
+    // Not Kysely's `onCreateConnection`, which never releases a client whose setup query fails.
+    async onConnect(client) {
+      client.on('error', ignoreError);
+      await client.query(SESSION_SETTINGS);
+    },
   });
-  // A cut connection fails its own query and leaves the pool. Unheard, it would end the process.
-  const carryOn = () => {};
-  pool.on('error', carryOn).on('connect', client => client.on('error', carryOn));
+  pool.on('error', ignoreError);
 
   return new Kysely<Schema>({
-    dialect: new PostgresDialect({
-      pool,
-      async onCreateConnection(connection) {
-        await connection.executeQuery(CompiledQuery.raw(SESSION));
-      },
-    }),
+    dialect: new PostgresDialect({pool}),
     plugins: [new CamelCasePlugin({maintainNestedObjectKeys: true})],
   });
 }
