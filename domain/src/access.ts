@@ -1,6 +1,7 @@
 import type {Role, User} from './entities/user';
 import type {Entity, RecordOf} from './records';
 import {forbidden} from './refusal';
+import type {HistoryEvent} from './writing/change';
 
 /** Who is asking, with the projects that they are assigned to. */
 export interface Actor {
@@ -82,6 +83,18 @@ export function isInAudience(
 
 export function canSee<E extends Entity>(actor: Actor, entity: E, record: RecordOf<E>): boolean {
   return isInAudience(actor, entity, audienceOf(entity, record));
+}
+
+/** Password events are private to the account's owner and administrators. */
+export function canSeeHistoryEntry<E extends Entity>(
+  actor: Actor,
+  entity: E,
+  {event, record}: {event: HistoryEvent; record: RecordOf<E>},
+): boolean {
+  if (event === 'password_reset' || event === 'password_changed') {
+    return actor.role === 'admin' || actor.id === record.id;
+  }
+  return canSee(actor, entity, record);
 }
 
 /** The part of a visible record that this actor is shown: colleagues' accounts are cut short. */

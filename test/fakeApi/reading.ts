@@ -1,5 +1,6 @@
 import {
   canSee,
+  canSeeHistoryEntry,
   closedBefore,
   findVisible,
   isInAudience,
@@ -67,7 +68,7 @@ export async function readHistory(db: Database, actor: Actor, entity: Entity, id
   }
   const entries = db
     .historyOf(entity, id)
-    .filter(({record}) => canSee(actor, entity, record))
+    .filter(entry => canSeeHistoryEntry(actor, entity, entry))
     .map(entry => ({...entry, record: viewOf(actor, entity, entry.record)}));
   return {entries};
 }

@@ -1,5 +1,5 @@
 import {
-  canSee,
+  canSeeHistoryEntry,
   findVisible,
   notFound,
   viewOf,
@@ -28,7 +28,7 @@ export async function readHistory(
     .orderBy('stamp')
     .execute();
   return entries
-    .filter(entry => canSee(actor, entity, entry.record))
+    .filter(entry => canSeeHistoryEntry(actor, entity, entry))
     .map(entry => ({
       ...entry,
       record: viewOf(actor, entity, entry.record),

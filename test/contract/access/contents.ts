@@ -121,6 +121,18 @@ describe('what each caller is shown', () => {
       }
     });
 
+    test('only its person and administrators see the password events of an account', async () => {
+      const shownTo = [];
+      for (const [name, caller] of Object.entries(CALLERS)) {
+        const {entries = []} = await get(caller, `${pathOf(owner)}/history`);
+        if (entries.some(({event}) => event.startsWith('password'))) {
+          shownTo.push(name);
+        }
+      }
+
+      expect(shownTo).toEqual(['owner', 'admin']);
+    });
+
     test('a colleague’s history of a report leaves out its drafts', async () => {
       const path = `${pathOf(stored['reopened report'])}/history`;
       const statuses = async caller =>

@@ -8,7 +8,7 @@ const NAMES = Object.keys(CALLERS);
 
 const fitsInBatch = route => !/^POST|^GET \/(health|activity|media)/.test(route);
 
-async function statusesOf(route, what, send) {
+async function collectStatuses(route, what, send) {
   const statuses = {};
   let call;
   let clock;
@@ -23,6 +23,10 @@ async function statusesOf(route, what, send) {
     if (status >= 400) {
       expect({name, shown: 'record' in body}).toEqual({name, shown: status === 409});
       expect(body.code === 'deactivated').toBe(name === 'deactivated');
+    }
+    if (status === 409) {
+      const visibleRecords = await caller.list(route.split('/')[1]);
+      expect(visibleRecords).toContainEqual(body.record);
     }
     if (!route.startsWith('GET') && (await syncClock()) !== clock) {
       statuses[name] = status < 400 ? status : `${status}, yet something was stored`;
@@ -41,7 +45,7 @@ describe('the access table', () => {
     test.each(rows)('%s %s', async (route, what, ...statuses) => {
       const expected = Object.fromEntries(NAMES.map((name, column) => [name, statuses[column]]));
 
-      expect(await statusesOf(route, what, send)).toEqual(expected);
+      expect(await collectStatuses(route, what, send)).toEqual(expected);
     });
   });
 
