@@ -8,6 +8,9 @@ import {inspectFile} from '../media/inspect';
 
 const KNOWN_TYPES: string[] = Object.values(MEDIA_TYPES);
 
+/** The file limit, plus room for the multipart boundaries, headers and other fields. */
+const MAX_UPLOAD_BYTES = Limits.fileBytes + 64 * 1024;
+
 function refuseUpload(error: FastifyError): never {
   if (error.code === 'FST_REQ_FILE_TOO_LARGE') {
     throw new Refusal(413, 'file_too_large');
@@ -17,10 +20,13 @@ function refuseUpload(error: FastifyError): never {
   throw isOurs ? error : new Refusal(400, 'malformed');
 }
 
-/** An upload waits in a temporary file, so a slow one costs neither memory nor anyone's turn. */
+/** Streams to a temporary file, so that a slow upload holds no memory or database connection. */
 async function receiveFile(request: FastifyRequest) {
   if (!request.isMultipart()) {
     throw new Refusal(415, 'malformed');
+  }
+  if (Number(request.headers['content-length']) > MAX_UPLOAD_BYTES) {
+    throw new Refusal(413, 'file_too_large');
   }
   const {files} = await request.saveRequestFiles().catch(refuseUpload);
   const upload = files.find(file => file.fieldname === 'file');
