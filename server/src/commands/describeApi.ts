@@ -15,10 +15,15 @@ const refusalSchema = z.object({
   epoch: z.string().optional(),
 });
 
+const errorResponse = {
+  description: 'An error',
+  content: {'application/json': {schema: refusalSchema}},
+};
+
 /** Prints the OpenAPI description of the routes. They never run, so no database is reached. */
 async function describeApi(): Promise<void> {
-  const named = {...recordSchemas, account: accountSchema, refusal: refusalSchema};
-  for (const [id, schema] of Object.entries(named)) {
+  const namedSchemas = {...recordSchemas, account: accountSchema, refusal: refusalSchema};
+  for (const [id, schema] of Object.entries(namedSchemas)) {
     z.globalRegistry.add(schema, {id});
   }
   const app = createApp({logLevel: 'silent', trustProxy: undefined});
@@ -30,14 +35,14 @@ async function describeApi(): Promise<void> {
     },
     transform(route) {
       const security = route.route.config?.openTo === 'anyone' ? [] : [{accessToken: []}];
-      const response = {...(route.schema.response as object), '4xx': refusalSchema};
+      const response = {...(route.schema.response as object), default: errorResponse};
       return jsonSchemaTransform({...route, schema: {...route.schema, security, response}});
     },
     transformObject: jsonSchemaTransformObject,
   });
   await addRoutes(app, connect(''), {name: '', address: ''});
   await app.ready();
-  console.log(app.swagger({yaml: true}).trimEnd());
+  console.log(JSON.stringify(app.swagger(), null, 2));
 }
 
 void describeApi();

@@ -43,7 +43,7 @@ const params = z.object({id: field.id});
 const optionalKey = idempotencyKeySchema.optional();
 const inputs: Partial<Record<Entity, z.ZodType>> = inputSchemas;
 
-function entityRoutes(entity: Entity, {db, writes}: Services): CallRoute[] {
+function buildEntityRoutes(entity: Entity, {db, writes}: Services): CallRoute[] {
   const record = recordSchemas[entity];
   return [
     {
@@ -65,7 +65,7 @@ function entityRoutes(entity: Entity, {db, writes}: Services): CallRoute[] {
         params,
         headers: z.object({'idempotency-key': optionalKey}),
         body: inputs[entity] ?? z.unknown(),
-        response: {200: z.intersection(record, z.object({replaced: record.optional()}))},
+        response: {200: z.object({...record.shape, replaced: record.optional()})},
       },
       answer({caller, id, body, step, ...call}) {
         const idempotencyKey = parseOrRefuse(optionalKey, call.idempotencyKey);
@@ -102,7 +102,7 @@ export function callRoutes(services: Services): CallRoute[] {
     schema: {summary: 'Your account, and what a sync must know', response: {200: meSchema}},
     answer: ({caller}) => readMe(services.db, caller, services.firm),
   };
-  return [me, ...ENTITIES.flatMap(entity => entityRoutes(entity, services))];
+  return [me, ...ENTITIES.flatMap(entity => buildEntityRoutes(entity, services))];
 }
 
 export const statusOf = (body: unknown) => (body ? 200 : 204);
