@@ -1,6 +1,10 @@
-import type {Expense, ExpenseStatus} from '@leadline/domain';
+import {formatMoney, Refusal, type Expense, type ExpenseStatus} from '@leadline/domain';
 import {i18n} from '../../shared/i18n';
+import {failureText, formatDay, joinFacts} from '../../shared/utils';
 import type {Tone} from '../../theme';
+import type {Duplicate} from './duplicates';
+
+const t = i18n.getFixedT(null, 'expenses');
 
 export const STATUS_TONES: Record<ExpenseStatus, Tone> = {
   draft: 'neutral',
@@ -19,5 +23,32 @@ export function getExpenseTitle({description, category}: Expense): string {
   if (characters.length > MAX_TITLE_LENGTH) {
     return `${characters.slice(0, MAX_TITLE_LENGTH).join('')}…`;
   }
-  return characters.join('') || i18n.t(`category.${category}`, {ns: 'expenses'});
+  return characters.join('') || t(`category.${category}`);
+}
+
+export type GetUserName = (userId: string) => string;
+
+export function describeDuplicate({expense, match}: Duplicate, getUserName: GetUserName): string {
+  const summary = joinFacts(
+    getUserName(expense.userId),
+    formatDay(expense.date),
+    t(`status.${expense.status}`),
+  );
+  return t(`duplicate.${match}`, {title: getExpenseTitle(expense), summary});
+}
+
+/** Explains why a decision was not applied, given the `current` record that it conflicted with. */
+export function describeConflict(current: Expense, getUserName: GetUserName): string {
+  const {status, reviewerId} = current;
+  const title = getExpenseTitle(current);
+  if (reviewerId && (status === 'approved' || status === 'rejected')) {
+    const name = getUserName(reviewerId);
+    return t(`review.conflict.${status}`, {name, title, money: formatMoney(current)});
+  }
+  return t('review.conflict.changed', {title});
+}
+
+export function describeDecisionError(error: unknown, getUserName: GetUserName): string {
+  const current = error instanceof Refusal ? error.body.record : undefined;
+  return current ? describeConflict(current as Expense, getUserName) : failureText(error);
 }

@@ -4,6 +4,8 @@ import orderBy from 'lodash/orderBy';
 import {
   createStableSelector,
   selectActor,
+  selectNotices,
+  selectRecentCurrencies,
   selectRecords,
   selectTable,
   type RootState,
@@ -35,7 +37,35 @@ export const selectReviewQueue = createStableSelector(
     ),
 );
 
+export const selectReviewQueueById = createSelector(
+  [selectReviewQueue],
+  expenses => new Map(expenses.map(expense => [expense.id, expense])),
+);
+
+/** The user's decisions that the server refused with 409. `kept` is the server's record. */
+export const selectDecisionConflicts = createStableSelector([selectNotices], notices =>
+  notices.filter(
+    ({entity, kind, deed, kept}) =>
+      entity === 'expenses' &&
+      kind === 'lost' &&
+      kept &&
+      (deed === 'approved' || deed === 'rejected'),
+  ),
+);
+
 export const selectDuplicateIndex = createSelector([selectExpenses], buildDuplicateIndex);
+
+const MAX_PREFERRED_CURRENCIES = 5;
+
+/** The currencies last used on this device, then those of the user's latest expenses. */
+export const selectPreferredCurrencies = createStableSelector(
+  [selectRecentCurrencies, selectExpenses, selectActor],
+  (recentCurrencies, expenses, actor) => {
+    const ownExpenses = expenses.filter(expense => expense.userId === actor.id);
+    const codes = new Set([...recentCurrencies, ...ownExpenses.map(({currency}) => currency)]);
+    return [...codes].slice(0, MAX_PREFERRED_CURRENCIES);
+  },
+);
 
 export const selectArchiveHorizon = (state: RootState) => state.stored.cache.horizon;
 

@@ -70,6 +70,12 @@ export function outboxActions(
       await dropUnusedFiles();
     },
 
+    /** Deletes the files that a closed form had added, unless stored data refers to them. */
+    async releaseFiles(mediaKeys: string[]): Promise<void> {
+      media.release(mediaKeys);
+      await dropUnusedFiles();
+    },
+
     retry: (itemIds: string[]) => changeAndSync(() => [writesRetried(itemIds)]),
 
     /** Gives up a refused item, with what `withFollowers` says was built on it. */

@@ -7,6 +7,7 @@ import {useAppSelector} from '../../../store';
 import {ExpenseList} from '../components/list/ExpenseList';
 import {ExpenseTotals} from '../components/list/ExpenseTotals';
 import {FilterBar} from '../components/list/FilterBar';
+import {DecisionConflicts} from '../components/review/DecisionConflicts';
 import {EMPTY_FILTERS, type ExpenseFilters} from '../filters';
 import {useExpenseList} from '../hooks/useExpenseList';
 import {selectHasUnsavedExpense} from '../selectors';
@@ -64,6 +65,7 @@ export function ExpensesScreen() {
                 action={{label: t('list.resume'), onPress: openEditor}}
               />
             )}
+            <DecisionConflicts />
             <FilterBar filters={filters} onChange={setFilters} />
             <ExpenseTotals expenses={expenses} filters={deferredFilters} />
           </>

@@ -1,48 +1,73 @@
-import {formatAmount, readAmount} from '@leadline/domain';
+import {decimalsOf, formatAmount, readAmount} from '@leadline/domain';
+import type {ReactNode} from 'react';
 import type {FieldValues} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {problemText} from '../../utils';
 import {Button, ButtonRow} from '../ui/Button';
-import {Stack} from '../ui/Stack';
+import {Row, Stack} from '../ui/Stack';
+import type {FieldWords} from './FieldFrame';
 import {TextBox} from './TextBox';
 import {useField, type Binding} from './useField';
 
-interface AmountFieldProps<Values extends FieldValues, Output> extends Binding<Values, Output> {
-  label: string;
-  hint?: string;
+interface AmountFieldProps extends FieldWords {
   currency?: string;
+  autoFocus?: boolean;
+  /** Rendered beside the input, such as a currency picker. */
+  accessory?: ReactNode;
 }
 
-/** After validation refuses an ambiguous amount such as `1.250`, offers each of its readings. */
+/** Shows how typed text is parsed, and offers each interpretation when it is ambiguous. */
 export function AmountField<Values extends FieldValues, Output>({
   control,
   name,
-  label,
-  hint,
   currency,
-}: AmountFieldProps<Values, Output>) {
+  accessory,
+  hint,
+  ...inputProps
+}: Binding<Values, Output> & AmountFieldProps) {
+  const {t} = useTranslation('app');
   const {field, frame, inputRef} = useField({control, name});
-  const reading = readAmount(field.value, currency);
-  const readings = reading.ok ? undefined : reading.readings;
-  const choices = readings?.map(amount => formatAmount(amount, currency));
+  const text: string = field.value;
+  const result = readAmount(text, currency);
+  const candidates = result.ok ? [] : (result.readings ?? []);
+  const prefixCurrency = (amount: string) => (currency ? `${currency} ${amount}` : amount);
+
+  function getHint() {
+    if (candidates.length > 0) {
+      return problemText('amount_ambiguous');
+    }
+    if (result.ok && result.value !== Number(text)) {
+      return t('amount.reading', {amount: prefixCurrency(formatAmount(result.value, currency))});
+    }
+    return hint;
+  }
+
   return (
     <Stack gap="sm">
-      <TextBox
-        {...frame}
-        kind="decimal"
-        label={label}
-        hint={hint}
-        inputRef={inputRef}
-        value={field.value}
-        onChangeText={field.onChange}
-        onBlur={field.onBlur}
-      />
-      {!!frame.error && choices && (
+      <Row gap="sm" align="flex-start">
+        <Stack fill>
+          <TextBox
+            {...inputProps}
+            {...frame}
+            kind="decimal"
+            hint={getHint()}
+            inputRef={inputRef}
+            value={text}
+            onChangeText={field.onChange}
+            onBlur={field.onBlur}
+          />
+        </Stack>
+        {accessory}
+      </Row>
+      {candidates.length > 0 && (
         <ButtonRow>
-          {choices.map(choice => (
+          {candidates.map(amount => (
             <Button
-              key={choice}
+              key={amount}
               variant="outline"
-              label={choice}
-              onPress={() => field.onChange(choice)}
+              // Grouping or trailing zeros would make the label as ambiguous as the typed text.
+              label={prefixCurrency(String(amount))}
+              onPress={() => field.onChange(amount.toFixed(decimalsOf(currency)))}
             />
           ))}
         </ButtonRow>

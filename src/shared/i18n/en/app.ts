@@ -42,6 +42,9 @@ export const app = {
     missing_other: 'Records of {{count}} projects that closed over 90 days ago are not included.',
     load: 'Load them',
   },
+  amount: {
+    reading: 'Counts as {{amount}}',
+  },
   hours: {
     hint: 'For example 7.5 or 7:30',
     reading: 'Counts as {{hours}} h',

@@ -1,0 +1,90 @@
+import {canDelete, type Expense} from '@leadline/domain';
+import {useTranslation} from 'react-i18next';
+import {
+  ActionBar,
+  Button,
+  Callout,
+  EmptyState,
+  RefusalCallout,
+  Screen,
+} from '../../../../shared/components';
+import {useWorkProjects} from '../../../../shared/hooks/useWorkProjects';
+import {useActor} from '../../../../store';
+import {useExpenseEditor} from '../../hooks/useExpenseEditor';
+import {ExpenseHistory} from '../ExpenseHistory';
+import {RejectionCallout} from '../RejectionCallout';
+import {ExpenseFields} from './ExpenseFields';
+import {ReceiptCamera} from './ReceiptCamera';
+
+interface ExpenseEditorProps {
+  /** The version that the user opened. Undefined for a new expense. */
+  expense?: Expense;
+  projectId?: string;
+}
+
+export function ExpenseEditor({expense, projectId}: ExpenseEditorProps) {
+  const {t} = useTranslation(['expenses', 'common']);
+  const actor = useActor();
+  const hasOpenProject = useWorkProjects().projects.length > 0;
+  const editor = useExpenseEditor(expense, projectId);
+  const {form, receipts, camera} = editor;
+  const isRejected = expense?.status === 'rejected';
+
+  if (camera.status === 'open') {
+    return (
+      <ReceiptCamera
+        receipts={receipts}
+        onClose={camera.closeCamera}
+        onError={camera.handleCameraError}
+      />
+    );
+  }
+  if (!expense && !hasOpenProject && !form.formState.isDirty) {
+    return (
+      <Screen title={t('editor.newTitle')} body="centered">
+        <EmptyState icon="ferry" title={t('editor.noProject')} text={t('editor.noProjectText')} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      title={t(expense ? 'editor.editTitle' : 'editor.newTitle')}
+      subtitle={expense && t(`status.${expense.status}`)}
+      footer={
+        <ActionBar>
+          <Button
+            variant="outline"
+            label={t(isRejected ? 'common:save' : 'editor.saveDraft')}
+            disabled={receipts.isProcessing}
+            onPress={() => editor.saveExpense('draft')}
+          />
+          <Button
+            label={t(isRejected ? 'editor.resubmit' : 'editor.submit')}
+            disabled={receipts.isProcessing}
+            onPress={() => editor.saveExpense('submitted')}
+          />
+        </ActionBar>
+      }>
+      {expense && <RefusalCallout entity="expenses" id={expense.id} />}
+      {expense && <RejectionCallout expense={expense} />}
+      {editor.wasRestored && (
+        <Callout
+          icon="restore"
+          text={t('editor.restored')}
+          action={{label: t('editor.discardRestored'), onPress: editor.discardChanges}}
+        />
+      )}
+      <ExpenseFields control={form.control} expense={expense} receipts={receipts} camera={camera} />
+      {expense && <ExpenseHistory expenseId={expense.id} />}
+      {expense && canDelete(actor, 'expenses', expense) && (
+        <Button
+          variant="danger"
+          icon="trash-can-outline"
+          label={t('editor.delete')}
+          onPress={editor.deleteExpense}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import {useTranslation} from 'react-i18next';
+import {
+  Button,
+  ButtonRow,
+  Callout,
+  FieldFrame,
+  Stack,
+  useDialogs,
+  useField,
+} from '../../../../shared/components';
+import {useAttempt} from '../../../../shared/hooks/useAttempt';
+import {useDevice} from '../../../../shared/hooks/useDevice';
+import type {ExpenseForm} from '../../formValues';
+import type {ReceiptCameraState} from '../../hooks/useReceiptCamera';
+import type {Receipts} from '../../hooks/useReceipts';
+import {ReceiptTiles} from './ReceiptTiles';
+
+interface ReceiptsFieldProps {
+  control: ExpenseForm['control'];
+  receipts: Receipts;
+  camera: ReceiptCameraState;
+  isRequired: boolean;
+}
+
+function CameraAccessCallout({status}: Pick<ReceiptCameraState, 'status'>) {
+  const {t} = useTranslation('expenses');
+  const {camera} = useDevice();
+  const attempt = useAttempt();
+  if (status !== 'denied' && status !== 'unavailable') {
+    return null;
+  }
+  return (
+    <Callout
+      announce
+      tone="waiting"
+      icon="camera-off-outline"
+      text={t(`camera.${status}`)}
+      action={{label: t('camera.openSettings'), onPress: () => attempt(camera.openSettings)}}
+    />
+  );
+}
+
+export function ReceiptsField({control, receipts, camera, isRequired}: ReceiptsFieldProps) {
+  const {t} = useTranslation('expenses');
+  const dialogs = useDialogs();
+  const {frame} = useField({control, name: 'receiptKeys'});
+  const {receiptKeys, isFull, isProcessing, errorText} = receipts;
+
+  // The app may hold the only copy of the photo, and the paper may be gone.
+  async function confirmRemoval(receiptKey: string) {
+    const isConfirmed = await dialogs.confirm({
+      title: t('receipts.removeTitle'),
+      confirmLabel: t('receipts.removeConfirm'),
+      destructive: true,
+    });
+    if (isConfirmed) {
+      receipts.removeReceipt(receiptKey);
+    }
+  }
+
+  return (
+    <FieldFrame
+      ref={frame.ref}
+      label={t('field.receiptKeys')}
+      optional={!isRequired}
+      hint={isFull ? t('receipts.limitReached') : undefined}
+      error={isRequired ? frame.error : undefined}>
+      <Stack>
+        {receiptKeys.length > 0 && (
+          <ReceiptTiles receiptKeys={receiptKeys} tileWidth={80} onRemove={confirmRemoval} />
+        )}
+        {!isFull && (
+          <ButtonRow>
+            <Button
+              variant="outline"
+              icon="camera-outline"
+              label={t('receipts.add')}
+              disabled={isProcessing}
+              onPress={camera.openCamera}
+            />
+            <Button
+              variant="outline"
+              icon="image-outline"
+              label={t('receipts.library')}
+              busy={isProcessing}
+              onPress={receipts.pickPhotos}
+            />
+          </ButtonRow>
+        )}
+        <CameraAccessCallout status={camera.status} />
+        {!!errorText && <Callout tone="refused" icon="image-off-outline" text={errorText} />}
+      </Stack>
+    </FieldFrame>
+  );
+}

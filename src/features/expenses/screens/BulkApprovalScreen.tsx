@@ -1,0 +1,97 @@
+import type {Expense} from '@leadline/domain';
+import {useTranslation} from 'react-i18next';
+import {Pressable, StyleSheet} from 'react-native';
+import {ActionBar, Button, Card, Checkbox, Icon, List, Screen} from '../../../shared/components';
+import {useParams} from '../../../shared/navigation';
+import {Spacing, themedStyles} from '../../../theme';
+import {ExpenseSummary} from '../components/list/ExpenseSummary';
+import {useBulkApproval} from '../hooks/useBulkApproval';
+import {useExpenseSelection} from '../hooks/useExpenseSelection';
+
+interface SelectableExpenseProps {
+  expense: Expense;
+  isSelected: boolean;
+  onToggle(expense: Expense): void;
+}
+
+function SelectableExpense({expense, isSelected, onToggle}: SelectableExpenseProps) {
+  const styles = useStyles();
+  return (
+    <Pressable
+      role="checkbox"
+      aria-checked={isSelected}
+      onPress={() => onToggle(expense)}
+      style={({pressed}) => [styles.row, pressed && styles.pressed]}>
+      <Icon
+        name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        tone={isSelected ? 'action' : 'secondary'}
+        size={26}
+      />
+      <Card gap="sm" style={[styles.card, isSelected && styles.selectedCard]}>
+        <ExpenseSummary hideStatus expense={expense} />
+      </Card>
+    </Pressable>
+  );
+}
+
+export function BulkApprovalScreen() {
+  const {t} = useTranslation('expenses');
+  const {ids} = useParams<'ExpenseBulkApproval'>();
+  const selection = useExpenseSelection(ids);
+  const approveExpenses = useBulkApproval();
+  const {expenses, selectedExpenses, flaggedCount} = selection;
+  const count = selectedExpenses.length;
+
+  const selectAll = (
+    <Checkbox
+      label={t('bulk.selectAll')}
+      hint={flaggedCount > 0 ? t('bulk.flaggedExcluded', {count: flaggedCount}) : undefined}
+      checked={selection.isAllSelected}
+      onChange={selection.setAllSelected}
+    />
+  );
+
+  return (
+    <Screen
+      variant="modal"
+      title={t('bulk.title')}
+      subtitle={t('bulk.selected', {count, total: expenses.length})}
+      body="fixed"
+      footer={
+        <ActionBar note={count === 0 ? t('bulk.nothingSelected') : undefined}>
+          <Button
+            label={count > 0 ? t('bulk.approve', {count}) : t('review.approve')}
+            disabled={count === 0}
+            onPress={() => approveExpenses(selectedExpenses, selection.selectedFlaggedCount)}
+          />
+        </ActionBar>
+      }>
+      <List
+        items={expenses}
+        header={expenses.length > 0 && selectAll}
+        renderItem={expense => (
+          <SelectableExpense
+            expense={expense}
+            isSelected={selection.isSelected(expense)}
+            onToggle={selection.toggleExpense}
+          />
+        )}
+        empty={{
+          icon: 'check-all',
+          tone: 'done',
+          title: t('review.empty'),
+          text: t('review.emptyText'),
+        }}
+      />
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(colors =>
+  StyleSheet.create({
+    row: {flexDirection: 'row', alignItems: 'center', gap: Spacing.md},
+    pressed: {opacity: 0.7},
+    card: {flex: 1, padding: Spacing.md},
+    selectedCard: {backgroundColor: colors.actionTint},
+  }),
+);
