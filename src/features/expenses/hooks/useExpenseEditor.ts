@@ -6,6 +6,7 @@ import {useDialogs, useLeaveGuard, useToast} from '../../../shared/components';
 import {useAttempt} from '../../../shared/hooks/useAttempt';
 import {useFormDraft} from '../../../shared/hooks/useFormDraft';
 import {useNames} from '../../../shared/hooks/useNames';
+import {useRefusalErrors} from '../../../shared/hooks/useRefusalErrors';
 import {useAppNavigation} from '../../../shared/navigation';
 import {ruleResolver, showFailure} from '../../../shared/utils';
 import {useWorkspace} from '../../../store';
@@ -44,6 +45,7 @@ export function useExpenseEditor(expense?: Expense, requestedProjectId?: string)
     },
   });
   const formDraft = useFormDraft(getFormDraftKey(expense?.id), form, getReceiptKeys);
+  useRefusalErrors(form, 'expenses', initialValues.id);
   const receipts = useReceipts(form);
   const camera = useReceiptCamera();
   // While the camera is open, going back closes the camera and not the editor.
