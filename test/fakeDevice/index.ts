@@ -22,6 +22,8 @@ export function createFakePhone(server: Server, randomId: () => string = randomU
     cameraAccess: 'granted' as CameraAccess,
     /** What the user will choose from the library. */
     library: [] as Buffer[],
+    /** The `YYYY-MM-DD` date that the date picker returns when it opens. Null leaves it open. */
+    pickedDate: null as string | null,
     /** What is on the signature pad. */
     drawing: null as Drawing | null,
     shared: [] as {fileName: string; bytes: Buffer}[],
@@ -114,7 +116,14 @@ export function createFakePhone(server: Server, randomId: () => string = randomU
       }),
       Viewer: () => null,
     },
-    DatePicker: () => null,
+    DatePicker({onPick}) {
+      useEffect(() => {
+        if (phone.pickedDate) {
+          onPick(phone.pickedDate);
+        }
+      }, [onPick]);
+      return null;
+    },
     SignatureCanvas({ref}) {
       useImperativeHandle(ref, () => ({
         clear() {

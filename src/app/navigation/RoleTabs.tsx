@@ -1,22 +1,27 @@
-import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, UnavailableScreen, type IconName} from '../../shared/components';
 import {useIsWide} from '../../shared/hooks/useIsWide';
 import {useAccount} from '../../store';
-import {Fonts, Spacing, Typography, useColors} from '../../theme';
+import {Fonts, Typography, useColors} from '../../theme';
 import {SCREENS, TAB_ICONS, tabsFor} from './screens';
+import {TabBar} from './TabBar';
 
 const BAR_HEIGHT = 60;
+const RAIL_WIDTH = 220;
+
+/** At 320 px an item leaves its label 54 px, which would truncate "Timesheets". */
+const LABEL_WIDTH = 64;
 
 const Tab = createBottomTabNavigator();
 
-const iconFor =
-  (name: IconName) =>
-  ({focused}: {focused: boolean}) => (
-    <Icon name={name} size={24} tone={focused ? 'action' : 'secondary'} />
-  );
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+function renderIcon(name: IconName, isFocused: boolean) {
+  return <Icon name={name} size={24} tone={isFocused ? 'action' : 'secondary'} />;
+}
 
 /** A bar on a phone, and a rail on a wide screen. */
 export function RoleTabs() {
@@ -24,9 +29,10 @@ export function RoleTabs() {
   const {role} = useAccount();
   const colors = useColors();
   const isWide = useIsWide();
-  const {bottom} = useSafeAreaInsets();
+  const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarPosition: isWide ? 'left' : 'bottom',
@@ -34,7 +40,9 @@ export function RoleTabs() {
         tabBarActiveTintColor: colors.action,
         tabBarInactiveTintColor: colors.secondary,
         tabBarActiveBackgroundColor: isWide ? colors.actionTint : undefined,
-        tabBarStyle: isWide ? styles.rail : {height: BAR_HEIGHT + bottom},
+        tabBarStyle: isWide
+          ? {minWidth: RAIL_WIDTH + insets.left}
+          : {height: BAR_HEIGHT + insets.bottom},
         tabBarLabelStyle: isWide ? Typography.strong : styles.label,
         tabBarAllowFontScaling: isWide,
       }}>
@@ -46,7 +54,7 @@ export function RoleTabs() {
           options={{
             title: t(`tabs.${name}`),
             tabBarAccessibilityLabel: t(`tabs.${name}`),
-            tabBarIcon: iconFor(TAB_ICONS[name]),
+            tabBarIcon: ({focused}) => renderIcon(TAB_ICONS[name], focused),
           }}
         />
       ))}
@@ -55,7 +63,12 @@ export function RoleTabs() {
 }
 
 const styles = StyleSheet.create({
-  rail: {width: 220, minWidth: 220, paddingTop: Spacing.lg},
-  // "Timesheets" must fit a fifth of the narrowest phone.
-  label: {fontFamily: Fonts.semiBold, fontSize: 11, lineHeight: 16, maxWidth: 80, flexShrink: 0},
+  label: {
+    fontFamily: Fonts.semiBold,
+    fontSize: 11,
+    lineHeight: 16,
+    width: LABEL_WIDTH,
+    maxWidth: LABEL_WIDTH,
+    flexShrink: 0,
+  },
 });

@@ -1,6 +1,6 @@
 import {canEditReport, type Actor, type Report, type Tables} from '@leadline/domain';
 import orderBy from 'lodash/orderBy';
-import {searchMatcher} from '../../shared/utils';
+import {createSearchIndex} from '../../shared/utils';
 
 export const REPORT_VIEWS = ['all', 'ownDrafts', 'submitted', 'reopened', 'late'] as const;
 
@@ -29,20 +29,15 @@ export function sortReports(reports: readonly Report[]): Report[] {
   return orderBy(reports, ['date', 'projectCode', 'authorId'], ['desc', 'asc', 'asc']);
 }
 
-export function searchReports(
+export function createReportSearch(
   reports: readonly Report[],
-  query: string,
   {projects, users}: Pick<Tables, 'projects' | 'users'>,
-): Report[] {
-  const matchesQuery = searchMatcher(query);
-  return reports.filter(report => {
-    const project = projects[report.projectId];
-    return matchesQuery(
-      project?.code ?? report.projectCode,
-      project?.name,
-      users[report.authorId]?.name,
-      report.workSummary,
-      report.description,
-    );
-  });
+) {
+  return createSearchIndex(reports, report => [
+    projects[report.projectId]?.code ?? report.projectCode,
+    projects[report.projectId]?.name,
+    users[report.authorId]?.name,
+    report.workSummary,
+    report.description,
+  ]);
 }

@@ -23,6 +23,7 @@ export {RefusalCallout} from './records/RefusalCallout';
 export {UnavailableScreen} from './records/UnavailableScreen';
 export {WhenLoaded} from './records/WhenLoaded';
 
+export {AddButton} from './ui/AddButton';
 export {Avatar} from './ui/Avatar';
 export {BarChart} from './ui/BarChart';
 export {Button, ButtonRow} from './ui/Button';

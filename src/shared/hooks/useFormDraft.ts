@@ -1,66 +1,79 @@
+import cloneDeep from 'lodash/cloneDeep';
+import isEqual from 'lodash/isEqual';
 import {useEffect, useRef, useState} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {AppState} from 'react-native';
 import {useWorkspace} from '../../store';
 
-const KEEP_EVERY_MS = 400;
+const WRITE_INTERVAL_MS = 400;
 
-const noFiles = () => [];
+const getNoMediaKeys = () => [];
 
 /**
- * Keeps what is typed into a form, and puts it back if the app is killed before a save. Call
- * `drop` once it is saved or discarded. `filesIn` names the media keys among the values, and must
- * keep its identity.
+ * Persists a form's unsaved values under `key`, and restores them if the app is killed before a
+ * save. Call `drop` once they are saved or discarded. `getMediaKeys` lists the media keys among the
+ * values, and must be referentially stable.
  */
 export function useFormDraft<Values extends FieldValues>(
   key: string,
   {reset, subscribe, getValues}: Pick<UseFormReturn<Values>, 'reset' | 'subscribe' | 'getValues'>,
-  filesIn: (values: Values) => string[] = noFiles,
+  getMediaKeys: (values: Values) => string[] = getNoMediaKeys,
 ) {
   const {store, keepFormDraft, dropFormDraft} = useWorkspace();
   const [wasRestored, setWasRestored] = useState(false);
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const writeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
-  function cancelKeep() {
-    clearTimeout(timer.current);
-    timer.current = undefined;
+  function cancelPendingWrite() {
+    clearTimeout(writeTimer.current);
+    writeTimer.current = undefined;
   }
 
   useEffect(() => {
-    const kept = store.getState().stored.forms.drafts[key];
-    if (kept) {
-      reset({...getValues(), ...(kept.values as Values)}, {keepDefaultValues: true});
+    const storedDraft = store.getState().stored.forms.drafts[key];
+    if (storedDraft) {
+      reset({...getValues(), ...(storedDraft.values as Values)}, {keepDefaultValues: true});
       setWasRestored(true);
     }
+    let currentDefaults: unknown;
 
-    function keepNow() {
-      if (timer.current !== undefined) {
-        cancelKeep();
-        // The form changes its values in place, and the store freezes what it is given.
-        const values: Values = JSON.parse(JSON.stringify(getValues()));
-        // Full storage is reported when the user saves.
-        keepFormDraft(key, {values, mediaKeys: filesIn(values)}).catch(() => {});
+    function flushPendingWrite() {
+      if (writeTimer.current === undefined) {
+        return;
       }
+      cancelPendingWrite();
+      // The form mutates its values, and the store freezes what it is given.
+      const values = cloneDeep(getValues());
+      // An unchanged form closes without a prompt, so a draft of it would restore stale defaults.
+      const write = isEqual(values, currentDefaults)
+        ? dropFormDraft(key)
+        : keepFormDraft(key, {values, mediaKeys: getMediaKeys(values)});
+      // A storage failure is reported when the user saves.
+      write.catch(() => {});
     }
 
     const unsubscribe = subscribe({
       formState: {values: true},
-      callback: ({name}) => name && (timer.current ??= setTimeout(keepNow, KEEP_EVERY_MS)),
+      callback({name, defaultValues}) {
+        currentDefaults = defaultValues;
+        if (name) {
+          writeTimer.current ??= setTimeout(flushPendingWrite, WRITE_INTERVAL_MS);
+        }
+      },
     });
-    const appState = AppState.addEventListener('change', keepNow);
+    const appStateSubscription = AppState.addEventListener('change', flushPendingWrite);
     return () => {
-      keepNow();
+      flushPendingWrite();
       unsubscribe();
-      appState.remove();
+      appStateSubscription.remove();
     };
-  }, [key, store, keepFormDraft, reset, subscribe, getValues, filesIn]);
+  }, [key, store, keepFormDraft, dropFormDraft, reset, subscribe, getValues, getMediaKeys]);
 
-  async function drop() {
-    cancelKeep();
+  async function dropDraft() {
+    cancelPendingWrite();
     setWasRestored(false);
-    // At worst the text is offered once more.
+    // If this fails, the values are restored once more.
     await dropFormDraft(key).catch(() => {});
   }
 
-  return {wasRestored, drop};
+  return {wasRestored, drop: dropDraft};
 }

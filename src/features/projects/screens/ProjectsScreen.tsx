@@ -1,6 +1,6 @@
 import {canEditProjects, PROJECT_STATUSES} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
-import {Button, Chips, List, Screen, SearchField, Stack} from '../../../shared/components';
+import {AddButton, Chips, List, Screen, SearchField, Stack} from '../../../shared/components';
 import {useAppNavigation, useParams} from '../../../shared/navigation';
 import {selectIsFirstLoad, useActor, useAppSelector, useWorkspace} from '../../../store';
 import {ProjectRow} from '../components/ProjectRow';
@@ -40,16 +40,7 @@ export function ProjectsScreen() {
     <Screen
       title={t('title')}
       body="fixed"
-      headerAction={
-        canCreate && (
-          <Button
-            icon="plus"
-            label={t('common:add')}
-            aria-label={t('list.add')}
-            onPress={openEditor}
-          />
-        )
-      }>
+      headerAction={canCreate && <AddButton label={t('list.add')} onPress={openEditor} />}>
       <List
         items={projects}
         renderItem={project => <ProjectRow project={project} />}

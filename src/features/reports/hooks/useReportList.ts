@@ -9,7 +9,7 @@ import {
 import {
   COUNTED_VIEW,
   filterReports,
-  searchReports,
+  createReportSearch,
   sortReports,
   type ReportView,
 } from '../reportList';
@@ -24,13 +24,13 @@ export function useReportList(isCounted: boolean) {
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query);
 
-  const reportsInView = useMemo(
-    () => sortReports(filterReports(allReports, view, actor)),
-    [allReports, view, actor],
+  const searchReports = useMemo(
+    () => createReportSearch(sortReports(allReports), {projects, users}),
+    [allReports, projects, users],
   );
   const reports = useMemo(
-    () => searchReports(reportsInView, deferredQuery, {projects, users}),
-    [reportsInView, deferredQuery, projects, users],
+    () => filterReports(searchReports(deferredQuery), view, actor),
+    [searchReports, deferredQuery, view, actor],
   );
   const unloadedProjectIds = useMemo(() => {
     // Only submitted reports stay on the server, so these two views are always complete.

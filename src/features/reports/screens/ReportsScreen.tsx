@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {
-  Button,
+  AddButton,
   Chips,
   List,
   OldProjectsNote,
@@ -43,16 +43,7 @@ export function ReportsScreen() {
     <Screen
       title={t('title')}
       body="fixed"
-      headerAction={
-        canAddReport && (
-          <Button
-            icon="plus"
-            label={t('common:add')}
-            aria-label={t('list.add')}
-            onPress={openEditor}
-          />
-        )
-      }>
+      headerAction={canAddReport && <AddButton label={t('list.add')} onPress={openEditor} />}>
       <List
         items={list.reports}
         renderItem={report => <ReportRow report={report} />}

@@ -1,8 +1,9 @@
 import {FlashList} from '@shopify/flash-list';
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Spacing} from '../../../theme';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {EmptyState, LoadingState, type EmptyStateProps} from '../ui/EmptyState';
 import {Column} from './Column';
 
@@ -52,17 +53,7 @@ export function List<Item extends {id: string}>({
   onRefresh,
   ...noRows
 }: ListProps<Item>) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refresh() {
-    setIsRefreshing(true);
-    try {
-      await onRefresh?.();
-    } finally {
-      setIsRefreshing(false);
-    }
-  }
-
+  const {isRefreshing, handleRefresh} = usePullToRefresh(onRefresh);
   return (
     <FlashList
       data={items}
@@ -71,7 +62,7 @@ export function List<Item extends {id: string}>({
       ListHeaderComponent={header ? <Column style={styles.row}>{header}</Column> : null}
       ListEmptyComponent={<NoRows {...noRows} />}
       refreshing={isRefreshing}
-      onRefresh={onRefresh && refresh}
+      onRefresh={onRefresh && handleRefresh}
       // Anchoring would hide a record just added at the top, and jump when a filter changes.
       maintainVisibleContentPosition={{disabled: true}}
       keyboardShouldPersistTaps="handled"
