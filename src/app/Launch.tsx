@@ -2,6 +2,7 @@ import {useEffect, useMemo, useSyncExternalStore} from 'react';
 import {SignInScreen} from '../features/auth';
 import {useDevice} from '../shared/hooks/useDevice';
 import {createLauncher, LauncherContext} from '../store';
+import {ErrorBoundary} from './ErrorBoundary';
 import {RootNavigator} from './navigation/RootNavigator';
 import {Overlays} from './providers/Overlays';
 import {WorkspaceProvider} from './providers/WorkspaceProvider';
@@ -22,18 +23,20 @@ export function Launch() {
 
   return (
     <LauncherContext value={launcher}>
-      {phase.name === 'loading' && <Splash />}
-      {phase.name === 'unreadable' && <UnreadableScreen onRetry={launcher.start} />}
-      {phase.name === 'signedOut' && (
-        <Overlays>
-          <SignInScreen reason={phase.reason} />
-        </Overlays>
-      )}
-      {phase.name === 'signedIn' && (
-        <WorkspaceProvider workspace={phase.workspace}>
-          <RootNavigator />
-        </WorkspaceProvider>
-      )}
+      <ErrorBoundary>
+        {phase.name === 'loading' && <Splash />}
+        {phase.name === 'unreadable' && <UnreadableScreen onRetry={launcher.start} />}
+        {phase.name === 'signedOut' && (
+          <Overlays>
+            <SignInScreen reason={phase.reason} />
+          </Overlays>
+        )}
+        {phase.name === 'signedIn' && (
+          <WorkspaceProvider workspace={phase.workspace}>
+            <RootNavigator />
+          </WorkspaceProvider>
+        )}
+      </ErrorBoundary>
     </LauncherContext>
   );
 }

@@ -1,0 +1,20 @@
+import {useTranslation} from 'react-i18next';
+import {Button, Card, Note, Text} from '../../../shared/components';
+import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {selectNotices, useAppSelector, useWorkspace} from '../../../store';
+
+/** Offers to resend every record that a restored server lacks. */
+export function MissingCard() {
+  const {t} = useTranslation('sync');
+  const {resendMissing} = useWorkspace();
+  const attempt = useAttempt();
+  const notices = useAppSelector(selectNotices);
+  const count = notices.filter(notice => notice.kind === 'missing').length;
+  return (
+    <Card>
+      <Text>{t('missing.text', {count})}</Text>
+      <Note icon="information-outline" text={t('missing.note')} />
+      <Button label={t('missing.resend', {count})} onPress={() => attempt(resendMissing)} />
+    </Card>
+  );
+}

@@ -1,0 +1,83 @@
+import {useTranslation} from 'react-i18next';
+import {Button, ButtonRow, Callout, Card, useDialogs, useToast} from '../../../shared/components';
+import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {reasonText} from '../../../shared/utils';
+import {useWorkspace, type OutboxItem} from '../../../store';
+import {useChangeProjectCode} from '../hooks/useChangeProjectCode';
+import {useOpenRecord} from '../hooks/useOpenRecord';
+import type {PendingChange} from '../pendingChanges';
+import {DiscardSummary} from './DiscardSummary';
+import {RecordHeading} from './RecordHeading';
+
+interface RefusedCardProps {
+  change: PendingChange;
+  refusedItem: OutboxItem;
+}
+
+export function RefusedCard({change, refusedItem}: RefusedCardProps) {
+  const {items, latestItem} = change;
+  const {t} = useTranslation(['sync', 'common']);
+  const workspace = useWorkspace();
+  const dialogs = useDialogs();
+  const attempt = useAttempt();
+  const showToast = useToast();
+  const openRecord = useOpenRecord(latestItem);
+  const changeProjectCode = useChangeProjectCode();
+  const {refusal} = refusedItem;
+  const needsNewCode = latestItem.entity === 'projects' && refusal?.code === 'code_taken';
+
+  async function discardChange() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('discard.title'),
+      children: <DiscardSummary refusedItem={refusedItem} />,
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.keep'),
+      destructive: true,
+    });
+    if (isConfirmed) {
+      await workspace.discard(refusedItem.id);
+      showToast(t('discard.done'));
+    }
+  }
+
+  return (
+    <Card>
+      <RecordHeading subject={latestItem} tone="refused" action={refusedItem.deed} />
+      {refusal && (
+        <Callout
+          tone="refused"
+          announce={false}
+          title={t('refused.title')}
+          text={reasonText(refusal)}
+        />
+      )}
+      {needsNewCode && (
+        <Button
+          label={t('projectCode.action')}
+          onPress={() =>
+            attempt(() => changeProjectCode(latestItem.record.id, latestItem.record.code))
+          }
+        />
+      )}
+      {openRecord && (
+        <Button
+          variant={needsNewCode ? 'outline' : 'primary'}
+          label={t('refused.fix')}
+          onPress={openRecord}
+        />
+      )}
+      <ButtonRow>
+        <Button
+          variant="danger"
+          label={t('discard.action')}
+          onPress={() => attempt(discardChange)}
+        />
+        <Button
+          variant="outline"
+          label={t('common:retry')}
+          onPress={() => attempt(() => workspace.retry(items.map(item => item.id)))}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}

@@ -1,0 +1,112 @@
+import {mediaKeysOf} from '@leadline/domain';
+import difference from 'lodash/difference';
+import {useMemo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDialogs, useToast} from '../../../shared/components';
+import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useDevice} from '../../../shared/hooks/useDevice';
+import {useAppNavigation} from '../../../shared/navigation';
+import {useRecord, useWorkspace, type Notice, type Subject} from '../../../store';
+import {compareVersions} from '../notices/compareVersions';
+import {buildMergeEdit, buildReapplyEdit} from '../notices/reapply';
+import {useCanSave} from './useCanSave';
+import {useRecordLookups} from './useRecordLookups';
+
+/** The kept record's current version, which may be newer than `notice.kept`. */
+function useKeptVersion({entity, record, kept}: Notice): Subject | undefined {
+  const current = useRecord(entity, (kept ?? record).id);
+  return useMemo(() => current && ({entity, record: current} as Subject), [entity, current]);
+}
+
+/** A notice's differences from the kept record, and the actions that resolve it. */
+export function useNotice(notice: Notice) {
+  const {t} = useTranslation('sync');
+  const navigation = useAppNavigation();
+  const dialogs = useDialogs();
+  const attempt = useAttempt();
+  const showToast = useToast();
+  const workspace = useWorkspace();
+  const lookups = useRecordLookups();
+  const {crypto} = useDevice();
+  const [newId] = useState(() => crypto.randomId());
+  const kept = useKeptVersion(notice);
+
+  const reapplyEdit = useMemo(() => buildReapplyEdit(notice, kept, newId), [notice, kept, newId]);
+  const mergeEdit = useMemo(() => {
+    const isReportPair = notice.entity === 'reports' && kept?.entity === 'reports';
+    return isReportPair ? buildMergeEdit(notice.record, kept.record) : undefined;
+  }, [notice, kept]);
+  const canReapply = useCanSave(notice.entity, reapplyEdit);
+  const canMerge = useCanSave('reports', mergeEdit);
+  const removeNotice = () => workspace.dismissNotices([notice.id]);
+
+  async function confirmReapply(): Promise<boolean> {
+    if (!kept) {
+      return true;
+    }
+    const result = {...kept, record: {...kept.record, ...reapplyEdit}} as Subject;
+    const labels = compareVersions(result, kept, lookups).map(({label}) => label);
+    return dialogs.confirm({
+      title: t('notice.reapply.title'),
+      message: t('notice.reapply.message', {fields: labels.join(', ')}),
+      confirmLabel: t('notice.reapply.confirm'),
+    });
+  }
+
+  async function reapplyVersion() {
+    if (!reapplyEdit || !(await confirmReapply())) {
+      return;
+    }
+    // The outbox uploads from local files, and a replaced version's receipts may not be local.
+    const addedKeys = difference(mediaKeysOf(notice.record), kept ? mediaKeysOf(kept.record) : []);
+    await Promise.all(addedKeys.map(key => workspace.openFile(key)));
+    await workspace.save(notice.entity, reapplyEdit);
+    await removeNotice();
+    showToast(t('notice.reapply.done'));
+    navigation.goBack();
+  }
+
+  async function mergeReports() {
+    if (!mergeEdit) {
+      return;
+    }
+    await workspace.save('reports', mergeEdit);
+    await removeNotice();
+    showToast(t('notice.merge.done'));
+    navigation.replace('Report', {id: mergeEdit.id});
+  }
+
+  async function confirmDismiss(): Promise<boolean> {
+    const {kind, signedCopy} = notice;
+    // The server's history keeps a replaced version.
+    const isOnlyCopy = !!signedCopy || kind === 'missing' || (kind === 'lost' && !!reapplyEdit);
+    if (!isOnlyCopy) {
+      return true;
+    }
+    return dialogs.confirm({
+      title: t(signedCopy ? 'notice.dismiss.signedTitle' : 'notice.dismiss.title'),
+      message: t(signedCopy ? 'notice.dismiss.signedMessage' : 'notice.dismiss.message'),
+      confirmLabel: t('notice.dismiss.confirm'),
+      cancelLabel: t('discard.keep'),
+      destructive: true,
+    });
+  }
+
+  async function dismissNotice() {
+    if (await confirmDismiss()) {
+      await removeNotice();
+      navigation.goBack();
+    }
+  }
+
+  return {
+    kept,
+    differences: useMemo(() => compareVersions(notice, kept, lookups), [notice, kept, lookups]),
+    canReapply,
+    canMerge,
+    isLocked: !!reapplyEdit && canReapply === false,
+    reapplyVersion: () => attempt(reapplyVersion),
+    mergeReports: () => attempt(mergeReports),
+    dismissNotice: () => attempt(dismissNotice),
+  };
+}
