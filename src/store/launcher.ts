@@ -105,7 +105,7 @@ export function createLauncher(device: Device, now: () => number = () => Date.no
         }
         const signIn = await requestSignIn(network, '/auth/login', credentials);
         await orStorageFailure(forgetSignIn());
-        await orStorageFailure(storeTokens(keychain, signIn, now()));
+        await storeTokens(keychain, signIn, now());
         await storedSession.write(newSession(signIn.user));
         await open();
       }),

@@ -9,7 +9,7 @@ import {
 } from '@leadline/domain';
 import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
-import {bearsOn, overlay} from './outbox/overlay';
+import {applyOverlay, bearsOn} from './outbox/overlay';
 import type {RootState} from './state';
 
 /** Keeps the last result when a new one is shallowly equal, so that screens do not redraw. */
@@ -32,20 +32,31 @@ export const selectIsOnline = (state: RootState) => state.link.isOnline;
 /** True until the first pull since signing in has finished. */
 export const selectIsFirstLoad = (state: RootState) => selectLastSyncedAt(state) === null;
 
-function selectorsFor<E extends Entity>(entity: E) {
+function createEntitySelectors<E extends Entity>(entity: E) {
   const selectItems = createStableSelector([selectOutboxItems], items =>
     items.filter(item => bearsOn(item, entity)),
   );
+  // Whether a queued signature is shown depends on its timesheet.
+  const parentEntity = entity === 'signatures' ? 'timesheets' : entity;
   const table = createLastSelector(
-    [state => state.stored.cache.tables[entity], selectItems, selectAccount],
-    (cached, items, {id, role}) =>
-      overlay(entity, {...emptyTables(), [entity]: cached}, items, {id, role, projectIds: []}),
+    [
+      state => state.stored.cache.tables[entity],
+      state => state.stored.cache.tables[parentEntity],
+      selectItems,
+      selectAccount,
+    ],
+    (cached, cachedParents, items, {id, role}) => {
+      const tables = {...emptyTables(), [parentEntity]: cachedParents, [entity]: cached};
+      return applyOverlay(entity, tables, items, {id, role, projectIds: []});
+    },
   );
   return {table, list: createLastSelector([table], records => Object.values<RecordOf<E>>(records))};
 }
 
-const byEntity = Object.fromEntries(ENTITIES.map(entity => [entity, selectorsFor(entity)])) as {
-  [E in Entity]: ReturnType<typeof selectorsFor<E>>;
+const byEntity = Object.fromEntries(
+  ENTITIES.map(entity => [entity, createEntitySelectors(entity)]),
+) as {
+  [E in Entity]: ReturnType<typeof createEntitySelectors<E>>;
 };
 
 /** By id, as screens show them: the server's copy with the outbox laid over it. */

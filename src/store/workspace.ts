@@ -41,7 +41,7 @@ export async function openWorkspace({device, session, now, onSignInEnded}: Works
     suspend,
     ...outboxActions(context, media, ownVersions, syncNow),
     keepFile: media.keep,
-    openFile: media.open,
+    openFile: media.openFile,
     keepFormDraft: (key: string, draft: FormDraft) => ledger.commit(draftKept({key, ...draft})),
     dropFormDraft: (key: string) => ledger.commit(draftDropped(key)),
 

@@ -1,8 +1,6 @@
 import {createHash} from 'node:crypto';
 import type {Files} from '../../src/services/device';
 
-const DOCUMENTS = 'documents://';
-
 export const sha256 = (data: string | Uint8Array) =>
   createHash('sha256').update(data).digest('hex');
 
@@ -11,6 +9,12 @@ export function createFakeFiles() {
   const kept = new Map<string, {bytes: Buffer; keptAt: number}>();
   const temporary = new Map<string, Buffer>();
   let counter = 0;
+  let documentsUri = 'documents://';
+
+  /** Invalidates the URIs of kept files, as an iOS update does when it moves the app's container. */
+  function moveDocuments() {
+    documentsUri = `documents-${++counter}://`;
+  }
 
   function addTemporary(bytes: Uint8Array): string {
     const uri = `temporary://${++counter}`;
@@ -19,7 +23,7 @@ export function createFakeFiles() {
   }
 
   function bytesAt(uri: string): Buffer {
-    const bytes = temporary.get(uri) ?? kept.get(uri.replace(DOCUMENTS, ''))?.bytes;
+    const bytes = temporary.get(uri) ?? kept.get(uri.replace(documentsUri, ''))?.bytes;
     if (!bytes) {
       throw new Error(`No file at ${uri}`);
     }
@@ -30,7 +34,7 @@ export function createFakeFiles() {
     async keep(uri, name) {
       kept.set(name, {bytes: bytesAt(uri), keptAt: ++counter});
     },
-    locate: async name => (kept.has(name) ? DOCUMENTS + name : null),
+    locate: async name => (kept.has(name) ? documentsUri + name : null),
     list: async folder =>
       [...kept]
         .filter(([name]) => name.startsWith(`${folder}/`))
@@ -46,7 +50,7 @@ export function createFakeFiles() {
     measure: async uri => ({size: bytesAt(uri).length, sha256: sha256(bytesAt(uri))}),
   };
 
-  return {files, kept, temporary, addTemporary, bytesAt};
+  return {files, kept, temporary, addTemporary, bytesAt, moveDocuments};
 }
 
 const opening = (hex: string) => (label: string) =>

@@ -1,5 +1,6 @@
 import {Refusal, signInSchema, type SignIn} from '@leadline/domain';
 import type {Device, Keychain, Network} from '../device';
+import {orStorageFailure} from '../storage';
 import {Unreachable} from './reply';
 import {request} from './request';
 
@@ -29,10 +30,13 @@ const tokensOf = ({user, accessToken, refreshToken}: SignIn, issuedAt: number): 
 });
 
 export const storeTokens = (keychain: Keychain, signIn: SignIn, issuedAt: number) =>
-  keychain.write(JSON.stringify(tokensOf(signIn, issuedAt)));
+  orStorageFailure(keychain.write(JSON.stringify(tokensOf(signIn, issuedAt))));
 
 const isUnauthorized = (error: unknown): error is Refusal =>
   error instanceof Refusal && error.status === 401;
+
+const isTokenRejected = (error: unknown) =>
+  isUnauthorized(error) && error.body.code !== 'deactivated';
 
 export interface AuthorizerOptions {
   device: Device;
@@ -48,9 +52,11 @@ export function createAuthorizer({device, userId, now, onSignInEnded}: Authorize
   let refreshing: Promise<Tokens> | undefined;
   let ownsKeychain = true;
 
-  async function load(): Promise<Tokens> {
+  async function loadTokens(): Promise<Tokens> {
     if (!held) {
-      const stored: Tokens | null = JSON.parse((await device.keychain.read()) ?? 'null');
+      const stored: Tokens | null = JSON.parse(
+        (await orStorageFailure(device.keychain.read())) ?? 'null',
+      );
       // On a shared tablet the keychain may by now hold the next person's tokens.
       if (stored?.userId !== userId) {
         throw new Refusal(401, 'signed_out');
@@ -79,17 +85,28 @@ export function createAuthorizer({device, userId, now, onSignInEnded}: Authorize
     }));
   }
 
+  const isExpired = (tokens: Tokens) => now() - tokens.issuedAt > ACCESS_LIFE_MS;
+
   async function callWithRefresh<T>(call: AuthorizedCall<T>): Promise<T> {
     const callWith = ({accessToken}: Tokens) => call({Authorization: `Bearer ${accessToken}`});
-    const loaded = await load();
-    const tokens = now() - loaded.issuedAt > ACCESS_LIFE_MS ? await successorOf(loaded) : loaded;
+    const storedTokens = await loadTokens();
+    const tokens = isExpired(storedTokens) ? await successorOf(storedTokens) : storedTokens;
     try {
       return await callWith(tokens);
     } catch (error) {
-      if (!isUnauthorized(error) || error.body.code === 'deactivated') {
+      if (!isTokenRejected(error)) {
         throw error;
       }
-      return callWith(await successorOf(tokens));
+    }
+    const refreshedTokens = await successorOf(tokens);
+    try {
+      return await callWith(refreshedTokens);
+    } catch (error) {
+      // A token can expire during a slow upload or while the app is suspended. That ends no sign-in.
+      if (isTokenRejected(error) && isExpired(refreshedTokens)) {
+        throw new Unreachable('The refreshed access token expired before the request arrived.');
+      }
+      throw error;
     }
   }
 
@@ -108,7 +125,7 @@ export function createAuthorizer({device, userId, now, onSignInEnded}: Authorize
     /** Keeps the tokens in memory alone from now on, for the one call that ends them. */
     async leaveKeychain(): Promise<void> {
       ownsKeychain = false;
-      await load().catch(() => {});
+      await loadTokens().catch(() => {});
     },
   };
 }

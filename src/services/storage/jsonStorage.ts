@@ -48,11 +48,17 @@ export function jsonStorage({storage, crypto}: Device) {
     async setItem(key: string, value: unknown): Promise<void> {
       const json = JSON.stringify(value);
       const partKeys: string[] = [];
-      for (const part of json.length > PART_LENGTH ? split(json) : []) {
-        const partKey = `${key}#${crypto.randomId()}`;
-        keysWithParts.add(key);
-        partKeys.push(partKey);
-        await storage.setItem(partKey, part);
+      try {
+        for (const part of json.length > PART_LENGTH ? split(json) : []) {
+          const partKey = `${key}#${crypto.randomId()}`;
+          keysWithParts.add(key);
+          partKeys.push(partKey);
+          await storage.setItem(partKey, part);
+        }
+      } catch (error) {
+        // Otherwise each failed write would use up more of a storage that is already full.
+        await Promise.allSettled(partKeys.map(partKey => storage.removeItem(partKey)));
+        throw error;
       }
       await storage.setItem(key, partKeys.length ? PARTS_PREFIX + JSON.stringify(partKeys) : json);
       if (keysWithParts.has(key)) {

@@ -26,6 +26,10 @@ export function storedValue<T extends object>(device: Device, key: string) {
 
   async function read(): Promise<T | undefined> {
     const stored = (await getStoredState(config)) as PersistedState;
+    const version = stored?._persist.version ?? FORMAT_VERSION;
+    if (version > FORMAT_VERSION) {
+      throw new Error(`Key ${key} has format version ${version}, newer than ${FORMAT_VERSION}.`);
+    }
     const migrated = await migrate(stored, FORMAT_VERSION);
     if (!migrated) {
       return undefined;

@@ -1,6 +1,6 @@
 import {Limits, mediaKeyFor, Refusal, type MediaExtension} from '@leadline/domain';
 import {Unreachable, type MediaSize} from '../../services/api';
-import {createQueue, finishAll} from '../../services/concurrency';
+import {createQueue} from '../../services/concurrency';
 import type {FileUri} from '../../services/device';
 import {orStorageFailure} from '../../services/storage';
 import type {Context} from '../context';
@@ -23,7 +23,6 @@ export function createMedia({device: {files}, ledger, api}: Context) {
   const loose = new Set<string>();
   const downloads = new Map<string, Promise<FileUri>>();
   const inTurn = createQueue();
-  let isClosed = false;
 
   const locate = (key: string, size?: MediaSize) =>
     orStorageFailure(files.locate(nameOf(key, size)));
@@ -33,60 +32,73 @@ export function createMedia({device: {files}, ledger, api}: Context) {
     await files.discardTemporary(uri);
   }
 
-  async function download(key: string, size: MediaSize): Promise<FileUri> {
+  async function downloadFile(key: string, size: MediaSize): Promise<FileUri> {
     const uri = await api.download(key, size);
-    const isGenuine =
+    const isValid =
       size === 'full'
         ? key.startsWith((await files.measure(uri)).sha256)
         : IMAGE_BASE64.test(await files.readBase64(uri));
-    await (isGenuine && !isClosed ? moveIn(uri, nameOf(key, size)) : files.discardTemporary(uri));
-    const kept = await locate(key, size);
-    if (!kept) {
-      throw new Unreachable('Something other than the file arrived.');
+    if (isValid && !ledger.isClosed()) {
+      await moveIn(uri, nameOf(key, size));
+    } else {
+      await files.discardTemporary(uri);
     }
-    return kept;
+    const storedUri = await locate(key, size);
+    if (!storedUri) {
+      throw new Unreachable(`The response for media key ${key} was not stored as a valid file.`);
+    }
+    return storedUri;
   }
 
-  /** The file from the device, or else from the server, and then kept for offline use. */
-  async function open(key: string, size: MediaSize = 'full'): Promise<FileUri> {
+  /** Returns the local copy, downloading it first if there is none. */
+  async function fetchFile(key: string, size: MediaSize = 'full'): Promise<FileUri> {
+    const localUri = (await locate(key, size)) ?? (size === 'thumb' ? await locate(key) : null);
+    if (localUri) {
+      return localUri;
+    }
+    const name = nameOf(key, size);
+    const download =
+      downloads.get(name) ?? downloadFile(key, size).finally(() => downloads.delete(name));
+    downloads.set(name, download);
+    return download;
+  }
+
+  /** Like `fetchFile`, and protects a file that only a screen refers to from eviction. */
+  function openFile(key: string, size?: MediaSize): Promise<FileUri> {
     const state = ledger.store.getState();
     if (!selectCachedKeys(state).has(key) && !selectUnsentKeys(state).has(key)) {
       loose.add(key);
     }
-    const local = (await locate(key, size)) ?? (size === 'thumb' ? await locate(key) : null);
-    if (local) {
-      return local;
-    }
-    const name = nameOf(key, size);
-    const arriving =
-      downloads.get(name) ?? download(key, size).finally(() => downloads.delete(name));
-    downloads.set(name, arriving);
-    return arriving;
+    return fetchFile(key, size);
   }
 
-  /** Removes files that nothing refers to, then the oldest downloads beyond the cap. */
-  const tidy = (capBytes = DOWNLOADS_CAP_BYTES) =>
-    orStorageFailure(
-      inTurn(async () => {
-        const newestFirst = (await files.list(folder)).sort((a, b) => b.keptAt - a.keptAt);
-        let bytes = 0;
-        for (const {name, size} of newestFirst) {
-          const [state, key] = [ledger.store.getState(), keyIn(name)];
-          const isNeeded = !isClosed && (loose.has(key) || selectSigningKeys(state).includes(key));
-          if (isNeeded || selectUnsentKeys(state).has(key)) {
-            continue;
-          }
-          if (!selectCachedKeys(state).has(key) || (bytes += size) > capBytes) {
-            await files.remove(name);
-          }
-        }
-      }),
-    );
+  /** Removes unreferenced files, then the oldest downloads beyond `capBytes`. Unsent files stay. */
+  async function evictFiles(capBytes: number, isInUse: (key: string) => boolean): Promise<void> {
+    const newestFirst = (await files.list(folder)).sort((a, b) => b.keptAt - a.keptAt);
+    let downloadedBytes = 0;
+    for (const {name, size} of newestFirst) {
+      const state = ledger.store.getState();
+      const key = keyIn(name);
+      if (isInUse(key) || selectUnsentKeys(state).has(key)) {
+        continue;
+      }
+      const isReferenced = selectCachedKeys(state).has(key);
+      downloadedBytes += isReferenced ? size : 0;
+      if (!isReferenced || downloadedBytes > capBytes) {
+        await files.remove(name);
+      }
+    }
+  }
+
+  // A sync can outlast its workspace, whose state does not know the next workspace's files.
+  const isKeyInUse = (key: string) =>
+    ledger.isClosed() || loose.has(key) || selectSigningKeys(ledger.store.getState()).includes(key);
 
   return {
     locate,
-    open,
-    tidy,
+    openFile,
+    removeUnusedFiles: () =>
+      orStorageFailure(inTurn(() => evictFiles(DOWNLOADS_CAP_BYTES, isKeyInUse))),
 
     /** Takes over a temporary file, and gives the key for a record to refer to it by. */
     async keep(uri: FileUri, extension: MediaExtension): Promise<string> {
@@ -103,18 +115,17 @@ export function createMedia({device: {files}, ledger, api}: Context) {
     /** From now on these stay only while something stored refers to them. */
     release: (keys: string[]) => keys.forEach(key => loose.delete(key)),
 
-    fetchAhead: () =>
-      finishAll(
-        selectSigningKeys(ledger.store.getState()).map(key =>
-          open(key).catch(error => (error instanceof Refusal ? null : Promise.reject(error))),
-        ),
-      ),
+    /** One at a time, so that the downloads do not starve the records on a slow connection. */
+    async prefetchSignatures(): Promise<void> {
+      for (const key of selectSigningKeys(ledger.store.getState())) {
+        await fetchFile(key).catch(error =>
+          error instanceof Refusal ? null : Promise.reject(error),
+        );
+      }
+    },
 
     /** At sign-out only unsent work stays. */
-    close() {
-      isClosed = true;
-      return tidy(0);
-    },
+    close: () => inTurn(() => evictFiles(0, () => false)),
   };
 }
 

@@ -1,14 +1,14 @@
 import {judgeDelete, mediaKeysOf, type RecordOf, type WritableEntity} from '@leadline/domain';
-import type {UnknownAction} from '@reduxjs/toolkit';
 import type {Context} from '../context';
 import type {Media} from '../media';
 import {selectActor} from '../selectors';
 import {choicesUsed} from '../slices/forms';
 import {noticesDismissed, writeDiscarded, writeQueued, writesRetried} from '../slices/outbox';
 import {inSendingOrder, resendable} from '../sync/recovery';
-import {judgeEdit, localFacts, newItem, type Edit} from './judging';
+import {validateEdit, localFacts, newItem, type Edit} from './judging';
 import type {OwnVersions} from './ownVersions';
-import type {OutboxItem, Subject} from './types';
+import {buildQueueActions, buildRetryActions} from './refusedWrites';
+import {keyOf, recordKey, type OutboxItem, type Subject} from './types';
 
 const isAuthoring = ({deed}: OutboxItem) =>
   deed === 'created' || deed === 'edited' || deed === 'submitted';
@@ -34,15 +34,17 @@ export function outboxActions(
   }
 
   // A file left behind now goes at the next sync.
-  const dropUnusedFiles = () => media.tidy().catch(() => {});
+  const dropUnusedFiles = () => media.removeUnusedFiles().catch(() => {});
 
   return {
     async save<E extends WritableEntity>(entity: E, edit: Edit<E>): Promise<RecordOf<E>> {
       let saved!: RecordOf<E>;
-      await changeAndSync(async () => {
-        const {record, item} = await judgeEdit(context, ownVersions, entity, edit);
+      await changeAndSync(async state => {
+        const {record, item} = await validateEdit(context, ownVersions, entity, edit);
         saved = record;
-        const actions: UnknownAction[] = item ? [queued(item)] : [];
+        const actions = item
+          ? buildQueueActions(state, item)
+          : buildRetryActions(state, recordKey(entity, edit.id));
         if ((item?.entity === 'reports' || item?.entity === 'expenses') && isAuthoring(item)) {
           actions.push(choicesUsed(item.record));
         }
@@ -54,7 +56,7 @@ export function outboxActions(
 
     /** Whether the rules would let `save` through. */
     canSave: <E extends WritableEntity>(entity: E, edit: Edit<E>): Promise<boolean> =>
-      judgeEdit(context, ownVersions, entity, edit).then(
+      validateEdit(context, ownVersions, entity, edit).then(
         () => true,
         () => false,
       ),
@@ -89,11 +91,15 @@ export function outboxActions(
       await dropUnusedFiles();
     },
 
-    /** Queues the records of all `missing` notices for a restored server. */
+    /** Queues the records of the `missing` notices for a restored server. */
     resendMissing: () =>
       changeAndSync(state => {
         const {outbox, cache} = state.stored;
-        const missing = outbox.notices.filter(notice => notice.kind === 'missing');
+        // A queued write is newer than the notice's copy and must not be overwritten by it.
+        const queuedKeys = new Set(outbox.items.map(keyOf));
+        const missing = outbox.notices.filter(
+          notice => notice.kind === 'missing' && !queuedKeys.has(keyOf(notice)),
+        );
         const items = inSendingOrder(missing).map(notice => {
           const version = notice.kept?.version ?? 0;
           const record = {...resendable(notice, cache.tables, selectActor(state)), version};

@@ -17,14 +17,22 @@ function mustFollow(item: OutboxItem, earlier: OutboxItem): boolean {
   if (earlier.entity === 'projects') {
     return earlier.record.id === projectIdOf(item.record);
   }
-  // Screens do not show a refused signature, so nothing done since was built on it.
-  const isHidden = earlier.entity === 'signatures' && earlier.refusal;
-  return !isHidden && !!sheetIdOf(item) && sheetIdOf(item) === sheetIdOf(earlier);
+  return !!sheetIdOf(item) && sheetIdOf(item) === sheetIdOf(earlier);
 }
 
-function placed(before: OutboxItem[], item: OutboxItem, after: OutboxItem[] = []): OutboxItem[] {
-  const dependsOn = before.filter(earlier => mustFollow(item, earlier)).map(({id}) => id);
-  return [...before, {...item, dependsOn}, ...after];
+export interface QueuedWrite {
+  item: OutboxItem;
+  /** Whether the server is known to hold the item's record. */
+  isOnServer: boolean;
+  /** Queued items that screens did not show, so that the item cannot depend on them. */
+  hiddenIds?: string[];
+}
+
+function appendItem(items: OutboxItem[], item: OutboxItem, hiddenIds: string[]): OutboxItem[] {
+  const dependsOn = items
+    .filter(earlier => mustFollow(item, earlier) && !hiddenIds.includes(earlier.id))
+    .map(({id}) => id);
+  return [...items, {...item, dependsOn}];
 }
 
 /** What other records can need or clash with. An edit to it must keep its turn in the queue. */
@@ -42,34 +50,63 @@ function canMerge(earlier: OutboxItem, item: OutboxItem, items: OutboxItem[]): b
   );
 }
 
-/** The queue with a write added. `isOnServer` says whether the server is known to hold its record. */
-export function enqueue(items: OutboxItem[], write: OutboxItem, isOnServer: boolean): OutboxItem[] {
-  const chain = items.filter(other => keyOf(other) === keyOf(write));
-  const outsideChain = (other: OutboxItem) => !chain.includes(other);
-  if (write.deed === 'deleted') {
-    const rest = items.filter(outsideChain);
-    return isOnServer || chain.some(other => other.attempts > 0) ? [...rest, write] : rest;
+/** The trailing writes of `recordItems` that `item` replaces: as a fix, or by merging. */
+function findReplacedItems(recordItems: OutboxItem[], item: OutboxItem, items: OutboxItem[]) {
+  const refusedIndex = recordItems.findIndex(other => other.refusal);
+  if (refusedIndex >= 0) {
+    return recordItems.slice(refusedIndex);
+  }
+  const lastItem = recordItems.at(-1);
+  return lastItem && canMerge(lastItem, item, items) ? [lastItem] : [];
+}
+
+/** `item` as the single write that takes over the id and position of `firstItem`. */
+function buildReplacement(firstItem: OutboxItem, item: OutboxItem): OutboxItem {
+  const isCreation = firstItem.deed === 'created' && item.deed === 'edited';
+  const replacement = {...item, id: firstItem.id, deed: isCreation ? firstItem.deed : item.deed};
+  if (replacement.entity !== 'timesheets' || firstItem.entity !== 'timesheets') {
+    return replacement;
+  }
+  // Signatures that were given and cleared after `firstItem` are never sent, so they raise no revision.
+  return {
+    ...replacement,
+    record: {...replacement.record, revision: firstItem.record.revision},
+    clearsSignatureIds: firstItem.clearsSignatureIds,
+  };
+}
+
+export function enqueueWrite(items: OutboxItem[], write: QueuedWrite): OutboxItem[] {
+  const {isOnServer, hiddenIds = []} = write;
+  const recordItems = items.filter(other => keyOf(other) === keyOf(write.item));
+  if (write.item.deed === 'deleted') {
+    const otherItems = items.filter(other => !recordItems.includes(other));
+    const mayBeOnServer =
+      isOnServer || write.item.record.version > 0 || recordItems.some(other => other.attempts > 0);
+    return mayBeOnServer ? [...otherItems, write.item] : otherItems;
   }
 
-  // The device knew no more of the project's closing than it did at the first of these saves.
-  const firstSave = chain.find(other => projectIdOf(other.record) === projectIdOf(write.record));
-  const item = {...write, projectVersion: firstSave?.projectVersion ?? write.projectVersion};
+  // The record was first saved at the earlier `projectVersion`, when the project may have been open.
+  const projectId = projectIdOf(write.item.record);
+  const firstSave = recordItems.find(other => projectIdOf(other.record) === projectId);
+  const projectVersion = firstSave?.projectVersion ?? write.item.projectVersion;
+  const item = {...write.item, projectVersion};
 
-  const [first] = chain;
-  const last = chain.at(-1);
-  const replaced = first?.refusal ? first : last && canMerge(last, item, items) ? last : undefined;
-  if (!replaced) {
-    return placed(items, item);
+  const replacedItems = findReplacedItems(recordItems, item, items);
+  const [firstItem, ...laterItems] = replacedItems;
+  if (!firstItem) {
+    return appendItem(items, item, hiddenIds);
   }
-  const deed = replaced.deed === 'created' && item.deed === 'edited' ? 'created' : item.deed;
-  const successor = {...item, id: replaced.id, deed};
-  const index = items.indexOf(replaced);
-  const before = items.slice(0, index);
-  const after = items.slice(index + 1).filter(outsideChain);
-  // A fix can move the record to a project that is itself still further down the queue.
-  return projectIdOf(replaced.record) === projectIdOf(item.record)
-    ? placed(before, successor, after)
-    : placed([...before, ...after], successor);
+  const clearedIds = [...laterItems, item].flatMap(other => other.clearsSignatureIds ?? []);
+  const index = items.indexOf(firstItem);
+  const itemsBefore = items.slice(0, index);
+  const itemsAfter = items
+    .slice(index)
+    .filter(other => !replacedItems.includes(other) && !clearedIds.includes(other.record.id));
+  const replacement = buildReplacement(firstItem, item);
+  // A fix can move the record to a project whose creation is later in the queue.
+  return projectIdOf(firstItem.record) === projectId
+    ? [...appendItem(itemsBefore, replacement, hiddenIds), ...itemsAfter]
+    : appendItem([...itemsBefore, ...itemsAfter], replacement, hiddenIds);
 }
 
 /** The item and all that was built on it. A project's reports stand without its edits. */

@@ -13,7 +13,7 @@ import {serverNow, type Context} from '../context';
 import {selectActor, selectFirm, selectTable} from '../selectors';
 import type {RootState} from '../state';
 import type {OwnVersions} from './ownVersions';
-import {keyOf, recordKey, type Deed, type OutboxItem, type SignedCopy, type Subject} from './types';
+import {recordKey, type Deed, type OutboxItem, type SignedCopy, type Subject} from './types';
 
 /**
  * The fields to set, laid over the record as it stands. `version` is the one that the user was
@@ -52,7 +52,7 @@ function signedCopyIn(changes: Change[]): SignedCopy | undefined {
 }
 
 /** Runs the server's own rules on the device's copy. There is no item when nothing would change. */
-export async function judgeEdit<E extends WritableEntity>(
+export async function validateEdit<E extends WritableEntity>(
   context: Context,
   ownVersions: OwnVersions,
   entity: E,
@@ -61,15 +61,18 @@ export async function judgeEdit<E extends WritableEntity>(
   const {crypto} = context.device;
   const state = context.ledger.store.getState();
   const key = recordKey(entity, edit.id);
-  const shown: RecordOf<E> | undefined = selectTable(state, entity)[edit.id];
-  const latest = shown?.version ?? 0;
-  const baseVersion = Math.min(latest, ownVersions.latestFrom(key, edit.version ?? latest));
+  const current: RecordOf<E> | undefined = selectTable(state, entity)[edit.id];
+  const currentVersion = current?.version ?? 0;
+  const baseVersion = Math.min(
+    currentVersion,
+    ownVersions.latestFrom(key, edit.version ?? currentVersion),
+  );
   // Whatever the clock says, this edit comes after the version that the device has seen.
-  const after = shown ? Date.parse(shown.updatedAt) + 1 : 0;
-  const now = new Date(Math.max(serverNow(context), after)).toISOString();
+  const earliestTime = current ? Date.parse(current.updatedAt) + 1 : 0;
+  const now = new Date(Math.max(serverNow(context), earliestTime)).toISOString();
 
-  const body = {...shown, ...edit, baseVersion, updatedAt: now};
-  const verdict = await judgeWrite(entity, edit.id, body, {
+  const body = {...current, ...edit, baseVersion, updatedAt: now};
+  const result = await judgeWrite(entity, edit.id, body, {
     actor: selectActor(state),
     facts: localFacts(state),
     firm: selectFirm(state),
@@ -78,17 +81,12 @@ export async function judgeEdit<E extends WritableEntity>(
     sha256: text => crypto.sha256(text),
     newId: () => crypto.randomId(),
   });
-  const record = {...verdict.record, version: baseVersion};
-  const [change] = verdict.changes;
-  const fixesRefusal = state.stored.outbox.items.some(item => item.refusal && keyOf(item) === key);
-  if (!change && !fixesRefusal) {
+  const record = {...result.record, version: baseVersion};
+  const [change] = result.changes;
+  if (change?.op !== 'put') {
     return {record};
   }
-  const item = newItem(
-    context,
-    {entity, record} as Subject,
-    change?.op === 'put' ? change.event : 'edited',
-  );
+  const item = newItem(context, {entity, record} as Subject, change.event);
   const {clearsSignatureIds} = edit;
-  return {record, item: {...item, clearsSignatureIds, signedCopy: signedCopyIn(verdict.changes)}};
+  return {record, item: {...item, clearsSignatureIds, signedCopy: signedCopyIn(result.changes)}};
 }

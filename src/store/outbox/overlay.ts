@@ -8,7 +8,7 @@ import {
   type Entity,
   type Tables,
 } from '@leadline/domain';
-import {keyOf, type OutboxItem, type Subject} from './types';
+import {isContentWrite, keyOf, type OutboxItem, type Subject} from './types';
 
 /**
  * What screens show for a refused write: the user's own text, back in a status where they can fix
@@ -45,10 +45,8 @@ export function editableForm(
     case 'timesheets': {
       const stored = tables.timesheets[record.id];
       const isDraft = stored ? stored.status === 'draft' : record.ownerId === actor.id;
-      const {revision = 1, statusReason = null} = stored ?? {};
-      return isDraft
-        ? {...record, status: 'draft', revision, statusReason, pdfKey: null}
-        : undefined;
+      const statusReason = stored?.statusReason ?? null;
+      return isDraft ? {...record, status: 'draft', statusReason, pdfKey: null} : undefined;
     }
     default:
       return undefined;
@@ -61,8 +59,29 @@ export function bearsOn(item: OutboxItem, entity: Entity): boolean {
   return item.entity === entity || (isSigning(entity) && isSigning(item.entity));
 }
 
-/** The server's copy of one table with the outbox laid over it. */
-export function overlay<E extends Entity>(
+const getRefusedKeys = (items: OutboxItem[]) =>
+  new Set(items.filter(item => item.refusal).map(keyOf));
+
+/**
+ * The items that screens leave out: the writes to a refused record that cannot be edited, and the
+ * signatures and PDFs that depend on them. No later write is built on these.
+ */
+export function findHiddenItemIds(items: OutboxItem[], tables: Tables, actor: Actor): Set<string> {
+  const refusedKeys = getRefusedKeys(items);
+  const hiddenIds = new Set<string>();
+  for (const item of items) {
+    const isHidden = refusedKeys.has(keyOf(item))
+      ? !isContentWrite(item) || !editableForm(item, tables, actor)
+      : item.signedCopy && item.dependsOn.some(id => hiddenIds.has(id));
+    if (isHidden) {
+      hiddenIds.add(item.id);
+    }
+  }
+  return hiddenIds;
+}
+
+/** The cached table of `entity` with `items` applied in order. */
+export function applyOverlay<E extends Entity>(
   entity: E,
   tables: Tables,
   items: OutboxItem[],
@@ -71,23 +90,19 @@ export function overlay<E extends Entity>(
   if (items.length === 0) {
     return tables[entity];
   }
-  const shown: Tables = {...tables, [entity]: {...tables[entity]}};
-  const table: Record<string, AnyRecord> = shown[entity];
-  const refusedKeys = new Set(items.filter(item => item.refusal).map(keyOf));
+  const result: Tables = {...tables, [entity]: {...tables[entity]}};
+  const table: Record<string, AnyRecord> = result[entity];
+  const refusedKeys = getRefusedKeys(items);
+  const hiddenIds = findHiddenItemIds(items, tables, actor);
 
-  for (const item of items) {
-    const isRefused = refusedKeys.has(keyOf(item));
-    if (item.entity === entity && item.deed !== 'deleted') {
-      const record = isRefused ? editableForm(item, tables, actor) : item.record;
-      if (record) {
-        table[record.id] = record;
-      }
-    } else if (isRefused) {
-      continue;
-    } else if (item.entity === entity) {
+  for (const item of items.filter(({id}) => !hiddenIds.has(id))) {
+    if (item.entity === entity && item.deed === 'deleted') {
       delete table[item.record.id];
+    } else if (item.entity === entity) {
+      const editable = refusedKeys.has(keyOf(item)) ? editableForm(item, tables, actor) : undefined;
+      table[item.record.id] = editable ?? item.record;
     } else if (item.entity === 'signatures') {
-      const sheet = shown.timesheets[item.record.timesheetId];
+      const sheet = result.timesheets[item.record.timesheetId];
       if (sheet) {
         table[sheet.id] = withSignature(sheet, item.record);
       }
@@ -95,5 +110,5 @@ export function overlay<E extends Entity>(
       item.clearsSignatureIds?.forEach(id => delete table[id]);
     }
   }
-  return shown[entity];
+  return result[entity];
 }

@@ -67,3 +67,12 @@ export interface Outbox {
 export const recordKey = (entity: string, id: string) => `${entity}/${id}`;
 
 export const keyOf = ({entity, record}: Subject) => recordKey(entity, record.id);
+
+const CONTENT_EVENTS: Deed[] = ['created', 'edited', 'submitted', 'signatures_cleared', 'resent'];
+
+/** Whether the server stores the text of `item.record`. From a decision it takes only the status. */
+export function isContentWrite(item: OutboxItem): boolean {
+  return (
+    item.entity === 'projects' || item.entity === 'users' || CONTENT_EVENTS.includes(item.deed)
+  );
+}

@@ -53,13 +53,18 @@ export function cacheStorage(device: Device, userId: string) {
       return {...cacheSlice.getInitialState(), ...(await progress.read()), tables};
     },
 
-    /** Cursors go last: records ahead of their cursor are only pulled again. */
+    /** Cursors are written last, because records ahead of their cursor are only pulled again. */
     async write(before: Cache, after: Cache): Promise<void> {
+      const {tables, ...metadata} = after;
+      // A new scope drops records. If the app is killed and the previous scope returns, the previous
+      // cursors would never pull those records again.
+      if (before.scope !== null && before.scope !== after.scope) {
+        await progress.write({...metadata, scope: null, cursors: {}});
+      }
       await finishAll(
         [...unsettled].flatMap(([entity, numbers]) => writeShards(entity, numbers, before, after)),
       );
-      const {tables, ...rest} = after;
-      await progress.write(rest);
+      await progress.write(metadata);
     },
 
     /** Memory now holds what was last written. */

@@ -84,6 +84,7 @@ export async function openLedger(device: Device, session: Session) {
     transact,
     commit: (...actions: Actions) => transact(() => actions),
     stored: () => store.getState().stored,
+    isClosed: () => isClosed,
     /** Lets what is under way finish, and refuses everything after it. */
     close: () =>
       inTurn(async () => {

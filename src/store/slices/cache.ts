@@ -77,21 +77,25 @@ export const cacheSlice = createSlice({
     },
 
     pageReceived(cache, {payload: {entity, page}}: PayloadAction<{entity: Entity; page: Page}>) {
-      const held = cache.cursors[entity]
+      const previousIds = cache.cursors[entity]
         ? cache.unconfirmed[entity]
         : Object.keys(cache.tables[entity]);
       changeTable(cache, {entity, ...page});
       cache.cursors[entity] = page.cursor;
-      if (!held) {
+      if (!previousIds) {
         return;
       }
       const confirmed = new Set(page.records.map(record => record.id));
-      const unconfirmed = held.filter(id => !confirmed.has(id));
+      const unconfirmed = previousIds.filter(id => !confirmed.has(id));
       if (page.more) {
         cache.unconfirmed[entity] = unconfirmed;
       } else {
         changeTable(cache, {entity, removed: unconfirmed});
         delete cache.unconfirmed[entity];
+        if (unconfirmed.length > 0) {
+          // The removed records may belong to an old project that was loaded during this pull.
+          cache.loadedProjectIds = [];
+        }
       }
     },
 

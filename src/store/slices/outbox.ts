@@ -1,7 +1,9 @@
 import {mediaKeysOf, type AnyRecord} from '@leadline/domain';
 import {createSlice, current, type PayloadAction} from '@reduxjs/toolkit';
-import {enqueue, withFollowers} from '../outbox/enqueue';
+import {enqueueWrite, withFollowers, type QueuedWrite} from '../outbox/enqueue';
+import {buildLostNotices} from '../outbox/lostNotices';
 import {
+  isContentWrite,
   keyOf,
   type Notice,
   type Outbox,
@@ -37,8 +39,8 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
-    writeQueued(outbox, {payload}: PayloadAction<{item: OutboxItem; isOnServer: boolean}>) {
-      setItems(outbox, enqueue(current(outbox).items, payload.item, payload.isOnServer));
+    writeQueued(outbox, {payload}: PayloadAction<QueuedWrite>) {
+      setItems(outbox, enqueueWrite(current(outbox).items, payload));
     },
 
     writesSent(outbox, {payload: ids}: PayloadAction<string[]>) {
@@ -67,33 +69,20 @@ export const outboxSlice = createSlice({
 
     writeLost(outbox, {payload}: PayloadAction<{id: string; reason: Reason; kept?: AnyRecord}>) {
       const {items} = current(outbox);
-      const loser = items.find(item => item.id === payload.id);
-      const rest = items.filter(item => item !== loser);
-      // A later save of the same record holds this one's text, and is newer, so it may yet win.
-      if (
-        loser &&
-        payload.reason.code === 'stale' &&
-        rest.some(item => keyOf(item) === keyOf(loser))
-      ) {
-        return setItems(outbox, rest);
+      const lostItem = items.find(item => item.id === payload.id);
+      if (!lostItem) {
+        return;
       }
-      const lost = takeOut(outbox, payload.id);
-      // The last write to a record holds all of its text, and the last signed copy every signature.
-      const latest = new Map(lost.map(item => [item.signedCopy ? 'signed' : keyOf(item), item]));
-      for (const {id, entity, record, deed, signedCopy} of latest.values()) {
-        const kept = entity === loser?.entity ? payload.kept : undefined;
-        const {reason} = payload;
-        outbox.notices.push({
-          id,
-          kind: 'lost',
-          entity,
-          record,
-          kept,
-          deed,
-          reason,
-          signedCopy,
-        } as Notice);
+      const otherItems = items.filter(item => item !== lostItem);
+      const hasLaterEdit = otherItems.some(
+        item => keyOf(item) === keyOf(lostItem) && isContentWrite(item),
+      );
+      // A later edit contains this one's text and has a newer `updatedAt`, so it can still win.
+      if (payload.reason.code === 'stale' && hasLaterEdit) {
+        return setItems(outbox, otherItems);
       }
+      const lostItems = takeOut(outbox, payload.id);
+      outbox.notices.push(...buildLostNotices(lostItems, payload.reason, payload.kept));
     },
 
     writesRetried(outbox, {payload: ids}: PayloadAction<string[]>) {

@@ -6,9 +6,10 @@ import type {OwnVersions} from '../outbox/ownVersions';
 import type {OutboxItem} from '../outbox/types';
 import {linkChanged} from '../slices/link';
 import {writesRetried, writesSent} from '../slices/outbox';
+import {dismissErasedNotices} from './erasure';
 import {bodyOf, planPull, readPull, type Pull, type PullProgress} from './pull';
 import {
-  acceptanceActions,
+  buildAcceptanceActions,
   fitInBatch,
   isAboutTheWrite,
   refusalActions,
@@ -48,7 +49,7 @@ export function createExchange(context: Context, ownVersions: OwnVersions) {
     );
     accepted.forEach(({item, reply}) => reply && ownVersions.note(item, reply.version));
     await ledger.transact(({stored}) => [
-      ...acceptanceActions(accepted, stored.cache.tables),
+      ...buildAcceptanceActions(accepted, stored.cache.tables),
       ...refused.flatMap(({item, refusal}) => refusalActions(item, refusal)),
       writesRetried(lackingFiles),
     ]);
@@ -116,5 +117,6 @@ export function createExchange(context: Context, ownVersions: OwnVersions) {
     }
     timeoutMs = TIMEOUT_MS;
     await ledger.transact(state => noticeMissing(state, () => device.crypto.randomId()));
+    await ledger.transact(dismissErasedNotices);
   };
 }

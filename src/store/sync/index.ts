@@ -14,13 +14,14 @@ export function startSync(context: Context, media: Media, ownVersions: OwnVersio
   const exchange = createExchange(context, ownVersions);
   const exchangeRecords = coalesce(() => inRecordLane(exchange));
   const sendFiles = coalesce(() => uploadFiles(context, media, exchangeRecords));
+  const prefetchSignatures = coalesce(media.prefetchSignatures);
 
   const scheduler = startScheduler(context, async () => {
     const exchanged = exchangeRecords();
     // One write that the server stumbles on must not hold back every file.
     await exchanged.catch(error => (error instanceof PartlyFailed ? undefined : exchanged));
-    await finishAll([exchanged, sendFiles(), media.fetchAhead()]);
-    await media.tidy();
+    await finishAll([exchanged, sendFiles(), prefetchSignatures()]);
+    await media.removeUnusedFiles();
   });
 
   async function loadOldProjects(projectIds: readonly string[]): Promise<void> {

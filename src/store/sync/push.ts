@@ -59,7 +59,9 @@ export function sortReplies(items: OutboxItem[], replies: BatchReply[]): Outcome
     if (!item || status === 424) {
       return;
     }
-    if (item.deed === 'deleted' && (isSuccess(status) || status === 404)) {
+    // For a record that the server has acknowledged, 404 means that the user has lost access to it.
+    const wasNeverStored = status === 404 && item.record.version === 0;
+    if (item.deed === 'deleted' && (isSuccess(status) || wasNeverStored)) {
       outcomes.accepted.push({item});
     } else if (isSuccess(status)) {
       outcomes.accepted.push({item, reply: body as WriteReply});
@@ -79,9 +81,9 @@ export function sortReplies(items: OutboxItem[], replies: BatchReply[]): Outcome
 export const isAboutTheWrite = ({status, body}: Refusal) =>
   status !== 401 && status !== 429 && body.code !== 'password_change_required';
 
-export function acceptanceActions(accepted: Accepted[], tables: Tables): UnknownAction[] {
+export function buildAcceptanceActions(accepted: Accepted[], tables: Tables): UnknownAction[] {
   const changes = new Map<Entity, {records: AnyRecord[]; removed: string[]}>();
-  const changeTo = (entity: Entity) => {
+  const getTableChange = (entity: Entity) => {
     const change = changes.get(entity) ?? {records: [], removed: []};
     changes.set(entity, change);
     return change;
@@ -89,14 +91,15 @@ export function acceptanceActions(accepted: Accepted[], tables: Tables): Unknown
   const notices: Notice[] = [];
   for (const {item, reply} of accepted) {
     if (!reply) {
-      changeTo(item.entity).removed.push(item.record.id);
+      getTableChange(item.entity).removed.push(item.record.id);
       continue;
     }
     const {replaced, ...record} = reply;
     // A replay answers with the version that it first stored, which a pull may have passed.
     if (record.version > (tables[item.entity][record.id]?.version ?? 0)) {
-      changeTo(item.entity).records.push(record);
+      getTableChange(item.entity).records.push(record);
     }
+    getTableChange('signatures').removed.push(...(item.clearsSignatureIds ?? []));
     if (replaced && item.deed !== 'pdf_attached') {
       const {id, entity, deed} = item;
       notices.push({id, kind: 'replaced', entity, record: replaced, kept: record, deed} as Notice);

@@ -18,8 +18,8 @@ export async function uploadFiles(
   sendRecords: () => Promise<void>,
 ): Promise<void> {
   const {dispatch} = ledger.store;
-  const underWay = new Set<string>();
-  const sendings: Promise<void>[] = [];
+  const claimedKeys = new Set<string>();
+  const recordRequests: Promise<void>[] = [];
 
   function itemsAwaiting(key: string) {
     const {outbox, cache} = ledger.stored();
@@ -31,33 +31,33 @@ export async function uploadFiles(
   function nextFile(): string | undefined {
     const {outbox, cache, session} = ledger.stored();
     const waiting = session.user.mustChangePassword ? [] : filesToSend(outbox, cache.tables);
-    return waiting.find(key => !underWay.has(key));
+    return waiting.find(key => !claimedKeys.has(key));
   }
 
-  async function upload(key: string): Promise<void> {
+  async function uploadFile(key: string): Promise<void> {
     const uri = await media.locate(key);
-    if (!uri) {
-      throw new Refusal(422, 'file_missing');
+    // A file that is not on this device came from another one. The server checks that it has it.
+    if (uri) {
+      await api.upload(key, uri, fraction => dispatch(uploadMoved({key, fraction})));
     }
-    await api.upload(key, uri, fraction => dispatch(uploadMoved({key, fraction})));
     let completesRecord = false;
     await ledger.transact(() => {
       completesRecord = itemsAwaiting(key).some(({unsent}) => unsent.length === 1);
       return [fileUploaded(key)];
     });
     if (completesRecord) {
-      const sending = sendRecords();
+      const request = sendRecords();
       // Its failure is reported once the uploads end.
-      sending.catch(() => {});
-      sendings.push(sending);
+      request.catch(() => {});
+      recordRequests.push(request);
     }
   }
 
-  async function work(): Promise<void> {
+  async function runWorker(): Promise<void> {
     for (let key = nextFile(); key; key = nextFile()) {
-      underWay.add(key);
+      claimedKeys.add(key);
       try {
-        await upload(key);
+        await uploadFile(key);
       } catch (error) {
         if (!(error instanceof Refusal && isAboutTheWrite(error))) {
           throw error;
@@ -65,11 +65,14 @@ export async function uploadFiles(
         const ids = itemsAwaiting(key).map(({id}) => id);
         await ledger.commit(writesRefused({ids, reason: error.body}));
       } finally {
-        underWay.delete(key);
         dispatch(uploadEnded(key));
       }
+      // A failed key stays claimed, so that the other worker continues with the remaining files.
+      claimedKeys.delete(key);
     }
   }
 
-  await finishAll(Array.from({length: PARALLEL_UPLOADS}, work)).finally(() => finishAll(sendings));
+  await finishAll(Array.from({length: PARALLEL_UPLOADS}, runWorker)).finally(() =>
+    finishAll(recordRequests),
+  );
 }

@@ -25,7 +25,11 @@ export const mediaEndpoints = ({network, transfers, files}: Device, authorized: 
           },
         }),
       );
-      if ((readReply(status, body) as {key?: string} | null)?.key !== key) {
+      const storedKey = (readReply(status, body) as {key?: string} | null)?.key;
+      if (!storedKey) {
+        throw new Unreachable('The upload response has no `key`.');
+      }
+      if (storedKey !== key) {
         throw new Refusal(422, 'file_damaged');
       }
     }),

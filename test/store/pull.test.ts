@@ -1,0 +1,185 @@
+import {DAY_MS, shiftDate} from '@leadline/domain';
+import {selectIsFirstLoad, selectUnloadedProjects} from '../../src/store';
+import {fakeJpeg} from '../fakeDevice';
+import {anExpense, aReport} from '../support/firm';
+import {settle} from '../support/store';
+import {createFixture, failStorage, listRequests, setAssignees, setRole} from './support';
+
+let app;
+
+const listIds = entity => Object.keys(app.getTable(entity)).sort();
+
+async function addSubmittedReports(count: number) {
+  for (let index = 0; index < count; index++) {
+    const fields = {id: `r${index}`, date: shiftDate('2025-04-01', index), status: 'submitted'};
+    await app.api.as('joel').put('reports', aReport(fields));
+  }
+}
+
+/** Lets `count` more batches through. Later ones fail until the returned spy is restored. */
+function failAfterBatches(count: number) {
+  const {network} = app.phone.device;
+  const {fetch} = network;
+  let remainingCount = count;
+  return jest.spyOn(network, 'fetch').mockImplementation(async (url, init) => {
+    if (url.endsWith('/batch') && remainingCount-- <= 0) {
+      throw new TypeError('Network request failed');
+    }
+    return fetch(url, init);
+  });
+}
+
+test('an interrupted first sync resumes from its last page after a relaunch', async () => {
+  app = await createFixture('amira', {pageSize: 2});
+  await app.launcher.signOut();
+  await addSubmittedReports(8);
+  const fetchSpy = failAfterBatches(3);
+  await app.signIn();
+  expect(selectIsFirstLoad(app.state)).toBe(true);
+
+  fetchSpy.mockRestore();
+  app.api.requests.length = 0;
+  await app.relaunch();
+  await settle();
+  expect(listRequests(app.api, '/batch')).toHaveLength(1);
+  expect(listIds('reports')).toHaveLength(8);
+  expect(selectIsFirstLoad(app.state)).toBe(false);
+});
+
+describe('a change of scope', () => {
+  beforeEach(async () => {
+    app = await createFixture('amira');
+    await addSubmittedReports(1);
+    await app.api.as('joel').put('expenses', anExpense());
+    await app.save('reports', aReport({id: 'own'}));
+    await app.syncNow();
+  });
+
+  test('a promotion pulls the older records that became visible', async () => {
+    await setRole(app.api, 'amira', 'manager');
+    await app.syncNow();
+    expect(listIds('expenses')).toEqual(['expense']);
+  });
+
+  test('leaving a project drops all of its records except the user’s own', async () => {
+    await setAssignees(app.api, ['joel']);
+    await app.syncNow();
+    await app.relaunch();
+    expect(listIds('projects')).toEqual([]);
+    expect(listIds('reports')).toEqual(['own']);
+  });
+
+  test('losing every role drops the cache and keeps the outbox', async () => {
+    await setRole(app.api, 'amira', 'none');
+    await app.save('reports', {id: 'own', hours: 9});
+    await app.syncNow();
+    expect(app.state.stored.cache.tables.reports).toEqual({});
+    expect(listIds('users')).toEqual(['amira']);
+    expect(app.outbox.items).toMatchObject([
+      {record: {hours: 9}, refusal: {code: 'awaiting_access'}},
+    ]);
+  });
+
+  test('records return when a scope change is interrupted and then reverted', async () => {
+    await setRole(app.api, 'amira', 'none');
+    const writeSpy = failStorage(app.phone, 'setItem', /users/);
+    await app.syncNow();
+    writeSpy.mockRestore();
+    await setRole(app.api, 'amira', 'engineer');
+    await app.relaunch();
+    await app.syncNow();
+    expect(listIds('reports')).toEqual(['own', 'r0']);
+  });
+});
+
+describe('an erasure', () => {
+  async function eraseJoel() {
+    await app.api.as('joel').put('deletion-requests', {id: 'request'});
+    await app.api.as('helen').put('deletion-requests', {id: 'request', status: 'done'});
+    await app.syncNow();
+  }
+
+  const readStoredText = () => [...app.phone.stored.values()].join();
+
+  beforeEach(async () => {
+    app = await createFixture('helen');
+    const card = {id: 'card', type: 'petrol', requestedLimit: 300, justification: 'Site visits'};
+    await app.api.as('joel').put('card-applications', {...card, vehicleReg: 'SV21 XYZ'});
+    await app.syncNow();
+  });
+
+  test('removes the person’s details from storage', async () => {
+    expect(readStoredText()).toContain('SV21 XYZ');
+    await eraseJoel();
+    expect(readStoredText()).not.toMatch(/Joel Santos|joel@|SV21 XYZ/);
+  });
+
+  test('removes the downloaded receipts of erased expenses', async () => {
+    const key = app.api.as('joel').upload(fakeJpeg('taxi'));
+    await app.api.as('joel').put('expenses', anExpense({receiptKeys: [key]}));
+    await app.syncNow();
+    await app.workspace.openFile(key);
+    await eraseJoel();
+    expect(app.phone.kept.size).toBe(0);
+  });
+
+  test('removes the notices that hold the person’s records', async () => {
+    await app.api.as('joel').put('card-applications', {id: 'card', status: 'cancelled'});
+    await app.save('card-applications', {id: 'card', status: 'under_review'});
+    await app.syncNow();
+    expect(app.outbox.notices).toHaveLength(1);
+    await eraseJoel();
+    expect(readStoredText()).not.toContain('SV21 XYZ');
+  });
+});
+
+describe('a project closed more than 90 days ago', () => {
+  const listUnloadedIds = () => selectUnloadedProjects(app.state).map(project => project.id);
+
+  beforeEach(async () => {
+    app = await createFixture('tom', {pageSize: 2});
+    await addSubmittedReports(3);
+    await app.api.as('joel').put('expenses', anExpense({status: 'submitted'}));
+    await app.save('projects', {id: 'harbour', status: 'completed'});
+    await app.syncNow();
+    for (let month = 0; month < 4; month++) {
+      jest.setSystemTime(Date.now() + 30 * DAY_MS);
+      await app.syncNow();
+    }
+  });
+
+  test('keeps only the records that await action on a signed-in device', () => {
+    expect([listIds('reports'), listIds('expenses')]).toEqual([[], ['expense']]);
+    expect(listUnloadedIds()).toEqual(['harbour']);
+  });
+
+  test('brings only the records that await action in a first sync', async () => {
+    await app.launcher.signOut();
+    await app.signIn();
+    expect([listIds('reports'), listIds('expenses')]).toEqual([[], ['expense']]);
+  });
+
+  test('loads its other records on demand', async () => {
+    await app.workspace.loadOldProjects(['harbour']);
+    await app.syncNow();
+    expect(listIds('reports')).toEqual(['r0', 'r1', 'r2']);
+    expect(listUnloadedIds()).toEqual([]);
+  });
+
+  test('still counts as unloaded after an interrupted load', async () => {
+    failAfterBatches(1);
+    await expect(app.workspace.loadOldProjects(['harbour'])).rejects.toThrow();
+    expect(listUnloadedIds()).toEqual(['harbour']);
+  });
+
+  test('counts as unloaded again when a resumed fresh pull drops its records', async () => {
+    await setRole(app.api, 'tom', 'admin');
+    const fetchSpy = failAfterBatches(1);
+    await app.syncNow();
+    fetchSpy.mockRestore();
+    await app.workspace.loadOldProjects(['harbour']);
+    await app.syncNow();
+    expect(listIds('reports')).toEqual([]);
+    expect(listUnloadedIds()).toEqual(['harbour']);
+  });
+});
