@@ -1,5 +1,7 @@
+import type {SignatureRole} from '@leadline/domain';
 import {useNavigation, useRoute} from '@react-navigation/native';
 import type {NativeStackNavigationProp} from '@react-navigation/native-stack';
+import type {SignedCopy} from '../store';
 
 /** Each screen and what it is opened with. `counted` shows a list as its tile on Home counts it. */
 export type Routes = {
@@ -21,6 +23,12 @@ export type Routes = {
 
   Timesheets: {counted?: boolean} | undefined;
   Timesheet: {id?: string; projectId?: string} | undefined;
+  TimesheetEditor: {id: string};
+  TimesheetEntries: {id: string};
+  TimesheetSigning: {id: string; role: SignatureRole};
+  TimesheetPdf: {id: string};
+  TimesheetHistory: {id: string};
+  SupersededPdf: SignedCopy;
   SignedCopy: {noticeId: string};
 
   Cards: {counted?: boolean} | undefined;

@@ -20,7 +20,8 @@ async function print(browser: Browser, changes: Parameters<typeof signedTimeshee
     const pages = await readPdf(bytes);
     return {uri: String(prints.push({html, pages}) - 1), pageCount: pages.length};
   };
-  const {html, pages} = prints[Number(await printTimesheet({render, Viewer: () => null}, signed))]!;
+  const services = {pdf: {render}, files: {discardTemporary: async () => {}}};
+  const {html, pages} = prints[Number(await printTimesheet(services, signed))]!;
   return {html, pages, text: pages.map(page => page.text).join(' '), attempts: prints.length};
 }
 

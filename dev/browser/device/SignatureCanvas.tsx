@@ -1,5 +1,5 @@
-import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
-import SignaturePad from 'signature_pad';
+import {useEffect, useImperativeHandle, useRef, type PointerEvent} from 'react';
+import SignaturePad, {type PointGroup} from 'signature_pad';
 import type {Drawing, SignatureCanvasProps} from '../../../src/services/device';
 
 const PIXELS_PER_POINT = 2;
@@ -30,6 +30,18 @@ function trimToInk(canvas: HTMLCanvasElement, strokes: Drawing['strokes']): stri
   return trimmed.toDataURL().replace('data:image/png;base64,', '');
 }
 
+const PEN = {
+  dotSize: 0,
+  minWidth: 1,
+  maxWidth: 2.5,
+  velocityFilterWeight: 0.7,
+  compositeOperation: 'source-over',
+} as const;
+
+/**
+ * `signature_pad` only renders here. Its own pointer handling ignores CSS transforms, whereas a
+ * phone maps touches through the scale that the app applies after a rotation.
+ */
 export function SignatureCanvas({
   ref,
   width,
@@ -39,27 +51,43 @@ export function SignatureCanvas({
   onStrokeEnd,
 }: SignatureCanvasProps) {
   const canvas = useRef<HTMLCanvasElement>(null);
-  const pad = useRef<SignaturePad>(null);
-  const startStroke = useEffectEvent(() => onStrokeStart?.());
-  const endStroke = useEffectEvent(() => onStrokeEnd?.());
+  const renderer = useRef<SignaturePad>(null);
+  const pointGroups = useRef<PointGroup[]>([]);
 
   useEffect(() => {
     const element = canvas.current!;
     element.getContext('2d')!.setTransform(PIXELS_PER_POINT, 0, 0, PIXELS_PER_POINT, 0, 0);
-    const created = new SignaturePad(element, {penColor: inkColor, minWidth: 1});
-    created.addEventListener('beginStroke', () => startStroke());
-    created.addEventListener('endStroke', () => endStroke());
-    pad.current = created;
-    return () => created.off();
-  }, [inkColor]);
+    renderer.current = new SignaturePad(element);
+    renderer.current.off();
+    // `off` resets `touchAction`, which would let a touch scroll the page.
+    element.style.touchAction = 'none';
+  }, []);
 
   useImperativeHandle(ref, () => ({
-    clear: () => pad.current?.clear(),
+    clear() {
+      pointGroups.current = [];
+      renderer.current?.clear();
+    },
     async read() {
-      const strokes = pad.current?.toData().map(({points}) => points.map(({x, y}) => ({x, y})));
-      return strokes?.length ? {strokes, pngBase64: trimToInk(canvas.current!, strokes)} : null;
+      const strokes = pointGroups.current.map(({points}) => points.map(({x, y}) => ({x, y})));
+      return strokes.length > 0 ? {strokes, pngBase64: trimToInk(canvas.current!, strokes)} : null;
     },
   }));
+
+  function addPoint({currentTarget, pointerId, nativeEvent}: PointerEvent) {
+    if (currentTarget.hasPointerCapture(pointerId)) {
+      const {offsetX: x, offsetY: y, pressure} = nativeEvent;
+      pointGroups.current.at(-1)?.points.push({x, y, pressure, time: Date.now()});
+      renderer.current?.fromData(pointGroups.current);
+    }
+  }
+
+  function startStroke(event: PointerEvent) {
+    event.currentTarget.setPointerCapture(event.pointerId);
+    pointGroups.current.push({...PEN, penColor: inkColor, points: []});
+    addPoint(event);
+    onStrokeStart?.();
+  }
 
   return (
     <canvas
@@ -68,6 +96,9 @@ export function SignatureCanvas({
       width={width * PIXELS_PER_POINT}
       height={height * PIXELS_PER_POINT}
       style={{width, height}}
+      onPointerDown={startStroke}
+      onPointerMove={addPoint}
+      onLostPointerCapture={onStrokeEnd}
     />
   );
 }

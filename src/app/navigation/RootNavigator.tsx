@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo} from 'react';
 import {AwaitingAccessScreen, RequiredPasswordChangeScreen} from '../../features/auth';
 import {SyncBannerProvider} from '../../features/sync';
+import {FinalPdfWorker} from '../../features/timesheets';
 import {UnavailableScreen} from '../../shared/components';
 import {useAccount} from '../../store';
 import {useColors, useScheme} from '../../theme';
@@ -34,6 +35,7 @@ export function RootNavigator() {
   const account = useAccount();
   return (
     <SyncBannerProvider>
+      <FinalPdfWorker />
       <NavigationContainer theme={useNavigationTheme()} documentTitle={{enabled: false}}>
         <Stack.Navigator screenOptions={{headerShown: false}}>
           <Stack.Screen name="Tabs" component={RootScreen} />

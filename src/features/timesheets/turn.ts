@@ -1,4 +1,15 @@
-import {nextSignatureRole, signerProblem, type Actor, type Timesheet} from '@leadline/domain';
+import {
+  billsItsReports,
+  nextSignatureRole,
+  reportIdsOf,
+  SIGNATURE_ROLES,
+  signerProblem,
+  type Actor,
+  type ProblemCode,
+  type SignatureRole,
+  type Timesheet,
+} from '@leadline/domain';
+import type {ReportUsage} from './reportUsage';
 
 export const isAwaitingSignature = ({status}: Timesheet) =>
   status === 'prepared' || status === 'approved';
@@ -14,4 +25,40 @@ export function isWaitingFor(actor: Actor, sheet: Timesheet): boolean {
     return sheet.ownerId === actor.id || actor.projectIds.includes(sheet.projectId);
   }
   return true;
+}
+
+export interface SigningStep {
+  role: SignatureRole;
+  /** Why the signature is not allowed yet. */
+  problem?: ProblemCode;
+}
+
+function hasBilledReport(sheet: Timesheet, usage: ReportUsage): boolean {
+  return reportIdsOf(sheet)
+    .flatMap(reportId => usage.get(reportId) ?? [])
+    .some(billsItsReports);
+}
+
+/** The first outstanding signature that `actor` may give or capture, if there is one. */
+export function getSigningStep(
+  actor: Actor,
+  sheet: Timesheet,
+  usage: ReportUsage,
+): SigningStep | undefined {
+  const nextRole = nextSignatureRole(sheet);
+  const outstandingRoles = nextRole ? SIGNATURE_ROLES.slice(SIGNATURE_ROLES.indexOf(nextRole)) : [];
+  const role = outstandingRoles.find(candidate => !signerProblem(actor, sheet, candidate));
+  if (!role) {
+    return undefined;
+  }
+  if (role !== nextRole) {
+    return {role, problem: 'signing_order'};
+  }
+  if (sheet.entries.length === 0) {
+    return {role, problem: 'timesheet_empty'};
+  }
+  if (role === 'approved_by' && hasBilledReport(sheet, usage)) {
+    return {role, problem: 'report_billed'};
+  }
+  return {role};
 }

@@ -1,2 +1,2 @@
 export {timesheetFileName} from './fileName';
-export {printTimesheet} from './printTimesheet';
+export {PageOverflowError, printTimesheet} from './printTimesheet';

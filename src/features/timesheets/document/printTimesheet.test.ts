@@ -3,17 +3,17 @@ import {printTimesheet, timesheetFileName} from '.';
 
 const pagesOf = html => html.split('<div class="page">').slice(1);
 
-/** A printer whose first prints spill onto one page too many. Its "file" is the markup. */
-function printer(spills = 0) {
+/** The first `overflowCount` renders return one page too many. The file's URI is its markup. */
+function mockPrintServices(overflowCount = 0) {
   const render = jest.fn(async html => ({
     uri: html,
-    pageCount: pagesOf(html).length + (render.mock.calls.length <= spills ? 1 : 0),
+    pageCount: pagesOf(html).length + (render.mock.calls.length <= overflowCount ? 1 : 0),
   }));
-  return {render};
+  return {pdf: {render}, files: {discardTemporary: jest.fn()}};
 }
 
 async function textOf(signed) {
-  const pages = pagesOf(await printTimesheet(printer(), signed));
+  const pages = pagesOf(await printTimesheet(mockPrintServices(), signed));
   return pages.join('').replace(/(<[^>]+>)+/g, ' ');
 }
 
@@ -80,19 +80,26 @@ test('no field can add markup', async () => {
     signers: [{signerName: typed, signerTitle: typed, pngBase64: typed}],
   });
 
-  expect(await printTimesheet(printer(), signed)).not.toContain('<script');
+  expect(await printTimesheet(mockPrintServices(), signed)).not.toContain('<script');
 });
 
 test('prints again until the pages come out as planned', async () => {
-  const pdf = printer(2);
-  const file = await printTimesheet(pdf, signedTimesheet());
+  const {pdf, files} = mockPrintServices(2);
+  const file = await printTimesheet({pdf, files}, signedTimesheet());
 
   expect(pdf.render).toHaveBeenCalledTimes(3);
   expect(pdf.render).toHaveBeenLastCalledWith(file);
 });
 
+test('deletes the file of each attempt that overflowed', async () => {
+  const {pdf, files} = mockPrintServices(2);
+  await printTimesheet({pdf, files}, signedTimesheet());
+
+  expect(files.discardTemporary.mock.calls).toEqual(pdf.render.mock.calls.slice(0, 2));
+});
+
 test('hands back no PDF whose page numbers are wrong', async () => {
-  await expect(printTimesheet(printer(Infinity), signedTimesheet())).rejects.toThrow(
+  await expect(printTimesheet(mockPrintServices(Infinity), signedTimesheet())).rejects.toThrow(
     'does not fit on A4 pages',
   );
 });

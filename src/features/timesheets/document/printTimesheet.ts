@@ -1,4 +1,4 @@
-import type {FileUri, Pdf} from '../../../services/device';
+import type {Files, FileUri, Pdf} from '../../../services/device';
 import {composeTimesheet, type Caution, type SignedTimesheet} from './composeTimesheet';
 import {t} from './words';
 
@@ -10,15 +10,27 @@ const ATTEMPTS: Caution[] = [
   {paper: 0.74, fill: 0.35},
 ];
 
-/** Prints the sheet as a temporary PDF file. */
-export async function printTimesheet(pdf: Pdf, signed: SignedTimesheet): Promise<FileUri> {
-  for (const caution of ATTEMPTS) {
-    const planned = composeTimesheet(signed, caution);
-    const printed = await pdf.render(planned.html);
-    // An overfull page spills onto another rather than clip, so equal counts prove that all fit.
-    if (printed.pageCount === planned.pageCount) {
-      return printed.uri;
+interface PrintServices {
+  pdf: Pick<Pdf, 'render'>;
+  files: Pick<Files, 'discardTemporary'>;
+}
+
+/** Every layout in `ATTEMPTS` overflowed a page. `message` is translated, for display. */
+export class PageOverflowError extends Error {}
+
+/** Prints the timesheet to a temporary PDF file, which the caller must discard. */
+export async function printTimesheet(
+  {pdf, files}: PrintServices,
+  signedTimesheet: SignedTimesheet,
+): Promise<FileUri> {
+  for (const attempt of ATTEMPTS) {
+    const {html, pageCount: expectedPageCount} = composeTimesheet(signedTimesheet, attempt);
+    const {uri, pageCount} = await pdf.render(html);
+    // Overflow adds a page instead of clipping, so equal page counts prove that the content fits.
+    if (pageCount === expectedPageCount) {
+      return uri;
     }
+    await files.discardTemporary(uri);
   }
-  throw new Error(t('doesNotFit'));
+  throw new PageOverflowError(t('doesNotFit'));
 }

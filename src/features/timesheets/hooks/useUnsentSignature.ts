@@ -1,10 +1,14 @@
-import {selectOutboxItems, useAppSelector} from '../../../store';
+import {createStableSelector, selectOutboxItems, useAppSelector} from '../../../store';
 
-/** The outbox item of the earliest signature on this timesheet that the server has not accepted. */
+const selectSignatureItems = createStableSelector([selectOutboxItems], items =>
+  items.filter(item => item.entity === 'signatures'),
+);
+
+/** The outbox item of the latest signature on this timesheet that the server has not accepted. */
 export function useUnsentSignature(timesheetId: string) {
   return useAppSelector(state =>
-    selectOutboxItems(state).find(
-      item => item.entity === 'signatures' && item.record.timesheetId === timesheetId,
-    ),
+    selectSignatureItems(state)
+      .filter(item => item.record.timesheetId === timesheetId)
+      .at(-1),
   );
 }

@@ -1,0 +1,71 @@
+import {sumHours} from '@leadline/domain';
+import {useTranslation} from 'react-i18next';
+import {ActionBar, Button, Screen, SectionTitle, TextField} from '../../../shared/components';
+import {formatPeriod, joinFacts} from '../../../shared/utils';
+import {useRecord} from '../../../store';
+import {EntryList} from '../components/EntryList';
+import {HoursCard} from '../components/HoursCard';
+import {TimesheetSteps} from '../components/TimesheetSteps';
+import {formatHours} from '../format';
+import {BuilderCallouts} from './BuilderCallouts';
+import {CoverageNotes} from './CoverageNotes';
+import {useBuilderNavigation} from './routes';
+import {useBuilder} from './useBuilder';
+import type {PeriodValues} from './values';
+
+export function EntriesStep({period}: {period: PeriodValues}) {
+  const {t} = useTranslation('timesheets');
+  const navigation = useBuilderNavigation();
+  const {initialSheet, control, entries, source, saveAndContinue} = useBuilder();
+  const project = useRecord('projects', period.projectId);
+  return (
+    <Screen
+      title={t(initialSheet ? 'builder.editTitle' : 'builder.newTitle')}
+      subtitle={joinFacts(
+        project?.code,
+        formatPeriod(period.periodStart, period.periodEnd),
+        formatHours(sumHours(entries)),
+      )}
+      body="fixed"
+      footer={
+        <ActionBar>
+          <Button
+            variant="outline"
+            label={t('entries.changePeriod')}
+            onPress={() => navigation.navigate('Period', undefined, {pop: true})}
+          />
+          <Button label={t('builder.save')} onPress={saveAndContinue} />
+        </ActionBar>
+      }>
+      <EntryList
+        entries={entries}
+        flagContext={source}
+        onEdit={index => navigation.navigate('Entry', {index})}
+        header={
+          <>
+            <TimesheetSteps current="entries" />
+            <BuilderCallouts projectId={period.projectId} />
+            <TextField
+              optional
+              control={control}
+              name="workSummary"
+              kind="multiline"
+              label={t('entries.workSummary')}
+              placeholder={t('entries.workSummaryHint')}
+            />
+            <HoursCard content={{...period, entries}} caption={project?.client} />
+            <CoverageNotes scope={period} />
+            <SectionTitle
+              title={t('entries.title')}
+              action={{
+                icon: 'plus',
+                label: t('entries.add'),
+                onPress: () => navigation.navigate('Entry', {}),
+              }}
+            />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

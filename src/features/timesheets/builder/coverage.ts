@@ -1,0 +1,34 @@
+import {datesBetween, reportIdsOf, type Report, type TimesheetEntry} from '@leadline/domain';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
+import {isOnSignedSheet} from '../reportUsage';
+import {isReportInScope, type ReportSource, type Scope} from './entries';
+
+/** Everything in a scope that the entries do not bill. */
+export interface CoverageGaps {
+  /** Dates up to today with neither a report nor an entry. */
+  missingDates: string[];
+  /** Drafts and reopened reports. */
+  unsubmitted: Report[];
+  onSignedSheets: Report[];
+  /** Submitted reports that can be added. */
+  available: Report[];
+}
+
+export function findCoverageGaps(
+  entries: readonly TimesheetEntry[],
+  scope: Scope,
+  {reports, usage}: ReportSource,
+  today: string,
+): CoverageGaps {
+  const reportsInScope = reports.filter(report => isReportInScope(report, scope));
+  const listedIds = new Set(reportIdsOf({entries}));
+  const unlisted = reportsInScope.filter(report => !listedIds.has(report.id));
+  const [submitted, unsubmitted] = partition(unlisted, report => report.status === 'submitted');
+  const [onSignedSheets, available] = partition(submitted, ({id}) => isOnSignedSheet(id, usage));
+  const coveredDates = new Set([...reportsInScope, ...entries].map(({date}) => date));
+  const missingDates = datesBetween(scope.periodStart, scope.periodEnd).filter(
+    date => date <= today && !coveredDates.has(date),
+  );
+  return {missingDates, unsubmitted, onSignedSheets, available: sortBy(available, 'date')};
+}

@@ -1,0 +1,82 @@
+import {field, headingFor, type SignatureRole, type Timesheet} from '@leadline/domain';
+import isEqual from 'lodash/isEqual';
+import {useTranslation} from 'react-i18next';
+import {useDialogs, useToast} from '../../../shared/components';
+import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useNames} from '../../../shared/hooks/useNames';
+import {useAppNavigation} from '../../../shared/navigation';
+import {translateProblem} from '../../../shared/utils';
+import {selectFirm, useAppSelector, useRecord, useWorkspace} from '../../../store';
+import {useSignatures} from './useSignatures';
+
+function validateReason(reason: string): string | undefined {
+  const message = field.reason.safeParse(reason).error?.issues[0]?.message;
+  return message && translateProblem(message);
+}
+
+export function useTimesheetActions(sheet: Timesheet) {
+  const {t} = useTranslation(['timesheets', 'common']);
+  const navigation = useAppNavigation();
+  const workspace = useWorkspace();
+  const dialogs = useDialogs();
+  const showToast = useToast();
+  const attempt = useAttempt();
+  const getName = useNames();
+  const signatures = useSignatures(sheet);
+  const firm = useAppSelector(selectFirm);
+  const project = useRecord('projects', sheet.projectId);
+  const {id, version} = sheet;
+
+  async function refreshDraftHeading() {
+    const heading = project && headingFor(firm, project);
+    if (sheet.status === 'draft' && heading && !isEqual(heading, sheet.heading)) {
+      await workspace.save('timesheets', {id, heading});
+    }
+  }
+
+  async function startSigning(role: SignatureRole) {
+    if (await attempt(refreshDraftHeading)) {
+      navigation.navigate('TimesheetSigning', {id, role});
+    }
+  }
+
+  /** Resolves to whether the status was changed. */
+  async function changeStatus(status: 'draft' | 'void'): Promise<boolean> {
+    const statusReason = await dialogs.askText({
+      title: t(`actions.${status}.title`),
+      message: t(`actions.${status}.message`, {owner: getName(sheet.ownerId)}),
+      label: t('actions.reason'),
+      confirmLabel: t(`actions.${status}.confirm`),
+      destructive: true,
+      validate: validateReason,
+    });
+    if (statusReason === null) {
+      return false;
+    }
+    const clearsSignatureIds = signatures.map(signature => signature.id);
+    return attempt(async () => {
+      await workspace.save('timesheets', {id, version, status, statusReason, clearsSignatureIds});
+      showToast(t(`actions.${status}.done`));
+    });
+  }
+
+  async function deleteDraft() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('actions.delete.title'),
+      message: t('actions.delete.message'),
+      confirmLabel: t('common:delete'),
+      destructive: true,
+    });
+    if (isConfirmed && (await attempt(() => workspace.deleteDraft('timesheets', id)))) {
+      showToast(t('actions.delete.done'));
+      navigation.goBack();
+    }
+  }
+
+  return {
+    startSigning,
+    deleteDraft,
+    returnTimesheet: () => changeStatus('draft'),
+    voidTimesheet: () => changeStatus('void'),
+  };
+}
