@@ -17,10 +17,14 @@ export interface ServerProcess {
   stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
-const nodeArguments = (file: string) => ['--require', 'tsx/cjs', path.join('server/src', file)];
+const buildNodeArguments = (file: string) => ['--require', 'tsx/cjs', path.join('src', file)];
 
-const optionsFor = (databaseUrl: string, variables?: Variables) => ({
-  cwd: ROOT,
+export const buildSpawnOptions = (
+  databaseUrl: string,
+  variables?: Variables,
+  rootDirectory = ROOT,
+) => ({
+  cwd: path.join(rootDirectory, 'server'),
   env: {
     ...process.env,
     DATABASE_URL: databaseUrl,
@@ -35,22 +39,27 @@ const optionsFor = (databaseUrl: string, variables?: Variables) => ({
 });
 
 /** The production entry point as a process, on a free port. */
-export async function spawnServer(url: string, variables?: Variables): Promise<ServerProcess> {
-  const child = spawn(process.execPath, nodeArguments('main.ts'), optionsFor(url, variables));
-  const ended = once(child, 'close');
+export async function spawnServer(
+  databaseUrl: string,
+  variables?: Variables,
+  rootDirectory = ROOT,
+): Promise<ServerProcess> {
+  const options = buildSpawnOptions(databaseUrl, variables, rootDirectory);
+  const child = spawn(process.execPath, buildNodeArguments('main.ts'), options);
+  const closed = once(child, 'close');
   let output = '';
   for (const stream of [child.stdout, child.stderr]) {
     stream.setEncoding('utf8').on('data', text => (output += text));
   }
   const listening = new Promise<string>((resolve, reject) => {
-    child.stdout.on('data', function watch() {
+    child.stdout.on('data', function findAddress() {
       const address = /listening at (http[^"]+)"/.exec(output)?.[1];
       if (address) {
-        child.stdout.off('data', watch);
+        child.stdout.off('data', findAddress);
         resolve(address);
       }
     });
-    ended.then(() => reject(new Error(`The server did not start: ${output}`)), reject);
+    closed.then(() => reject(new Error(`The server did not start: ${output}`)), reject);
   });
   return {
     url: await listening,
@@ -58,13 +67,14 @@ export async function spawnServer(url: string, variables?: Variables): Promise<S
     output: () => output,
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
-      return (await ended)[0];
+      return (await closed)[0];
     },
   };
 }
 
 /** Runs a file of `server/src/commands` and gives what it printed. */
 export async function runCommand(databaseUrl: string, name: string, ...options: string[]) {
-  const command = [...nodeArguments(`commands/${name}.ts`), ...options];
-  return (await promisify(execFile)(process.execPath, command, optionsFor(databaseUrl))).stdout;
+  const command = [...buildNodeArguments(`commands/${name}.ts`), ...options];
+  return (await promisify(execFile)(process.execPath, command, buildSpawnOptions(databaseUrl)))
+    .stdout;
 }
