@@ -3,7 +3,7 @@ export const auth = {
   signIn: 'Sign in',
   email: 'Email',
   password: 'Password',
-  help: 'No account yet, or forgotten your password? Ask your administrator.',
+  help: 'No account yet, or forgotten your password?\nAsk your administrator.',
   offline:
     'The server cannot be reached. Signing in needs a connection; after that you can work offline.',
   reasons: {
@@ -13,7 +13,7 @@ export const auth = {
     },
     ended: {
       title: 'You were signed out',
-      text: 'Your password or account was changed, or this phone went 90 days without syncing. Any unsent work is kept for your next sign-in.',
+      text: 'This happens after a password change, a data deletion, a server restore or 90 days without syncing. Any unsent work is kept on this phone.',
     },
   },
   change: {
