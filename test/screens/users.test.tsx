@@ -152,6 +152,34 @@ describe('a role change', () => {
     expect(screen.getByText('Awaiting access')).toBeOnTheScreen();
   });
 
+  test('makes a stale link to an administrator screen unavailable', async () => {
+    firm.api.addUser({id: 'sam', role: 'admin'});
+    const phone = await openUser('Amira Haddad');
+    await setConnected(phone, false);
+    await pressText('Deactivate');
+    await pressText('Yes, deactivate');
+    await screen.findByText('Waiting to send');
+    await firm.api.as('sam').put('users', {id: 'helen', role: 'engineer'});
+    await setConnected(phone, true);
+
+    await pressText('1 change needs attention');
+    await pressText('Open and fix');
+    expect(screen.getByText('This is no longer here for you')).toBeOnTheScreen();
+  });
+
+  test('of one’s own account requires a second confirmation', async () => {
+    firm.api.addUser({id: 'sam', role: 'admin'});
+    await openUser('Helen Okafor (you)');
+    await pressText('Change role');
+    await pressText('Project manager');
+    await pressText('Save role');
+    await screen.findByText('Stop being an administrator?');
+    expect(firm.api.tables.users.helen.role).toBe('admin');
+
+    await pressText('Change my role');
+    expect(await screen.findByLabelText('Timesheets')).toBeOnTheScreen();
+  });
+
   test('keeps the input of a form that the new role can open', async () => {
     const phone = await launchAppAs(firm.api, firm.amira);
     await pressText('Profile');

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, List, Screen} from '../../../shared/components';
+import {AddButton, List, Screen} from '../../../shared/components';
 import {useAppNavigation, useParams} from '../../../shared/navigation';
 import {selectIsFirstLoad, useAppSelector, useWorkspace} from '../../../store';
 import {DeletionQueueRow} from '../components/DeletionQueueRow';
@@ -11,7 +11,7 @@ import {selectSortedUsers} from '../selectors';
 import {DEFAULT_USER_FILTERS, filterUsers, type UserFilters} from '../userList';
 
 export function UsersScreen() {
-  const {t} = useTranslation(['users', 'common']);
+  const {t} = useTranslation('users');
   const navigation = useAppNavigation();
   const {counted} = useParams<'Users'>();
   const {syncNow} = useWorkspace();
@@ -29,12 +29,7 @@ export function UsersScreen() {
       title={t('title')}
       body="fixed"
       headerAction={
-        <Button
-          icon="plus"
-          label={t('common:add')}
-          aria-label={t('add.title')}
-          onPress={() => navigation.navigate('AddUser')}
-        />
+        <AddButton label={t('add.title')} onPress={() => navigation.navigate('AddUser')} />
       }>
       <List
         items={filteredUsers}

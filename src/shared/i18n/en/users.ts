@@ -26,6 +26,7 @@ export const users = {
     email: 'Email',
     emailHint: 'They sign in with this. Leadline sends no email.',
     role: 'Role',
+    state: 'Account',
     lastSynced: 'Last synced',
     password: 'Password',
     createdAt: 'Added',
