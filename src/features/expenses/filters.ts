@@ -7,7 +7,8 @@ import {
   type Project,
 } from '@leadline/domain';
 import {i18n} from '../../shared/i18n';
-import {searchMatcher} from '../../shared/utils';
+import {createSearchIndex} from '../../shared/utils';
+import type {GetUserName} from './labels';
 
 /** An empty string disables that filter. */
 export interface ExpenseFilters {
@@ -35,32 +36,26 @@ function getAmountSearchTerms(expense: Expense): string[] {
   return [formatMoney(expense), plainAmount, plainAmount.replace('.', ',')];
 }
 
-export function filterExpenses(
-  expenses: readonly Expense[],
-  {status, projectId, userId, month, query}: ExpenseFilters,
-  getUserName: (userId: string) => string,
-): Expense[] {
-  const filteredExpenses = expenses.filter(
-    expense =>
-      (!status || expense.status === status) &&
-      (!projectId || expense.projectId === projectId) &&
-      (!userId || expense.userId === userId) &&
-      (!month || getMonth(expense.date) === month),
-  );
-  if (!query.trim()) {
-    return filteredExpenses;
-  }
-  const matchesQuery = searchMatcher(query);
+/** Returns a function that filters `expenses`, and normalises their searchable text only once. */
+export function createExpenseFilter(expenses: readonly Expense[], getUserName: GetUserName) {
   const categoryLabels = i18n.t('category', {ns: 'expenses', returnObjects: true});
-  return filteredExpenses.filter(expense =>
-    matchesQuery(
-      expense.description,
-      expense.projectCode,
-      categoryLabels[expense.category],
-      getUserName(expense.userId),
-      ...getAmountSearchTerms(expense),
-    ),
-  );
+  const searchExpenses = createSearchIndex(expenses, expense => [
+    expense.description,
+    expense.projectCode,
+    categoryLabels[expense.category],
+    getUserName(expense.userId),
+    ...getAmountSearchTerms(expense),
+  ]);
+
+  return function filterExpenses({status, projectId, userId, month, query}: ExpenseFilters) {
+    return searchExpenses(query).filter(
+      expense =>
+        (!status || expense.status === status) &&
+        (!projectId || expense.projectId === projectId) &&
+        (!userId || expense.userId === userId) &&
+        (!month || getMonth(expense.date) === month),
+    );
+  };
 }
 
 /**

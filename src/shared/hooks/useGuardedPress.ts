@@ -1,6 +1,6 @@
 import {useRef, useState} from 'react';
 
-const DOUBLE_TAP_MS = 350;
+export const DOUBLE_TAP_MS = 350;
 
 /**
  * Runs an async handler once at a time. A local save can end between the two halves of a double

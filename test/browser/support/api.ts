@@ -66,6 +66,16 @@ export class Api {
     return (await this.call('POST', '/media', form)).key;
   }
 
+  async downloadFile(key: string): Promise<Buffer> {
+    const response = await fetch(`${this.url}/media/${key}`, {
+      headers: {Connection: 'close', Authorization: `Bearer ${this.session.accessToken}`},
+    });
+    if (!response.ok) {
+      throw new Error(`GET /media/${key} returned status ${response.status}`);
+    }
+    return Buffer.from(await response.arrayBuffer());
+  }
+
   /** An active project with Amira on it. */
   addProject(fields?: Fields) {
     return this.put('projects', {

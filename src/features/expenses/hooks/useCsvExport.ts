@@ -6,7 +6,7 @@ import {useNames} from '../../../shared/hooks/useNames';
 import {failureText, today} from '../../../shared/utils';
 import {recordKey, selectDeliveries, selectTable, useWorkspace} from '../../../store';
 import {buildExpenseCsv} from '../csv';
-import {filterExpenses, type ExpenseFilters} from '../filters';
+import {createExpenseFilter, type ExpenseFilters} from '../filters';
 import {selectDuplicateIndex, selectExpenses} from '../selectors';
 import {useMissingProjects} from './useMissingProjects';
 
@@ -23,7 +23,8 @@ export function useCsvExport(filters: ExpenseFilters) {
   async function shareCsv() {
     // Loading archived projects adds records after this render, so read the current state.
     const state = store.getState();
-    const csv = buildExpenseCsv(filterExpenses(selectExpenses(state), filters, getUserName), {
+    const filterExpenses = createExpenseFilter(selectExpenses(state), getUserName);
+    const csv = buildExpenseCsv(filterExpenses(filters), {
       duplicateIndex: selectDuplicateIndex(state),
       getUserName,
       getProjectName: id => selectTable(state, 'projects')[id]?.name ?? '',

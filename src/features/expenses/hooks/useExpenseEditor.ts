@@ -18,7 +18,7 @@ import {useInitialValues} from './useInitialValues';
 import {useReceiptCamera} from './useReceiptCamera';
 import {useReceipts} from './useReceipts';
 
-type TargetStatus = 'draft' | 'submitted';
+export type TargetStatus = 'draft' | 'submitted';
 
 const validateValues = ruleResolver<ExpenseFormValues, InputOf<'expenses'>>(expenseInput, {
   amount: ({amount, currency}) => readAmount(amount, currency),
@@ -26,7 +26,7 @@ const validateValues = ruleResolver<ExpenseFormValues, InputOf<'expenses'>>(expe
 
 /** `expense` is the version that the user opened, or undefined for a new expense. */
 export function useExpenseEditor(expense?: Expense, requestedProjectId?: string) {
-  const {t} = useTranslation('expenses');
+  const {t} = useTranslation(['expenses', 'common']);
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const dialogs = useDialogs();
@@ -106,9 +106,17 @@ export function useExpenseEditor(expense?: Expense, requestedProjectId?: string)
     }
   }
 
-  function discardChanges() {
-    form.reset(initialValues);
-    return clearFormDraft();
+  async function discardChanges() {
+    const isConfirmed = await dialogs.confirm({
+      title: t('common:leave.title'),
+      message: t('common:leave.message'),
+      confirmLabel: t('common:leave.discard'),
+      destructive: true,
+    });
+    if (isConfirmed) {
+      form.reset(initialValues);
+      await clearFormDraft();
+    }
   }
 
   return {

@@ -1,9 +1,10 @@
 import type {Expense} from '@leadline/domain';
+import intersection from 'lodash/intersection';
 import {useMemo} from 'react';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
 import {useAppSelector} from '../../../store';
-import {filterExpenses, type ExpenseFilters} from '../filters';
+import {createExpenseFilter, type ExpenseFilters} from '../filters';
 import {selectExpenses, selectReviewQueue} from '../selectors';
 
 /** The rows that match `filters`, and the review queue among them. */
@@ -13,13 +14,14 @@ export function useExpenseList(filters: ExpenseFilters) {
   const allExpenses = useAppSelector(selectExpenses);
   const reviewQueue = useAppSelector(selectReviewQueue);
 
-  const expenses = useMemo(
-    () => filterExpenses(allExpenses, filters, getUserName),
-    [allExpenses, filters, getUserName],
+  const filterExpenses = useMemo(
+    () => createExpenseFilter(allExpenses, getUserName),
+    [allExpenses, getUserName],
   );
+  const expenses = useMemo(() => filterExpenses(filters), [filterExpenses, filters]);
   const reviewableIds = useMemo(
-    () => filterExpenses(reviewQueue, filters, getUserName).map(({id}) => id),
-    [reviewQueue, filters, getUserName],
+    () => intersection(reviewQueue, expenses).map(({id}) => id),
+    [reviewQueue, expenses],
   );
 
   function openExpense({id}: Expense) {

@@ -44,6 +44,7 @@ export function useReviewQueue(ids: string[], initialId?: string) {
   const [expense, setExpense] = useState(() =>
     findFirstReviewable(store.getState(), initialId ? [initialId] : ids),
   );
+  const [lastResultText, setLastResultText] = useState<string>();
   const followingIds = expense ? getFollowingIds(ids, expense.id) : [];
   const nextExpense = useAppSelector(state => findFirstReviewable(state, followingIds));
   const nextReceiptKey = nextExpense?.receiptKeys[0];
@@ -77,7 +78,13 @@ export function useReviewQueue(ids: string[], initialId?: string) {
       return;
     }
     const money = formatMoney(reviewed);
-    showToast(t(`review.${decision.status}`, {money, name: getUserName(userId)}));
+    const resultText = t(`review.${decision.status}`, {money, name: getUserName(userId)});
+    // A toast would cover the next expense's details, so only the last decision gets one.
+    if (nextExpense) {
+      setLastResultText(resultText);
+    } else {
+      showToast(resultText);
+    }
     showFirstReviewable(followingIds);
   }
 
@@ -97,6 +104,7 @@ export function useReviewQueue(ids: string[], initialId?: string) {
 
   return {
     expense,
+    lastResultText,
     canSkip: nextExpense !== undefined,
     skipExpense: () => showFirstReviewable(followingIds),
     approveExpense: (reviewed: Expense) => saveDecision(reviewed, {status: 'approved'}),

@@ -1,5 +1,6 @@
 import {useRef, useState} from 'react';
 import type {GestureResponderEvent, ViewProps} from 'react-native';
+import {DOUBLE_TAP_MS} from '../../../shared/hooks/useGuardedPress';
 import {
   applyTouches,
   clampTransform,
@@ -10,7 +11,6 @@ import {
   type Transform,
 } from '../zoom';
 
-const DOUBLE_TAP_MS = 300;
 const DOUBLE_TAP_SCALE = 2.5;
 const MAX_TAP_DISTANCE = 10;
 const MIN_SWIPE_DISTANCE = 60;

@@ -1,6 +1,6 @@
 import type {Expense} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
-import {Pressable, StyleSheet} from 'react-native';
+import {Pressable, StyleSheet, View} from 'react-native';
 import {ActionBar, Button, Card, Checkbox, Icon, List, Screen} from '../../../shared/components';
 import {useParams} from '../../../shared/navigation';
 import {Spacing, themedStyles} from '../../../theme';
@@ -21,14 +21,19 @@ function SelectableExpense({expense, isSelected, onToggle}: SelectableExpensePro
       role="checkbox"
       aria-checked={isSelected}
       onPress={() => onToggle(expense)}
-      style={({pressed}) => [styles.row, pressed && styles.pressed]}>
-      <Icon
-        name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-        tone={isSelected ? 'action' : 'secondary'}
-        size={26}
-      />
-      <Card gap="sm" style={[styles.card, isSelected && styles.selectedCard]}>
-        <ExpenseSummary hideStatus expense={expense} />
+      style={({pressed}) => pressed && styles.pressed}>
+      <Card gap="sm" style={isSelected && styles.selectedCard}>
+        <ExpenseSummary
+          hideStatus
+          expense={expense}
+          leading={
+            <Icon
+              name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+              tone={isSelected ? 'action' : 'secondary'}
+              size={26}
+            />
+          }
+        />
       </Card>
     </Pressable>
   );
@@ -36,6 +41,7 @@ function SelectableExpense({expense, isSelected, onToggle}: SelectableExpensePro
 
 export function BulkApprovalScreen() {
   const {t} = useTranslation('expenses');
+  const styles = useStyles();
   const {ids} = useParams<'ExpenseBulkApproval'>();
   const selection = useExpenseSelection(ids);
   const approveExpenses = useBulkApproval();
@@ -43,12 +49,14 @@ export function BulkApprovalScreen() {
   const count = selectedExpenses.length;
 
   const selectAll = (
-    <Checkbox
-      label={t('bulk.selectAll')}
-      hint={flaggedCount > 0 ? t('bulk.flaggedExcluded', {count: flaggedCount}) : undefined}
-      checked={selection.isAllSelected}
-      onChange={selection.setAllSelected}
-    />
+    <View style={styles.selectAll}>
+      <Checkbox
+        label={t('bulk.selectAll')}
+        hint={flaggedCount > 0 ? t('bulk.flaggedExcluded', {count: flaggedCount}) : undefined}
+        checked={selection.isAllSelected}
+        onChange={selection.setAllSelected}
+      />
+    </View>
   );
 
   return (
@@ -89,9 +97,8 @@ export function BulkApprovalScreen() {
 
 const useStyles = themedStyles(colors =>
   StyleSheet.create({
-    row: {flexDirection: 'row', alignItems: 'center', gap: Spacing.md},
+    selectAll: {paddingHorizontal: Spacing.lg},
     pressed: {opacity: 0.7},
-    card: {flex: 1, padding: Spacing.md},
     selectedCard: {backgroundColor: colors.actionTint},
   }),
 );

@@ -1,6 +1,6 @@
 import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActionBar, Button, Callout, Screen} from '../../../shared/components';
+import {ActionBar, AddButton, Button, Callout, Screen} from '../../../shared/components';
 import {useWorkProjects} from '../../../shared/hooks/useWorkProjects';
 import {useAppNavigation, useParams} from '../../../shared/navigation';
 import {useAppSelector} from '../../../store';
@@ -34,7 +34,7 @@ function ReviewActionBar({ids}: {ids: string[]}) {
 }
 
 export function ExpensesScreen() {
-  const {t} = useTranslation(['expenses', 'common']);
+  const {t} = useTranslation('expenses');
   const navigation = useAppNavigation();
   const {counted} = useParams<'Expenses'>();
   const [filters, setFilters] = useState(counted ? PENDING_FILTERS : EMPTY_FILTERS);
@@ -48,11 +48,7 @@ export function ExpensesScreen() {
     <Screen
       title={t('title')}
       body="fixed"
-      headerAction={
-        canAdd && (
-          <Button icon="plus" label={t('common:add')} aria-label={t('add')} onPress={openEditor} />
-        )
-      }
+      headerAction={canAdd && <AddButton label={t('add')} onPress={openEditor} />}
       footer={reviewableIds.length > 0 && <ReviewActionBar ids={reviewableIds} />}>
       <ExpenseList
         expenses={expenses}

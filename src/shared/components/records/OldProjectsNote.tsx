@@ -1,3 +1,4 @@
+import intersection from 'lodash/intersection';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {selectUnloadedProjects, useAppSelector, useWorkspace} from '../../../store';
@@ -16,36 +17,38 @@ interface OldProjectsNoteProps {
 export function OldProjectsNote({projectIds, loadsAtOnce}: OldProjectsNoteProps) {
   const {t} = useTranslation('app');
   const {loadOldProjects} = useWorkspace();
-  const count = useAppSelector(
-    state => selectUnloadedProjects(state).filter(({id}) => projectIds.includes(id)).length,
-  );
-  const [askedFor, setAskedFor] = useState<readonly string[]>();
-  const shouldLoad = count > 0 && (loadsAtOnce || askedFor === projectIds);
+  const unloadedProjects = useAppSelector(selectUnloadedProjects);
+  const unloadedCount = intersection(
+    unloadedProjects.map(({id}) => id),
+    projectIds,
+  ).length;
+  const [requestedIds, setRequestedIds] = useState<readonly string[]>();
+  const shouldLoad = unloadedCount > 0 && (loadsAtOnce || requestedIds === projectIds);
   const {error, retry} = useLoaded(
     useCallback(
       () => loadOldProjects(shouldLoad ? projectIds : []),
       [loadOldProjects, projectIds, shouldLoad],
     ),
   );
-  if (count === 0) {
+  if (unloadedCount === 0) {
     return null;
   }
   if (shouldLoad && !error) {
     return <Callout icon="cloud-download-outline" text={t('oldProjects.loading')} />;
   }
 
-  function load() {
-    setAskedFor(projectIds);
+  function requestLoad() {
+    setRequestedIds(projectIds);
     retry();
   }
 
-  const missing = t('oldProjects.missing', {count});
+  const missingText = t('oldProjects.missing', {count: unloadedCount});
   return (
     <Callout
       tone={error ? 'waiting' : 'neutral'}
       icon="archive-outline"
-      text={error ? `${missing} ${failureText(error)}` : missing}
-      action={{label: t('oldProjects.load'), onPress: load}}
+      text={error ? `${missingText} ${failureText(error)}` : missingText}
+      action={{label: t('oldProjects.load'), onPress: requestLoad}}
     />
   );
 }

@@ -78,6 +78,7 @@ export const expenses = {
   },
   receipts: {
     add: 'Add receipt',
+    adding: 'Adding your photos…',
     library: 'From library',
     open: 'Open receipt {{number}}',
     remove: 'Remove receipt {{number}}',
@@ -100,6 +101,7 @@ export const expenses = {
   camera: {
     title: 'Photograph the receipt',
     count: '{{count}} of {{limit}} added',
+    hint: 'Keep the date and the total in the picture.',
     capture: 'Take photo',
     retake: 'Retake',
     torchOn: 'Turn the torch on',

@@ -1,18 +1,12 @@
 import {canDelete, type Expense} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
-import {
-  ActionBar,
-  Button,
-  Callout,
-  EmptyState,
-  RefusalCallout,
-  Screen,
-} from '../../../../shared/components';
+import {Button, Callout, EmptyState, RefusalCallout, Screen} from '../../../../shared/components';
 import {useWorkProjects} from '../../../../shared/hooks/useWorkProjects';
 import {useActor} from '../../../../store';
 import {useExpenseEditor} from '../../hooks/useExpenseEditor';
 import {ExpenseHistory} from '../ExpenseHistory';
 import {RejectionCallout} from '../RejectionCallout';
+import {EditorActionBar} from './EditorActionBar';
 import {ExpenseFields} from './ExpenseFields';
 import {ReceiptCamera} from './ReceiptCamera';
 
@@ -23,12 +17,11 @@ interface ExpenseEditorProps {
 }
 
 export function ExpenseEditor({expense, projectId}: ExpenseEditorProps) {
-  const {t} = useTranslation(['expenses', 'common']);
+  const {t} = useTranslation('expenses');
   const actor = useActor();
   const hasOpenProject = useWorkProjects().projects.length > 0;
   const editor = useExpenseEditor(expense, projectId);
   const {form, receipts, camera} = editor;
-  const isRejected = expense?.status === 'rejected';
 
   if (camera.status === 'open') {
     return (
@@ -52,19 +45,11 @@ export function ExpenseEditor({expense, projectId}: ExpenseEditorProps) {
       title={t(expense ? 'editor.editTitle' : 'editor.newTitle')}
       subtitle={expense && t(`status.${expense.status}`)}
       footer={
-        <ActionBar>
-          <Button
-            variant="outline"
-            label={t(isRejected ? 'common:save' : 'editor.saveDraft')}
-            disabled={receipts.isProcessing}
-            onPress={() => editor.saveExpense('draft')}
-          />
-          <Button
-            label={t(isRejected ? 'editor.resubmit' : 'editor.submit')}
-            disabled={receipts.isProcessing}
-            onPress={() => editor.saveExpense('submitted')}
-          />
-        </ActionBar>
+        <EditorActionBar
+          isRejected={expense?.status === 'rejected'}
+          isAddingPhotos={receipts.isProcessing}
+          onSave={editor.saveExpense}
+        />
       }>
       {expense && <RefusalCallout entity="expenses" id={expense.id} />}
       {expense && <RejectionCallout expense={expense} />}
@@ -75,7 +60,7 @@ export function ExpenseEditor({expense, projectId}: ExpenseEditorProps) {
           action={{label: t('editor.discardRestored'), onPress: editor.discardChanges}}
         />
       )}
-      <ExpenseFields control={form.control} expense={expense} receipts={receipts} camera={camera} />
+      <ExpenseFields form={form} expense={expense} receipts={receipts} camera={camera} />
       {expense && <ExpenseHistory expenseId={expense.id} />}
       {expense && canDelete(actor, 'expenses', expense) && (
         <Button

@@ -1,4 +1,5 @@
 import {EXPENSE_CATEGORIES, needsReceipt, PAYERS, readAmount, type Expense} from '@leadline/domain';
+import {useEffect} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {AmountField, ChoiceField, DateField, Form, TextField} from '../../../../shared/components';
@@ -11,14 +12,16 @@ import {CurrencyField} from './CurrencyField';
 import {ProjectField} from './ProjectField';
 import {ReceiptsField} from './ReceiptsField';
 
-interface ExpenseFieldsProps extends Pick<ExpenseForm, 'control'> {
+interface ExpenseFieldsProps {
+  form: ExpenseForm;
   expense?: Expense;
   receipts: Receipts;
   camera: ReceiptCameraState;
 }
 
-export function ExpenseFields({control, expense, receipts, camera}: ExpenseFieldsProps) {
+export function ExpenseFields({form, expense, receipts, camera}: ExpenseFieldsProps) {
   const {t} = useTranslation('expenses');
+  const {control, getFieldState, trigger} = form;
   const [id, date, category, amountText, currency] = useWatch({
     control,
     name: ['id', 'date', 'category', 'amount', 'currency'],
@@ -26,6 +29,13 @@ export function ExpenseFields({control, expense, receipts, camera}: ExpenseField
   const parsedAmount = readAmount(amountText, currency);
   const amount = parsedAmount.ok ? parsedAmount.value : 0;
   const {receiptKeys} = receipts;
+
+  // The currency determines the valid decimals, so changing it can resolve an amount error.
+  useEffect(() => {
+    if (getFieldState('amount').invalid) {
+      void trigger('amount');
+    }
+  }, [currency, getFieldState, trigger]);
 
   return (
     <Form control={control}>

@@ -76,6 +76,15 @@ export function ReceiptCamera({receipts, onClose, onError}: ReceiptCameraProps) 
   const footer = (
     <View style={[styles.footer, {paddingBottom: bottom + Spacing.lg}]}>
       <Column>
+        <Stack align="center" justify="center" style={styles.tiles}>
+          {receiptKeys.length > 0 ? (
+            <ReceiptTiles receiptKeys={receiptKeys} tileWidth={48} />
+          ) : (
+            <Text variant="caption" tone="onHeaderSecondary" align="center">
+              {t('camera.hint')}
+            </Text>
+          )}
+        </Stack>
         <Row>
           <Stack fill align="flex-start">
             {!!lastCapturedKey && (
@@ -114,7 +123,6 @@ export function ReceiptCamera({receipts, onClose, onError}: ReceiptCameraProps) 
         />
         <Column style={styles.overlay}>
           {!!errorText && <Callout tone="refused" icon="alert-circle-outline" text={errorText} />}
-          <ReceiptTiles receiptKeys={receiptKeys} tileWidth={48} />
         </Column>
       </View>
     </Screen>
@@ -126,6 +134,7 @@ const useStyles = themedStyles(colors =>
     header: {minHeight: 72, marginHorizontal: -Spacing.md},
     preview: {flex: 1, justifyContent: 'flex-end', backgroundColor: colors.stage},
     overlay: {paddingBottom: Spacing.md},
-    footer: {paddingTop: Spacing.lg, backgroundColor: colors.header},
+    tiles: {minHeight: 56},
+    footer: {paddingTop: Spacing.md, backgroundColor: colors.header},
   }),
 );

@@ -1,4 +1,5 @@
 import {formatMoney, type Expense} from '@leadline/domain';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Callout, DeliveryNote, ItemRow, Note, Text} from '../../../../shared/components';
 import {useNames} from '../../../../shared/hooks/useNames';
@@ -10,28 +11,33 @@ import {selectDuplicateIndex} from '../../selectors';
 import {ExpenseStatusTag} from '../ExpenseStatusTag';
 import {ReceiptThumbnail} from '../receipts/ReceiptThumbnail';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 interface ExpenseSummaryProps {
   expense: Expense;
+  /** Replaces the thumbnail. */
+  leading?: ReactNode;
   hideStatus?: boolean;
 }
 
 /** The content of an expense's card in a list. */
-export function ExpenseSummary({expense, hideStatus}: ExpenseSummaryProps) {
+export function ExpenseSummary({expense, leading, hideStatus}: ExpenseSummaryProps) {
   const {t} = useTranslation('expenses');
   const actor = useActor();
   const getUserName = useNames();
   const flags = getFlags(useAppSelector(selectDuplicateIndex), expense);
-  const isOwnExpense = expense.userId === actor.id;
+  const dateText = formatDay(expense.date).replaceAll(' ', NO_BREAK_SPACE);
+  const projectAndDate = joinFacts(expense.projectCode, dateText);
+  const subtitle =
+    expense.userId === actor.id
+      ? joinFacts(t(`category.${expense.category}`), projectAndDate)
+      : `${getUserName(expense.userId)}\n${projectAndDate}`;
   return (
     <>
       <ItemRow
-        leading={<ReceiptThumbnail receiptKey={expense.receiptKeys[0]} />}
+        leading={leading ?? <ReceiptThumbnail receiptKey={expense.receiptKeys[0]} />}
         title={getExpenseTitle(expense)}
-        subtitle={joinFacts(
-          isOwnExpense ? t(`category.${expense.category}`) : getUserName(expense.userId),
-          expense.projectCode,
-          formatDay(expense.date),
-        )}
+        subtitle={subtitle}
         trailing={
           <>
             <Text variant="strong">{formatMoney(expense)}</Text>

@@ -19,7 +19,6 @@ export function DecisionConflicts() {
   }
   return (
     <Callout
-      announce
       icon="account-alert-outline"
       title={t('review.conflictTitle')}
       text={conflicts.map(({kept}) => describeConflict(kept as Expense, getUserName)).join('\n')}

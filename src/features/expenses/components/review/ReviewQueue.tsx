@@ -1,16 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, EmptyState, Screen, ScrollBody} from '../../../../shared/components';
+import {useAnnouncement} from '../../../../shared/hooks/useAnnouncement';
 import type {Routes} from '../../../../shared/navigation';
+import {useIsJustMounted} from '../../hooks/useIsJustMounted';
 import {useReviewQueue} from '../../hooks/useReviewQueue';
 import {ExpenseDetails} from '../ExpenseDetails';
 import {DecisionConflicts} from './DecisionConflicts';
 
 export function ReviewQueue({ids, initialId}: Routes['ExpenseReview']) {
   const {t} = useTranslation('expenses');
-  const {expense, canSkip, skipExpense, approveExpense, rejectExpense} = useReviewQueue(
-    ids,
-    initialId,
-  );
+  const {expense, lastResultText, canSkip, skipExpense, approveExpense, rejectExpense} =
+    useReviewQueue(ids, initialId);
+  // Approve appears at the position of the list's Review button.
+  const isJustMounted = useIsJustMounted();
+  useAnnouncement(lastResultText);
+
   if (!expense) {
     return (
       <Screen title={t('review.title')} body="centered">
@@ -35,13 +39,17 @@ export function ReviewQueue({ids, initialId}: Routes['ExpenseReview']) {
         canSkip && <Button variant="quiet" label={t('review.skip')} onPress={skipExpense} />
       }
       footer={
-        <ActionBar>
+        <ActionBar note={lastResultText}>
           <Button
             variant="danger"
             label={t('review.reject')}
             onPress={() => rejectExpense(expense)}
           />
-          <Button label={t('review.approve')} onPress={() => approveExpense(expense)} />
+          <Button
+            label={t('review.approve')}
+            disabled={isJustMounted}
+            onPress={() => approveExpense(expense)}
+          />
         </ActionBar>
       }>
       <ScrollBody key={`${expense.id}@${expense.version}`} centered={false}>

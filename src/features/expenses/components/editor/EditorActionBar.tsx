@@ -1,0 +1,31 @@
+import {useTranslation} from 'react-i18next';
+import {ActionBar, Button} from '../../../../shared/components';
+import type {TargetStatus} from '../../hooks/useExpenseEditor';
+import {useIsJustMounted} from '../../hooks/useIsJustMounted';
+
+interface EditorActionBarProps {
+  isRejected: boolean;
+  isAddingPhotos: boolean;
+  onSave(status: TargetStatus): Promise<unknown>;
+}
+
+export function EditorActionBar({isRejected, isAddingPhotos, onSave}: EditorActionBarProps) {
+  const {t} = useTranslation(['expenses', 'common']);
+  // Submit appears at the position of the camera's Done button.
+  const isJustMounted = useIsJustMounted();
+  return (
+    <ActionBar note={isAddingPhotos ? t('receipts.adding') : undefined}>
+      <Button
+        variant="outline"
+        label={t(isRejected ? 'common:save' : 'editor.saveDraft')}
+        disabled={isAddingPhotos}
+        onPress={() => onSave('draft')}
+      />
+      <Button
+        label={t(isRejected ? 'editor.resubmit' : 'editor.submit')}
+        disabled={isAddingPhotos || isJustMounted}
+        onPress={() => onSave('submitted')}
+      />
+    </ActionBar>
+  );
+}

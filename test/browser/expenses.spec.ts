@@ -1,0 +1,195 @@
+import type {Locator, Page} from '@playwright/test';
+import sharp from 'sharp';
+import {dateDaysAgo, drawReceipt, expect, test, type TestServer} from './support';
+
+const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true});
+
+const openExpensesTab = (page: Page) => page.getByRole('tab', {name: 'Expenses'}).click();
+
+async function createProject(server: TestServer) {
+  const managerApi = await server.as('tom');
+  const {id: projectId} = await managerApi.addProject();
+  return {projectId, managerApi, engineerApi: await server.as('amira')};
+}
+
+async function submitAmount(page: Page, amount: string, currency: string) {
+  await page.getByRole('textbox', {name: 'Amount'}).fill(amount);
+  await page.getByRole('combobox', {name: 'Currency'}).selectOption(currency);
+  await getButton(page, 'Submit').click();
+}
+
+function createTapCounter() {
+  return {
+    tapCount: 0,
+    async tap(target: Locator) {
+      this.tapCount += 1;
+      await target.click();
+    },
+  };
+}
+
+/** A JPEG whose stored left half is black and right half white. */
+function createSplitPhoto(width: number, height: number) {
+  return sharp({create: {width: width / 2, height, channels: 3, background: 'black'}})
+    .extend({right: width / 2, background: 'white'})
+    .jpeg();
+}
+
+async function getBrightness(image: Buffer, left: number, top: number) {
+  const pixels = await sharp(image).extract({left, top, width: 1, height: 1}).raw().toBuffer();
+  return pixels[0];
+}
+
+test('acceptance check 4: an offline expense with a photo reaches the manager', async ({
+  server,
+  phone,
+}) => {
+  await createProject(server);
+  const engineer = await phone('amira');
+  await getButton(engineer.page, 'Add expense').click();
+  await engineer.goOffline();
+
+  await getButton(engineer.page, 'Add receipt').click();
+  await getButton(engineer.page, 'Take photo').click();
+  await getButton(engineer.page, 'Done').click();
+  await submitAmount(engineer.page, '84,5', 'AED');
+  await expect(getButton(engineer.page, /Offline – 1 change pending/)).toBeVisible();
+
+  await engineer.goOnline();
+  await openExpensesTab(engineer.page);
+  await expect(getButton(engineer.page, /AED 84\.50/)).not.toContainText('Waiting to send');
+  await engineer.goOffline();
+  await expect(getButton(engineer.page, /Offline – 0 changes pending/)).toBeVisible();
+
+  const {page} = await phone('tom');
+  await openExpensesTab(page);
+  await getButton(page, /Amira Haddad.*AED 84\.50/).click();
+  await expect(getButton(page, 'Open receipt 1').locator('img')).toHaveJSProperty(
+    'naturalWidth',
+    1600,
+  );
+});
+
+test('acceptance check 5: a rejection needs a reason, which the engineer sees', async ({
+  server,
+  phone,
+}) => {
+  const {projectId, engineerApi} = await createProject(server);
+  await engineerApi.addExpense(projectId);
+  const {page} = await phone('tom');
+  await openExpensesTab(page);
+  await getButton(page, /Taxi to the quay/).click();
+
+  await getButton(page, 'Reject').click();
+  await getButton(page, 'Reject expense').click();
+  await expect(page.getByText('Give a reason.')).toBeVisible();
+  expect(await engineerApi.list('expenses')).toMatchObject([{status: 'submitted'}]);
+
+  await page.getByRole('textbox', {name: 'Reason'}).fill('The fare is not legible.');
+  await getButton(page, 'Reject expense').click();
+  await expect.poll(() => engineerApi.list('expenses')).toMatchObject([{status: 'rejected'}]);
+
+  const engineer = await phone('amira');
+  await openExpensesTab(engineer.page);
+  await expect(getButton(engineer.page, /Taxi.*Rejected.*The fare is not legible/)).toBeVisible();
+});
+
+test('acceptance check 6: the library works when the camera is denied', async ({server, phone}) => {
+  await createProject(server);
+  const engineer = await phone('amira', {permissions: []});
+  const {page} = engineer;
+  await getButton(page, 'Add expense').click();
+
+  await getButton(page, 'Add receipt').click();
+  await expect(page.getByText(/not allowed to use the camera/)).toBeVisible();
+  await expect(getButton(page, 'Open Settings')).toBeVisible();
+
+  const photo = await drawReceipt({seller: 'Port Taxi', items: {Fare: 30}}, dateDaysAgo(0), 'AED');
+  await engineer.pickPhotos(getButton(page, 'From library'), photo);
+  await expect(getButton(page, 'Open receipt 1')).toBeVisible();
+});
+
+test('photos are normalised before upload', async ({server, phone}) => {
+  const {managerApi} = await createProject(server);
+  const rotatedPhoto = await createSplitPhoto(4032, 3024)
+    .withMetadata({orientation: 6})
+    .withExifMerge({IFD3: {GPSLatitudeRef: 'N', GPSLatitude: '25/1 0/1 40/1'}})
+    .toBuffer();
+  const smallPhoto = await createSplitPhoto(800, 600).toBuffer();
+  const engineer = await phone('amira');
+
+  await getButton(engineer.page, 'Add expense').click();
+  await engineer.pickPhotos(getButton(engineer.page, 'From library'), rotatedPhoto, smallPhoto);
+  await submitAmount(engineer.page, '30', 'EUR');
+
+  await expect.poll(() => managerApi.list('expenses')).toHaveLength(1);
+  const [{receiptKeys}] = await managerApi.list('expenses');
+  const [rotatedUpload, smallUpload] = await Promise.all(
+    receiptKeys.map(key => managerApi.downloadFile(key)),
+  );
+  const metadata = await sharp(rotatedUpload).metadata();
+
+  await test.step('4032×3024 with orientation 6 becomes an upright 1200×1600 JPEG', async () => {
+    expect(metadata).toMatchObject({format: 'jpeg', width: 1200, height: 1600});
+    expect(await getBrightness(rotatedUpload, 1100, 100)).toBeLessThan(10);
+    expect(await getBrightness(rotatedUpload, 100, 1500)).toBeGreaterThan(245);
+  });
+  await test.step('the EXIF data, with the location, is removed', async () => {
+    expect((await sharp(rotatedPhoto).metadata()).exif).toBeDefined();
+    expect(metadata.exif).toBeUndefined();
+  });
+  await test.step('800×600 is not enlarged', async () => {
+    expect(await sharp(smallUpload).metadata()).toMatchObject({width: 800, height: 600});
+  });
+});
+
+test('a claim with one photo takes at most six taps from Home', async ({server, phone}) => {
+  const {projectId, engineerApi} = await createProject(server);
+  await engineerApi.addExpense(projectId, {currency: 'KWD'});
+  const {page} = await phone('amira');
+  const counter = createTapCounter();
+
+  await counter.tap(getButton(page, 'Add expense'));
+  await counter.tap(getButton(page, 'Add receipt'));
+  await counter.tap(getButton(page, 'Take photo'));
+  await counter.tap(getButton(page, 'Done'));
+  await expect(page.getByRole('textbox', {name: 'Amount'})).toBeFocused();
+  await page.keyboard.type('12.345');
+  await counter.tap(page.getByRole('radio', {name: 'Meals'}));
+  await counter.tap(getButton(page, 'Submit'));
+
+  await expect
+    .poll(() => engineerApi.list('expenses'))
+    .toContainEqual(
+      expect.objectContaining({
+        projectId,
+        date: dateDaysAgo(0),
+        category: 'meals',
+        amount: 12.345,
+        currency: 'KWD',
+        status: 'submitted',
+      }),
+    );
+  expect(counter.tapCount).toBeLessThanOrEqual(6);
+});
+
+test('a review takes one tap a claim', async ({server, phone}) => {
+  const {projectId, engineerApi} = await createProject(server);
+  const amounts = [31, 32, 33];
+  for (const amount of amounts) {
+    await engineerApi.addExpense(projectId, {amount});
+  }
+  const {page} = await phone('tom');
+  await openExpensesTab(page);
+  await getButton(page, 'Review 3').click();
+
+  for (const amount of amounts) {
+    await expect(page.getByRole('main').getByText(`AED ${amount}.00`, {exact: true})).toBeVisible();
+    await getButton(page, 'Approve').click();
+  }
+
+  await expect
+    .poll(() => engineerApi.list('expenses'))
+    .toMatchObject(amounts.map(() => ({status: 'approved'})));
+});
