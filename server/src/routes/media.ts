@@ -6,7 +6,8 @@ import type {Api, Services} from '../http/api';
 import {readFile, storeFile} from '../media/files';
 import {inspectFile} from '../media/inspect';
 
-const KNOWN_TYPES: string[] = Object.values(MEDIA_TYPES);
+/** Content types that declare no format. A part with no Content-Type is parsed as `text/plain`. */
+const UNSPECIFIED_TYPES = ['application/octet-stream', 'text/plain'];
 
 /** The file limit, plus room for the multipart boundaries, headers and other fields. */
 const MAX_UPLOAD_BYTES = Limits.fileBytes + 64 * 1024;
@@ -34,7 +35,7 @@ async function receiveFile(request: FastifyRequest) {
     throw new Refusal(400, 'malformed');
   }
   const file = await inspectFile(upload.filepath);
-  if (KNOWN_TYPES.includes(upload.mimetype) && upload.mimetype !== mediaTypeOf(file.key)) {
+  if (!UNSPECIFIED_TYPES.includes(upload.mimetype) && upload.mimetype !== mediaTypeOf(file.key)) {
     throw new Refusal(415, 'file_type');
   }
   return file;
@@ -73,7 +74,7 @@ export async function mediaRoutes(app: Api, {db}: Services): Promise<void> {
         summary: 'A file, or its thumbnail',
         params: z.object({key: z.string()}),
         querystring: z.object({size: z.literal('thumb').optional()}),
-        produces: KNOWN_TYPES,
+        produces: Object.values(MEDIA_TYPES),
         response: {200: z.unknown().describe('The file')},
       },
     },
