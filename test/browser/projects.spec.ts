@@ -16,10 +16,15 @@ test('acceptance check 1: the first project is listed as planned', async ({phone
   await manager.page.getByRole('button', {name: 'Save'}).click();
 
   await expect(manager.page.getByRole('button', {name: /MS-001/})).toContainText('Planned');
-  await expect.poll(() => api.list('projects')).toMatchObject([{code: 'MS-001', status: 'planned'}]);
+  await expect
+    .poll(() => api.list('projects'))
+    .toMatchObject([{code: 'MS-001', status: 'planned'}]);
 });
 
-test('acceptance check 2: an end date before the start date is rejected', async ({phone, server}) => {
+test('acceptance check 2: an end date before the start date is rejected', async ({
+  phone,
+  server,
+}) => {
   const manager = await phone('tom');
   const {page} = manager;
   const api = await server.as('tom');
@@ -30,7 +35,9 @@ test('acceptance check 2: an end date before the start date is rejected', async 
     await manager.pickDate(page.getByRole('button', {name: /^Start date/}), dates.startDate);
     await manager.pickDate(page.getByRole('button', {name: /^End date/}), dates.endDate);
     await page.getByRole('button', {name: 'Save'}).click();
-    await expect(page.getByText('The end date must be on or after the start date.')).toBeInViewport();
+    await expect(
+      page.getByText('The end date must be on or after the start date.'),
+    ).toBeInViewport();
   });
 
   await test.step('the API answers the same write with 422', async () => {

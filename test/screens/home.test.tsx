@@ -52,7 +52,9 @@ test('the reports tile lists the user’s own draft and reopened reports', async
 
 test('the projects tile lists only active projects', async () => {
   const plannedProject = {id: 'cable', code: 'MS-020', status: 'planned'};
-  await firm.api.as('tom').put('projects', {...firm.api.tables.projects.harbour, ...plannedProject});
+  await firm.api
+    .as('tom')
+    .put('projects', {...firm.api.tables.projects.harbour, ...plannedProject});
   await launchAppAs(firm.api, firm.helen);
   await pressText('Active projects');
 

@@ -64,7 +64,10 @@ describe('the project editor', () => {
     fillForm({Client: 'Harbour Board'});
     await pressText('Save');
 
-    expect(firm.api.tables.projects.harbour).toMatchObject({status: 'on_hold', client: 'Harbour Board'});
+    expect(firm.api.tables.projects.harbour).toMatchObject({
+      status: 'on_hold',
+      client: 'Harbour Board',
+    });
   });
 
   test('completes a project only after confirmation', async () => {
@@ -96,7 +99,10 @@ describe('the project editor', () => {
     });
 
     test('shows the refusal at the code field', () => {
-      expect(screen.getByLabelText('Code')).toHaveProp('accessibilityHint', 'Another project has this code.');
+      expect(screen.getByLabelText('Code')).toHaveProp(
+        'accessibilityHint',
+        'Another project has this code.',
+      );
     });
 
     test('sends the project with a new code', async () => {

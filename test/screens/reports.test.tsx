@@ -66,7 +66,9 @@ describe('a new report', () => {
 
   test('opens on the last project used', async () => {
     const newerProject = {id: 'cable', code: 'MS-020', startDate: '2025-06-01'};
-    await firm.api.as('tom').put('projects', {...firm.api.tables.projects.harbour, ...newerProject});
+    await firm.api
+      .as('tom')
+      .put('projects', {...firm.api.tables.projects.harbour, ...newerProject});
     await addReport();
     await openSavedReport(firm.amira);
     await pressText('Save draft');
@@ -111,6 +113,7 @@ describe('a second report for the day', () => {
     await tap('Add report');
     fillForm(TYPED_VALUES);
     await pressText('Submit');
+    await pressText('Open it');
     await screen.findByText(/You already had a report of 8 h/);
     await pressText('Submit');
 
@@ -122,7 +125,7 @@ describe('a second report for the day', () => {
   test('opens the submitted report and keeps the typed text behind it', async () => {
     await addReport({date: today(), status: 'submitted'});
     await typeNewReport();
-    await pressText('Submit');
+    await pressText('Open that report');
     expect(screen.getByText(SAVED_SUMMARY)).toBeOnTheScreen();
 
     await tap('Back');

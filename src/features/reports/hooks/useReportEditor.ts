@@ -10,7 +10,7 @@ import {useAppNavigation, useParams} from '../../../shared/navigation';
 import {showFailure, today} from '../../../shared/utils';
 import {useActor, useWorkspace} from '../../../store';
 import {buildEmptyValues, buildFormValues, type ReportInput, type SaveStatus} from '../reportForm';
-import {useDuplicateReport} from './useDuplicateReport';
+import {useDuplicateReport, type DuplicateReport} from './useDuplicateReport';
 import {useReportForm} from './useReportForm';
 
 /** Edits `report`. When it is undefined, or is deleted elsewhere meanwhile, a save creates one. */
@@ -53,9 +53,22 @@ export function useReportEditor(report: Report | undefined) {
     await closeEditor(t(`editor.saved.${status}`));
   }
 
+  /** Without the prompt, the second half of a double tap would submit the report that opens. */
+  async function confirmOpenDuplicate({message, openReport}: DuplicateReport) {
+    const isConfirmed = await dialogs.confirm({
+      title: t('editor.duplicate.title'),
+      message,
+      confirmLabel: t('editor.duplicate.confirm'),
+      cancelLabel: t('editor.duplicate.dismiss'),
+    });
+    if (isConfirmed) {
+      await openReport();
+    }
+  }
+
   function saveReport(status: SaveStatus) {
     if (duplicate) {
-      return duplicate.openReport();
+      return confirmOpenDuplicate(duplicate);
     }
     return reportForm.submitForm(status, input => storeReport(input, status));
   }

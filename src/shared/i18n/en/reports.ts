@@ -16,7 +16,7 @@ export const reports = {
   list: {
     add: 'Add report',
     write: 'Write report',
-    search: 'Search by project, person or text',
+    search: 'Search project, person or text',
     viewFilter: 'Filter by status',
     views: {
       all: 'All',
@@ -50,7 +50,10 @@ export const reports = {
         'You already submitted a report for this project and day. Choose another date, or open it.',
       moved: 'You already have another report for this project and day. Choose another date.',
       open: 'Open that report',
-      textKept: 'This day already has a report. Go back to find what you typed.',
+      title: 'This day has a report',
+      confirm: 'Open it',
+      dismiss: 'Keep editing',
+      textKept: 'What you typed is kept. Go back to return to it.',
     },
     saveDraft: 'Save draft',
     submit: 'Submit',
