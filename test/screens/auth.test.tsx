@@ -33,7 +33,7 @@ describe('sign-in', () => {
   test('the submit key signs in, ignoring case and spaces in the email', async () => {
     fillForm({Email: ' Amira@Leadline.test ', Password: firm.amira.password});
     fireEvent(screen.getByLabelText('Password'), 'submitEditing');
-    expect(await screen.findByText(HOME_GREETING, {}, {timeout: 10_000})).toBeOnTheScreen();
+    expect(await screen.findByText(HOME_GREETING)).toBeOnTheScreen();
   });
 
   test('a wrong password shows the credentials error', async () => {

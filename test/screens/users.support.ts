@@ -1,6 +1,9 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, configure, fireEvent, screen} from '@testing-library/react-native';
 import type {FakePhone} from '../fakeDevice';
 import {settle} from '../support/store';
+
+// Dialogs resolve after a real-time animation, which can exceed the 1 s default on a busy machine.
+configure({asyncUtilTimeout: 10_000});
 
 /** Takes the text for each input, by label. */
 export function fillForm(values: Record<string, string>) {
