@@ -13,14 +13,14 @@ export interface TermDigest {
 type Sha256 = (text: string) => string;
 
 // "İ" is skipped: its lower case is two characters, which no longer match the original.
-const lowerCase = (text: string) => text.replace(/[^İ]+/g, part => part.toLowerCase());
+const foldCase = (text: string) => text.replace(/[^İ]+/g, part => part.toLowerCase());
 
 /** Each removes the differences that the redactors in `erasureText` ignore for that kind. */
 const NORMALIZERS = {
-  full_name: (text: string) => lowerCase(text).replace(/\s+/g, ' '),
+  full_name: (text: string) => foldCase(text).replace(/\s+/g, ' '),
   one_word_name: (text: string) => text,
-  email: lowerCase,
-  registration: (text: string) => lowerCase(text).replace(/[\s-]/g, ''),
+  email: foldCase,
+  registration: (text: string) => foldCase(text).replace(/[\s-]/g, ''),
 };
 
 type TermKind = keyof typeof NORMALIZERS;
@@ -44,9 +44,8 @@ export function digestIdentity(identity: Identity, sha256: Sha256): TermDigest[]
   ];
 }
 
-/** Returns the normalized term that `digest` was made from, if `text` contains it. */
-export function findTerm(text: string, digest: TermDigest, sha256: Sha256): string | undefined {
-  const normalizedText = NORMALIZERS[digest.kind](text);
+/** Returns the term that `digest` was made from, if `normalizedText` contains it. */
+function findTerm(normalizedText: string, digest: TermDigest, sha256: Sha256) {
   let checksum = sumCharacterCodes(normalizedText.slice(0, digest.length));
   for (let start = 0, end = digest.length; end <= normalizedText.length; start++, end++) {
     if (checksum === digest.checksum && sha256(normalizedText.slice(start, end)) === digest.hash) {
@@ -57,15 +56,24 @@ export function findTerm(text: string, digest: TermDigest, sha256: Sha256): stri
   return undefined;
 }
 
-/** Returns the terms of `digests` that `text` contains. */
-export function findIdentity(text: string, digests: TermDigest[], sha256: Sha256): Identity {
-  const findTerms = (...kinds: TermKind[]) =>
-    digests
-      .filter(digest => kinds.includes(digest.kind))
-      .flatMap(digest => findTerm(text, digest, sha256) ?? []);
+/** Returns the terms of `digests` that `text` contains and `exemptText` does not. */
+export function findIdentity(
+  text: string,
+  digests: TermDigest[],
+  sha256: Sha256,
+  exemptText = '',
+): Identity {
+  function findTerms(kind: TermKind): string[] {
+    const normalizeText = NORMALIZERS[kind];
+    const normalizedText = normalizeText(text);
+    return digests
+      .filter(digest => digest.kind === kind)
+      .flatMap(digest => findTerm(normalizedText, digest, sha256) ?? [])
+      .filter(term => !normalizeText(exemptText).includes(term));
+  }
 
   return {
-    names: findTerms('full_name', 'one_word_name'),
+    names: [...findTerms('full_name'), ...findTerms('one_word_name')],
     emails: findTerms('email'),
     registrations: findTerms('registration'),
   };

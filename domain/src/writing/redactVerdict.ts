@@ -1,4 +1,4 @@
-import {findIdentity, findTerm, type TermDigest} from '../erasedTerms';
+import {findIdentity, type TermDigest} from '../erasedTerms';
 import {scrubIdentity} from '../erasure';
 import type {AnyRecord, Entity} from '../records';
 import type {Verdict} from './judge';
@@ -22,8 +22,7 @@ async function findErasedIdentity(
 ) {
   const projectId = 'projectId' in record ? record.projectId : null;
   const projectText = projectId ? joinStrings(await facts.get('projects', projectId)) : '';
-  const personalDigests = digests.filter(digest => !findTerm(projectText, digest, sha256));
-  return findIdentity(joinStrings(record), personalDigests, sha256);
+  return findIdentity(joinStrings(record), digests, sha256, projectText);
 }
 
 /** Removes erased people from an accepted write, whose device may not know of the erasure yet. */
