@@ -1,3 +1,4 @@
+import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {existsSync} from 'node:fs';
 import {readFile, rm, writeFile} from 'node:fs/promises';
@@ -149,6 +150,18 @@ test('on SIGTERM the server finishes an open request, then exits with code 0', a
   const [response] = await once(request, 'response');
   expect(response.resume().statusCode).toBe(401);
   expect(await exitCode).toBe(0);
+});
+
+test('SIGTERM to `npm run server` reaches the server', async () => {
+  const {env} = buildSpawnOptions(database.url);
+  const npm = spawn('npm', ['run', '--silent', 'server'], {cwd: directory, env});
+  await once(npm.stdout, 'data');
+
+  npm.kill('SIGTERM');
+
+  // `close` waits for every process that shares npm's stdout.
+  const [exitCode] = await once(npm, 'close');
+  expect(exitCode).toBe(0);
 });
 
 test('/health returns 503 once the database is gone', async () => {
