@@ -1,4 +1,5 @@
 import {SIGNATURE_ROLES, type TimesheetEntry} from '@leadline/domain';
+import {app} from '../../src/shared/i18n/en/app';
 import {LOGINS, type Person} from '../logins';
 import {drawSignature} from './drawSignature';
 import type {ProjectCode, ProjectIds} from './projects';
@@ -31,7 +32,11 @@ function planSheet(story: Story, projectIds: ProjectIds, days: LoggedDay[], samp
   const signatureIds: string[] = [];
 
   return {
-    sign(moment: Moment, signerName = LOGINS[moment[0]].name, signerTitle?: string) {
+    sign(
+      moment: Moment,
+      signerName = LOGINS[moment[0]].name,
+      signerTitle: string = app.roles[LOGINS[moment[0]].role],
+    ) {
       const role = SIGNATURE_ROLES[signatureIds.length];
       const signature = story.thread('signatures').write(moment, async writer => ({
         timesheetId: sheet.id,

@@ -6,7 +6,7 @@ import {
   type TimesheetStatus,
 } from '@leadline/domain';
 import orderBy from 'lodash/orderBy';
-import {searchMatcher} from '../../shared/utils/search';
+import {createSearchIndex} from '../../shared/utils/search';
 import {isAwaitingSignature, isWaitingFor} from './turn';
 
 export type TimesheetFilter = 'all' | 'mine' | 'awaiting' | TimesheetStatus;
@@ -38,16 +38,9 @@ export function matchesFilter(sheet: Timesheet, filter: TimesheetFilter, actor: 
   }
 }
 
-export function searchTimesheets(sheets: readonly Timesheet[], query: string): Timesheet[] {
-  const matchesQuery = searchMatcher(query);
-  return sheets.filter(sheet => {
+export function createTimesheetSearch(sheets: readonly Timesheet[]) {
+  return createSearchIndex(sheets, sheet => {
     const {projectName, client, site} = sheet.heading;
-    return matchesQuery(
-      timesheetReference(sheet),
-      sheet.clientReference,
-      projectName,
-      client,
-      site,
-    );
+    return [timesheetReference(sheet), sheet.clientReference ?? '', projectName, client, site];
   });
 }

@@ -52,7 +52,8 @@ export function getSigningStep(
     return undefined;
   }
   if (role !== nextRole) {
-    return {role, problem: 'signing_order'};
+    const isOwnApproval = signerProblem(actor, sheet, 'approved_by') === 'approver_is_preparer';
+    return {role, problem: isOwnApproval ? 'approver_is_preparer' : 'signing_order'};
   }
   if (sheet.entries.length === 0) {
     return {role, problem: 'timesheet_empty'};

@@ -1,4 +1,4 @@
-import {plainIssues, Refusal, type Reading} from '@leadline/domain';
+import {field, plainIssues, Refusal, type Reading} from '@leadline/domain';
 import {
   get,
   set,
@@ -69,4 +69,10 @@ export function showFailure<Values extends FieldValues>(
   if (formErrors.length === 0) {
     form.setError('root', {message: failureText(error)});
   }
+}
+
+/** The translated error for a required reason, as `askText`'s `validate` expects. */
+export function validateReason(reason: string): string | undefined {
+  const message = field.reason.safeParse(reason).error?.issues[0]?.message;
+  return message && translateProblem(message);
 }

@@ -1,10 +1,10 @@
-import {field, formatMoney, Refusal, type Expense} from '@leadline/domain';
+import {formatMoney, Refusal, type Expense} from '@leadline/domain';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useToast} from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
-import {translateProblem} from '../../../shared/utils';
+import {validateReason} from '../../../shared/utils';
 import {useAppSelector, useWorkspace, type RootState} from '../../../store';
 import {describeDecisionError} from '../labels';
 import {selectReviewQueueById} from '../selectors';
@@ -23,11 +23,6 @@ function findFirstReviewable(state: RootState, ids: string[]): Expense | undefin
 function getFollowingIds(ids: string[], currentId: string): string[] {
   const index = ids.indexOf(currentId);
   return [...ids.slice(index + 1), ...ids.slice(0, index)];
-}
-
-function validateReason(reason: string): string | undefined {
-  const message = field.reason.safeParse(reason).error?.issues[0]?.message;
-  return message && translateProblem(message);
 }
 
 /**

@@ -29,11 +29,6 @@ export function EntriesStep({period}: {period: PeriodValues}) {
       body="fixed"
       footer={
         <ActionBar>
-          <Button
-            variant="outline"
-            label={t('entries.changePeriod')}
-            onPress={() => navigation.navigate('Period', undefined, {pop: true})}
-          />
           <Button label={t('builder.save')} onPress={saveAndContinue} />
         </ActionBar>
       }>
@@ -53,7 +48,17 @@ export function EntriesStep({period}: {period: PeriodValues}) {
               label={t('entries.workSummary')}
               placeholder={t('entries.workSummaryHint')}
             />
-            <HoursCard content={{...period, entries}} caption={project?.client} />
+            <HoursCard
+              content={{...period, entries}}
+              caption={project?.client}
+              trailing={
+                <Button
+                  variant="quiet"
+                  label={t('entries.changePeriod')}
+                  onPress={() => navigation.navigate('Period', undefined, {pop: true})}
+                />
+              }
+            />
             <CoverageNotes scope={period} />
             <SectionTitle
               title={t('entries.title')}

@@ -7,18 +7,19 @@ import {joinFacts} from '../../../shared/utils';
 
 interface HoursCardProps {
   content: Pick<Timesheet, 'periodStart' | 'periodEnd' | 'entries'>;
-  tag?: ReactNode;
+  /** Shown beside the total. */
+  trailing?: ReactNode;
   /** Appended to the entry count. */
   caption?: string;
 }
 
-export function HoursCard({content, tag, caption}: HoursCardProps) {
+export function HoursCard({content, trailing, caption}: HoursCardProps) {
   const {t} = useTranslation('timesheets');
   const {periodStart, periodEnd, entries} = content;
   const entriesByDate = groupBy(entries, 'date');
-  const dailyHours = datesBetween(periodStart, periodEnd).map(date =>
-    sumHours(entriesByDate[date] ?? []),
-  );
+  const dates = datesBetween(periodStart, periodEnd);
+  const dayNumbers = dates.map(date => String(Number(date.slice(-2))));
+  const dailyHours = dates.map(date => sumHours(entriesByDate[date] ?? []));
   const chartLabel = t('chart', {
     workedDays: dailyHours.filter(hours => hours > 0).length,
     dayCount: dailyHours.length,
@@ -28,9 +29,9 @@ export function HoursCard({content, tag, caption}: HoursCardProps) {
     <Card gap="sm">
       <Row wrap justify="space-between">
         <Stat large label={t('totalHours')} value={String(sumHours(entries))} />
-        {tag}
+        {trailing}
       </Row>
-      <BarChart label={chartLabel} values={dailyHours} />
+      <BarChart label={chartLabel} values={dailyHours} tickLabels={dayNumbers} />
       <Text variant="caption">{joinFacts(t('entryCount', {count: entries.length}), caption)}</Text>
     </Card>
   );

@@ -1,4 +1,4 @@
-import type {Timesheet} from '@leadline/domain';
+import {reportIdsOf, type Timesheet} from '@leadline/domain';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Callout, OldProjectsNote} from '../../../shared/components';
@@ -13,6 +13,8 @@ export function StaffReader({sheet}: {sheet: Timesheet}) {
   const source = useReportSource(sheet.id);
   const projectIds = useMemo(() => [sheet.projectId], [sheet.projectId]);
   const flaggedEntries = sheet.entries.filter(entry => getEntryFlags(entry, source).length > 0);
+  const hasAllReports = reportIdsOf(sheet).every(reportId => reportId in source.reportsById);
+  const isVerified = sheet.entries.length > 0 && hasAllReports && flaggedEntries.length === 0;
   return (
     <EntryList
       entries={sheet.entries}
@@ -27,6 +29,7 @@ export function StaffReader({sheet}: {sheet: Timesheet}) {
               text={t('flags.count', {count: flaggedEntries.length})}
             />
           )}
+          {isVerified && <Callout tone="done" icon="check" text={t('flags.none')} />}
           <ContentSummary sheet={sheet} />
         </>
       }

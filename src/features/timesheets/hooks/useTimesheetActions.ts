@@ -1,18 +1,13 @@
-import {field, headingFor, type SignatureRole, type Timesheet} from '@leadline/domain';
+import {headingFor, type SignatureRole, type Timesheet} from '@leadline/domain';
 import isEqual from 'lodash/isEqual';
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useToast} from '../../../shared/components';
 import {useAttempt} from '../../../shared/hooks/useAttempt';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
-import {translateProblem} from '../../../shared/utils';
+import {validateReason} from '../../../shared/utils';
 import {selectFirm, useAppSelector, useRecord, useWorkspace} from '../../../store';
 import {useSignatures} from './useSignatures';
-
-function validateReason(reason: string): string | undefined {
-  const message = field.reason.safeParse(reason).error?.issues[0]?.message;
-  return message && translateProblem(message);
-}
 
 export function useTimesheetActions(sheet: Timesheet) {
   const {t} = useTranslation(['timesheets', 'common']);

@@ -46,7 +46,7 @@ function Signatures({sheet}: {sheet: Timesheet}) {
       <TimesheetCallouts sheet={sheet} />
       <HoursCard
         content={sheet}
-        tag={<TimesheetStatusTag sheet={sheet} />}
+        trailing={<TimesheetStatusTag sheet={sheet} />}
         caption={joinFacts(heading.client, heading.site)}
       />
       <SignatureList sheet={sheet} signatures={signatures} />

@@ -1,18 +1,18 @@
 import {TIMESHEET_STATUSES} from '@leadline/domain';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Chips, OldProjectsNote, Screen, SearchField} from '../../../shared/components';
+import {AddButton, Chips, OldProjectsNote, Screen, SearchField} from '../../../shared/components';
 import {useAppNavigation, useParams} from '../../../shared/navigation';
 import {selectUnloadedProjects, useActor, useAppSelector} from '../../../store';
 import {TimesheetList} from '../components/TimesheetList';
 import {useBillableProjects} from '../hooks/useBillableProjects';
 import {useSortedTimesheets} from '../hooks/useTimesheets';
-import {matchesFilter, searchTimesheets, type TimesheetFilter} from '../listing';
+import {createTimesheetSearch, matchesFilter, type TimesheetFilter} from '../listing';
 
 const TURN_FILTERS = ['all', 'mine', 'awaiting'] as const;
 
 export function TimesheetsScreen() {
-  const {t} = useTranslation(['timesheets', 'common']);
+  const {t} = useTranslation('timesheets');
   const {counted} = useParams<'Timesheets'>();
   const navigation = useAppNavigation();
   const actor = useActor();
@@ -22,9 +22,10 @@ export function TimesheetsScreen() {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<TimesheetFilter>(counted ? 'awaiting' : 'all');
 
+  const searchSheets = useMemo(() => createTimesheetSearch(allSheets), [allSheets]);
   const sheets = useMemo(
-    () => searchTimesheets(allSheets, query).filter(sheet => matchesFilter(sheet, filter, actor)),
-    [allSheets, query, filter, actor],
+    () => searchSheets(query).filter(sheet => matchesFilter(sheet, filter, actor)),
+    [searchSheets, query, filter, actor],
   );
   const unloadedIds = useMemo(() => unloadedProjects.map(({id}) => id), [unloadedProjects]);
   const isSearching = query.trim() !== '';
@@ -45,12 +46,7 @@ export function TimesheetsScreen() {
       body="fixed"
       headerAction={
         canAdd && (
-          <Button
-            icon="plus"
-            label={t('common:add')}
-            aria-label={t('list.add')}
-            onPress={() => navigation.navigate('Timesheet')}
-          />
+          <AddButton label={t('list.add')} onPress={() => navigation.navigate('Timesheet')} />
         )
       }>
       <TimesheetList

@@ -30,7 +30,7 @@ export const timesheets = {
     },
   },
   list: {
-    search: 'Search reference, project or client',
+    search: 'Search reference or client',
     filter: 'Status',
     filters: {all: 'All', mine: 'Waiting for me', awaiting: 'Awaiting signature'},
     add: 'Add timesheet',
@@ -46,6 +46,7 @@ export const timesheets = {
     manual: 'Added by hand, with no report behind it',
     onDraft: 'Its report is also on draft {{reference}}',
     onSigned: 'Its report is also on signed timesheet {{reference}}',
+    none: 'Every entry matches its daily report',
     count_one: '{{count}} entry is marked for checking',
     count_other: '{{count}} entries are marked for checking',
   },
@@ -258,8 +259,8 @@ export const timesheets = {
       pdf_attached: 'Final PDF saved',
     },
     signed: {
-      prepared_by: 'Prepared by {{name}}',
-      approved_by: 'Approved by {{name}}',
+      prepared_by: 'Signed as preparer',
+      approved_by: 'Approved',
       customer: 'Signed by {{name}} for the customer',
     },
   },

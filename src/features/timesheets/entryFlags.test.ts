@@ -1,0 +1,59 @@
+import {getEntryFlags} from './entryFlags';
+
+const ENTRY = {
+  reportId: 'report',
+  date: '2025-03-01',
+  personId: 'amira',
+  hours: 8,
+  summary: 'Lines',
+};
+
+const REPORT = {
+  date: '2025-03-01',
+  authorId: 'amira',
+  hours: 8,
+  workSummary: 'Lines',
+  status: 'submitted',
+  updatedAt: '2025-03-01T18:00:00.000Z',
+};
+
+const buildContext = (reportFields = {}, usage = new Map()) => ({
+  reportsById: {report: {...REPORT, ...reportFields}},
+  usage,
+  getName: () => 'Amira Haddad',
+  savedAt: '2025-03-02T08:00:00.000Z',
+});
+
+test('an entry that matches its report has no flags', () => {
+  expect(getEntryFlags(ENTRY, buildContext())).toEqual([]);
+});
+
+test.each([
+  [{hours: 10}, 'Differs from its report, which says: 8 h'],
+  [{summary: 'Other'}, 'Differs from its report, which says: “Lines”'],
+  [{date: '2025-03-02'}, 'Differs from its report, which says: 1 Mar 2025'],
+  [{personId: 'joel'}, 'Differs from its report, which says: Amira Haddad'],
+  [{reportId: null}, 'Added by hand, with no report behind it'],
+])('an entry with %j is flagged "%s"', (fields, expected) => {
+  expect(getEntryFlags({...ENTRY, ...fields}, buildContext())).toEqual([expected]);
+});
+
+test.each([
+  [{status: 'reopened'}, 'Its report was reopened and may change'],
+  [{hours: 6, updatedAt: '2025-03-03T08:00:00.000Z'}, 'Its report has changed and now says: 6 h'],
+])('an entry whose report has %j is flagged "%s"', (fields, expected) => {
+  expect(getEntryFlags(ENTRY, buildContext(fields))).toEqual([expected]);
+});
+
+test('an entry whose report is on another draft names that draft', () => {
+  const draft = {
+    id: 'sheet-7f3a',
+    status: 'draft',
+    periodStart: '2025-03-01',
+    heading: {projectCode: 'MS-014'},
+  };
+
+  expect(getEntryFlags(ENTRY, buildContext({}, new Map([['report', draft]])))).toEqual([
+    'Its report is also on draft MS-014-20250301-7F3A',
+  ]);
+});
