@@ -44,9 +44,23 @@ const batchCallSchema = z.object({
 
 export const batchSchema = z.object({
   calls: field.list(batchCallSchema, Limits.batchCalls, 'too_large'),
+  compact: z
+    .boolean()
+    .optional()
+    .describe(
+      'A write reply omits its `unchangedFields`, and a page replaces a record that equals an ' +
+        "earlier write reply with that reply's index.",
+    ),
 });
 
-export const batchReplySchema = z.object({status: z.int(), body: z.unknown().optional()});
+export const batchReplySchema = z.object({
+  status: z.int(),
+  body: z.unknown().optional(),
+  unchangedFields: z
+    .array(z.string())
+    .optional()
+    .describe("In a compact batch: the fields to copy from the call's body."),
+});
 
 export const pageQuerySchema = z.object({
   since: field.instant.optional(),

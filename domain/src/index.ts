@@ -2,6 +2,7 @@ export * from './access';
 export * from './api';
 export * from './archive';
 export * from './attachments';
+export * from './batchCompaction';
 export * from './entities/cardApplication';
 export * from './entities/deletionRequest';
 export * from './entities/expense';

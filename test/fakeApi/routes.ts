@@ -1,6 +1,7 @@
 import {
   batchSchema,
   conflict,
+  createReplyCompactor,
   ENTITIES,
   findVisible,
   forbidden,
@@ -94,7 +95,8 @@ async function answerSyncCall({db, faults}: Server, call: Call): Promise<Reply> 
 async function answerBatch(server: Server, {accessToken, body}: Call): Promise<Reply> {
   accounts.acceptToken(server.db, 'access', accessToken);
   const replies: Reply[] = [];
-  for (const {after = [], ...call} of parseOrRefuse(batchSchema, body).calls) {
+  const {calls, compact} = parseOrRefuse(batchSchema, body);
+  for (const {after = [], ...call} of calls) {
     const isClear = after.every(index => (replies[index]?.status ?? 424) < 400);
     replies.push(
       isClear
@@ -102,7 +104,7 @@ async function answerBatch(server: Server, {accessToken, body}: Call): Promise<R
         : replyToRefusal(new Refusal(424, 'skipped')),
     );
   }
-  return ok({replies});
+  return ok({replies: compact ? replies.map(createReplyCompactor(calls)) : replies});
 }
 
 export async function answer(server: Server, call: Call): Promise<Reply> {

@@ -1,4 +1,5 @@
 import {gunzipSync} from 'node:zlib';
+import {expandReplies} from '@leadline/domain';
 import type {Transport} from './backends/types';
 import type {Environment} from './environment';
 
@@ -90,17 +91,17 @@ export class FaultyNetwork implements Transport {
   private async deliverBatch(url, init, fault?: string): Promise<RawResponse> {
     const {random, journal, logEvent} = this.environment;
     const {'Content-Encoding': encoding, ...headers} = init.headers;
-    const {calls} = JSON.parse(encoding ? gunzipSync(init.body).toString() : init.body);
+    const {calls, compact} = JSON.parse(encoding ? gunzipSync(init.body).toString() : init.body);
     // An unknown path makes the backend skip the call and its dependants, as a 500 would.
     const failedCall = fault === 'error_in_batch' ? random.pickOne(calls.slice(0, 8)) : undefined;
     const sentCalls = calls.map(call => (call === failedCall ? {...call, path: '/unknown'} : call));
-    const body = JSON.stringify({calls: sentCalls});
+    const body = JSON.stringify({calls: sentCalls, compact});
     const response = await this.deliverJson(url, {method: 'POST', headers, body});
     if (response.status !== 200 || (!failedCall && calls[0].method === 'GET')) {
       return response;
     }
 
-    const {replies} = JSON.parse(response.content.toString());
+    const replies = expandReplies(calls, JSON.parse(response.content.toString()).replies);
     calls.forEach((call, index) => {
       if (call === failedCall) {
         replies[index] = {status: 500, body: SERVER_ERROR};

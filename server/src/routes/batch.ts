@@ -3,6 +3,7 @@ import {Readable} from 'node:stream';
 import {
   batchReplySchema,
   batchSchema,
+  createReplyCompactor,
   notFound,
   type BatchCall,
   type BatchReply,
@@ -75,6 +76,13 @@ function batchRunner(services: Services) {
   };
 }
 
+async function* compactReplies(calls: BatchCall[], replies: AsyncIterable<BatchReply>) {
+  const compactReply = createReplyCompactor(calls);
+  for await (const reply of replies) {
+    yield compactReply(reply);
+  }
+}
+
 async function* asJson(replies: AsyncIterable<BatchReply>) {
   let text = '{"replies":[';
   let separator = '';
@@ -101,7 +109,7 @@ async function sendJson(reply: FastifyReply, pieces: AsyncGenerator<string, void
 }
 
 export function addBatchRoute(app: Api, services: Services): void {
-  const run = batchRunner(services);
+  const runBatch = batchRunner(services);
   app.post(
     '/batch',
     {
@@ -112,6 +120,10 @@ export function addBatchRoute(app: Api, services: Services): void {
         response: {200: z.object({replies: z.array(batchReplySchema)})},
       },
     },
-    (request, reply) => sendJson(reply, asJson(run(request, request.body.calls))),
+    (request, reply) => {
+      const {calls, compact} = request.body;
+      const replies = runBatch(request, calls);
+      return sendJson(reply, asJson(compact ? compactReplies(calls, replies) : replies));
+    },
   );
 }

@@ -7,7 +7,7 @@ import type {OutboxItem} from '../outbox/types';
 import {linkChanged} from '../slices/link';
 import {writesRetried, writesSent} from '../slices/outbox';
 import {dismissErasedNotices} from './erasure';
-import {bodyOf, planPull, readPull, type Pull, type PullProgress} from './pull';
+import {bodyOf, MAX_PULL_CALLS, planPull, readPull, type Pull, type PullProgress} from './pull';
 import {
   buildAcceptanceActions,
   fitInBatch,
@@ -19,6 +19,9 @@ import {
 import {noticeMissing, setAsideIfRestored} from './recovery';
 
 export const LONGEST_TIMEOUT_MS = 16 * TIMEOUT_MS;
+
+// Every batch includes a pull, because only a pull in the same batch omits the written records.
+const MAX_WRITES_PER_BATCH = Limits.batchCalls - MAX_PULL_CALLS;
 
 /** The server answered, but could not finish some of the calls. */
 export class PartlyFailed extends Error {}
@@ -77,31 +80,30 @@ export function createExchange(context: Context, ownVersions: OwnVersions) {
       await api.me();
     }
     const failedIds = new Set<string>();
-    const readyItems = () => {
+    const getReadyItems = () => {
       const {outbox, cache, session} = ledger.stored();
       return session.user.mustChangePassword ? [] : itemsToSend(outbox, cache.tables, failedIds);
     };
-    let mostWrites: number = Limits.batchCalls;
+    let maxWriteCount = MAX_WRITES_PER_BATCH;
     let progress: PullProgress = 'more';
 
-    while (progress === 'more' || readyItems().length > 0) {
+    while (progress === 'more' || getReadyItems().length > 0) {
       let items: OutboxItem[] = [];
       await ledger.transact(() => {
-        items = fitInBatch(readyItems().slice(0, mostWrites));
+        items = fitInBatch(getReadyItems().slice(0, maxWriteCount));
         return [writesSent(items.map(item => item.id))];
       });
       const pull = planPull(ledger.stored(), serverNow(context));
-      const hasRoomToPull = items.length + pull.calls.length <= Limits.batchCalls;
       let replies: BatchReply[];
       try {
-        replies = await send([...writeCalls(items), ...(hasRoomToPull ? pull.calls : [])]);
+        replies = await send([...writeCalls(items), ...pull.calls]);
       } catch (error) {
         const [first, second] = items;
         if (!(error instanceof Refusal && isAboutTheWrite(error) && first)) {
           throw error;
         }
-        // The envelope was refused, as for its size: halve it until one write is to blame.
-        mostWrites = second ? Math.ceil(items.length / 2) : Limits.batchCalls;
+        // The whole request was rejected, e.g. for its size: halve it to isolate the failing write.
+        maxWriteCount = second ? Math.ceil(items.length / 2) : MAX_WRITES_PER_BATCH;
         await ledger.commit(...(second ? [] : refusalActions(first, error)));
         continue;
       }
@@ -109,7 +111,7 @@ export function createExchange(context: Context, ownVersions: OwnVersions) {
       if (items.length > 0) {
         (await settle(items, replies)).forEach(item => failedIds.add(item.id));
       }
-      progress = hasRoomToPull ? await receive(pull, replies.slice(items.length)) : 'more';
+      progress = await receive(pull, replies.slice(items.length));
     }
 
     if (progress === 'failed' || failedIds.size > 0) {

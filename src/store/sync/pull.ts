@@ -20,6 +20,9 @@ import type {RootState, StoredState} from '../state';
 // The horizon moves in steps, so that an old project stays on the device for a while once opened.
 const HORIZON_STEP_MS = 14 * DAY_MS;
 
+/** `/me`, and one page for each entity. */
+export const MAX_PULL_CALLS = 1 + ENTITIES.length;
+
 const hasArchive = (entity: Entity) => ARCHIVED_ENTITIES.some(archived => archived === entity);
 
 export interface Pull {

@@ -1,4 +1,5 @@
 import {gzipSync} from 'node:zlib';
+import {expandReplies} from '@leadline/domain';
 import {manager, owner} from '../support/firm';
 import {writeOf} from '../support/person';
 import {newExpense, newProject, newReport, pathOf} from '../support/records';
@@ -67,6 +68,19 @@ describe('a batch', () => {
       refusal(424),
       {status: 200},
     ]);
+  });
+
+  test('with compact set, does not return the text that it wrote', async () => {
+    const report = newReport(await activeProject(), {description: 'Ran 14 cross lines'});
+    const calls = [writeOf(report), reading(`/reports?projectId=${report.projectId}`)];
+
+    const {body} = await owner.post('/batch', {calls, compact: true});
+
+    expect(JSON.stringify(body)).not.toContain(report.description);
+    const [writeReply, pageReply] = expandReplies(calls, body.replies);
+    const storedReport = await owner.find(report);
+    expect(writeReply.body).toEqual(storedReport);
+    expect(pageReply.body.records).toEqual([storedReport]);
   });
 
   test('of 201 calls is refused whole', async () => {

@@ -1,4 +1,12 @@
-import type {BatchCall, BatchReply, Entity, HistoryEntry, Me, PageQuery} from '@leadline/domain';
+import {
+  expandReplies,
+  type BatchCall,
+  type BatchReply,
+  type Entity,
+  type HistoryEntry,
+  type Me,
+  type PageQuery,
+} from '@leadline/domain';
 import {Unreachable} from '../reply';
 import type {Send} from '../request';
 
@@ -12,12 +20,12 @@ export const recordEndpoints = (send: Send) => ({
   me: () => send<Me>({method: 'GET', path: '/me'}),
 
   async batch(calls: BatchCall[], timeoutMs: number): Promise<BatchReply[]> {
-    const call = {method: 'POST', path: '/batch', body: {calls}, timeoutMs} as const;
+    const call = {method: 'POST', path: '/batch', body: {calls, compact: true}, timeoutMs} as const;
     const reply = await send<{replies?: BatchReply[]} | null>(call);
     if (reply?.replies?.length !== calls.length) {
-      throw new Unreachable('The reply does not answer the batch.');
+      throw new Unreachable(`POST /batch did not return ${calls.length} replies.`);
     }
-    return reply.replies;
+    return expandReplies(calls, reply.replies);
   },
 
   async history<E extends Entity>(entity: E, id: string): Promise<HistoryEntry<E>[]> {
