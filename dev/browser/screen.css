@@ -11,3 +11,12 @@ body,
   display: flex;
   -webkit-font-smoothing: antialiased;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. With the navigator's `display: none`, FlashList
+ * measures every row as 0 px high and mounts all of them.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

@@ -193,3 +193,21 @@ test('a review takes one tap a claim', async ({server, phone}) => {
     .poll(() => engineerApi.list('expenses'))
     .toMatchObject(amounts.map(() => ({status: 'approved'})));
 });
+
+test('a list stays virtualised while another screen covers it', async ({server, phone}) => {
+  const {projectId, engineerApi} = await createProject(server);
+  const calls = Array.from({length: 100}, (_, index) => ({
+    method: 'PUT',
+    path: `/expenses/draft-${index}`,
+    body: {projectId, date: dateDaysAgo(1), category: 'fuel', amount: index + 1, currency: 'EUR'},
+  }));
+  await engineerApi.call('POST', '/batch', {calls});
+  const {page} = await phone('amira');
+  await openExpensesTab(page);
+  await expect(page.getByText('5,050.00')).toBeVisible();
+
+  await getButton(page, 'Add expense').click();
+  await expect(getButton(page, 'Submit')).toBeEnabled();
+
+  expect(await page.getByText(/^EUR \d+\.00$/).count()).toBeLessThan(30);
+});
