@@ -36,7 +36,7 @@ export function ApplicationActions({application, onStep}: ApplicationActionsProp
     const isConfirmed = await dialogs.confirm({
       title: t('cancel.title'),
       message: t('cancel.message'),
-      confirmLabel: t('cancel.action'),
+      confirmLabel: t('cancel.confirm'),
       cancelLabel: t('cancel.keep'),
       destructive: true,
     });

@@ -7,6 +7,7 @@ import {
   IconBadge,
   ItemRow,
   StatusTag,
+  Text,
 } from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
@@ -27,12 +28,13 @@ export function ApplicationRow({application}: {application: CardApplication}) {
       <ItemRow
         leading={<IconBadge icon={TYPE_ICONS[type]} />}
         title={isAdmin ? getName(application.userId) : cardLabel}
-        subtitle={joinFacts(
-          isAdmin && cardLabel,
-          t('list.limit', {amount: formatAmount(application.requestedLimit)}),
-          formatDay(application.updatedAt),
-        )}
-        trailing={<StatusTag tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />}
+        subtitle={joinFacts(isAdmin && cardLabel, formatDay(application.updatedAt))}
+        trailing={
+          <>
+            <Text variant="strong">{formatAmount(application.requestedLimit)}</Text>
+            <StatusTag tone={STATUS_TONES[status]} label={t(`statuses.${status}`)} />
+          </>
+        }
       />
       {status === 'rejected' && !!adminNote && (
         <Callout tone="refused" announce={false} text={adminNote} />

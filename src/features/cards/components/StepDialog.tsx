@@ -61,7 +61,7 @@ export function StepDialog({application, step, onClosed}: StepDialogProps) {
           <Button variant="outline" label={t('common:cancel')} onPress={closeDialog} />
           <Button
             variant={step === 'rejected' ? 'destructive' : 'primary'}
-            label={t(`steps.${step}.action`)}
+            label={t(`steps.${step}.confirm`)}
             onPress={() => form.handleSubmit(saveStep)()}
           />
         </>

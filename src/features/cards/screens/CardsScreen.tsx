@@ -35,7 +35,7 @@ export function CardsScreen() {
 
   return (
     <Screen
-      title={t('title')}
+      title={t(isAdmin ? 'adminTitle' : 'title')}
       body="fixed"
       headerAction={<Button icon="plus" label={t('apply')} onPress={openForm} />}>
       <List

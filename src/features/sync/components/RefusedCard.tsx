@@ -51,20 +51,22 @@ export function RefusedCard({change, refusedItem}: RefusedCardProps) {
           text={reasonText(refusal)}
         />
       )}
-      {needsNewCode && (
-        <Button
-          label={t('projectCode.action')}
-          onPress={() =>
-            attempt(() => changeProjectCode(latestItem.record.id, latestItem.record.code))
-          }
-        />
-      )}
       {openRecord && (
-        <Button
-          variant={needsNewCode ? 'outline' : 'primary'}
-          label={t('refused.fix')}
-          onPress={openRecord}
-        />
+        <ButtonRow>
+          <Button
+            variant={needsNewCode ? 'outline' : 'primary'}
+            label={t('refused.fix')}
+            onPress={openRecord}
+          />
+          {needsNewCode && (
+            <Button
+              label={t('projectCode.action')}
+              onPress={() =>
+                attempt(() => changeProjectCode(latestItem.record.id, latestItem.record.code))
+              }
+            />
+          )}
+        </ButtonRow>
       )}
       <ButtonRow>
         <Button

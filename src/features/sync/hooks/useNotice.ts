@@ -8,9 +8,12 @@ import {useDevice} from '../../../shared/hooks/useDevice';
 import {useAppNavigation} from '../../../shared/navigation';
 import {useRecord, useWorkspace, type Notice, type Subject} from '../../../store';
 import {compareVersions} from '../notices/compareVersions';
-import {buildMergeEdit, buildReapplyEdit} from '../notices/reapply';
+import {buildMergeEdit} from '../notices/mergeReports';
+import {buildReapplyEdit} from '../notices/reapply';
 import {useCanSave} from './useCanSave';
 import {useRecordLookups} from './useRecordLookups';
+
+const isSubmitted = ({record}: Subject) => 'status' in record && record.status === 'submitted';
 
 /** The kept record's current version, which may be newer than `notice.kept`. */
 function useKeptVersion({entity, record, kept}: Notice): Subject | undefined {
@@ -32,13 +35,21 @@ export function useNotice(notice: Notice) {
   const kept = useKeptVersion(notice);
 
   const reapplyEdit = useMemo(() => buildReapplyEdit(notice, kept, newId), [notice, kept, newId]);
-  const mergeEdit = useMemo(() => {
-    const isReportPair = notice.entity === 'reports' && kept?.entity === 'reports';
-    return isReportPair ? buildMergeEdit(notice.record, kept.record) : undefined;
-  }, [notice, kept]);
+  const isReportPair = notice.entity === 'reports' && kept?.entity === 'reports';
+  const mergeEdit = useMemo(
+    () => (isReportPair ? buildMergeEdit(notice.record, kept.record) : undefined),
+    [isReportPair, notice, kept],
+  );
   const canReapply = useCanSave(notice.entity, reapplyEdit);
   const canMerge = useCanSave('reports', mergeEdit);
   const removeNotice = () => workspace.dismissNotices([notice.id]);
+
+  function closeScreen() {
+    // The user may have gone back already while the action was pending.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   async function confirmReapply(): Promise<boolean> {
     if (!kept) {
@@ -46,10 +57,11 @@ export function useNotice(notice: Notice) {
     }
     const result = {...kept, record: {...kept.record, ...reapplyEdit}} as Subject;
     const labels = compareVersions(result, kept, lookups).map(({label}) => label);
+    const willSubmit = isSubmitted(result) && !isSubmitted(kept);
     return dialogs.confirm({
       title: t('notice.reapply.title'),
       message: t('notice.reapply.message', {fields: labels.join(', ')}),
-      confirmLabel: t('notice.reapply.confirm'),
+      confirmLabel: t(willSubmit ? 'notice.reapply.confirmSubmit' : 'notice.reapply.confirm'),
     });
   }
 
@@ -63,11 +75,22 @@ export function useNotice(notice: Notice) {
     await workspace.save(notice.entity, reapplyEdit);
     await removeNotice();
     showToast(t('notice.reapply.done'));
-    navigation.goBack();
+    closeScreen();
   }
 
   async function mergeReports() {
-    if (!mergeEdit) {
+    if (!mergeEdit || !isReportPair) {
+      return;
+    }
+    const isConfirmed = await dialogs.confirm({
+      title: t('notice.merge.title'),
+      message: t('notice.merge.message', {
+        keptHours: kept.record.hours,
+        losingHours: notice.record.hours,
+      }),
+      confirmLabel: t('notice.merge.confirm'),
+    });
+    if (!isConfirmed) {
       return;
     }
     await workspace.save('reports', mergeEdit);
@@ -95,7 +118,7 @@ export function useNotice(notice: Notice) {
   async function dismissNotice() {
     if (await confirmDismiss()) {
       await removeNotice();
-      navigation.goBack();
+      closeScreen();
     }
   }
 

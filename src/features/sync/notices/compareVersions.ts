@@ -136,7 +136,7 @@ function formatFields({entity, record}: Subject, lookups: RecordLookups): FieldT
         [t('users:fields.name')]: record.name,
         [t('users:fields.email')]: record.email,
         [t('users:fields.role')]: t(`app:roles.${record.role}`),
-        [t('users:fields.state')]: t(`users:states.${record.active ? 'active' : 'deactivated'}`),
+        [t('fields.status')]: t(`users:states.${record.active ? 'active' : 'deactivated'}`),
       };
     case 'deletion-requests':
       return {};

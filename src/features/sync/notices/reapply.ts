@@ -1,9 +1,7 @@
-import {projectStatusChoices, type Report, type WritableEntity} from '@leadline/domain';
+import {projectStatusChoices, type WritableEntity} from '@leadline/domain';
 import isEqual from 'lodash/isEqual';
-import isMatch from 'lodash/isMatch';
 import pick from 'lodash/pick';
 import type {Deed, Edit, Notice, Subject} from '../../../store';
-import {buildFormValues, mergeFormValues} from '../../reports';
 
 type Fields = Partial<Subject['record']>;
 
@@ -83,12 +81,4 @@ export function buildReapplyEdit(
     return undefined;
   }
   return {...content, id: kept?.record.id ?? newId, version: kept?.record.version};
-}
-
-/** The edit that appends the texts of `losing` to those of `kept`. The hours of `kept` stay. */
-export function buildMergeEdit(losing: Report, kept: Report): Edit<'reports'> | undefined {
-  const keptValues = buildFormValues(kept);
-  const mergedValues = mergeFormValues(keptValues, buildFormValues(losing));
-  const texts = pick(mergedValues, 'description', 'workSummary', 'recommendations', 'conditions');
-  return isMatch(keptValues, texts) ? undefined : {...texts, id: kept.id, version: kept.version};
 }

@@ -64,6 +64,8 @@ function NoticeDetail({notice}: {notice: Notice}) {
   const {kept, differences} = resolution;
   const openRecord = useOpenRecord(kept ?? notice);
   const otherVersion = notice.kind === 'replaced' ? notice.record : notice.kept;
+  const receiptKeys = notice.entity === 'expenses' ? notice.record.receiptKeys : [];
+  const losingLabel = t(`notice.versions.${notice.kind}`);
   return (
     <Screen
       hideBanner
@@ -90,10 +92,18 @@ function NoticeDetail({notice}: {notice: Notice}) {
           <FieldComparison
             key={difference.label}
             difference={difference}
-            losingLabel={t(`notice.versions.${notice.kind}`)}
+            losingLabel={losingLabel}
           />
         ))}
       </Card>
+      {receiptKeys.length > 0 && (
+        <NavRow
+          icon="receipt-text-outline"
+          title={t('notice.receipts')}
+          subtitle={losingLabel}
+          onPress={() => navigation.navigate('ReceiptViewer', {receiptKeys, initialIndex: 0})}
+        />
+      )}
       {openRecord && (
         <NavRow icon="file-document-outline" title={t('notice.open')} onPress={openRecord} />
       )}

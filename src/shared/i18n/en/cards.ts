@@ -1,5 +1,6 @@
 export const cards = {
   title: 'Card applications',
+  adminTitle: 'Cards',
   apply: 'Apply',
   types: {credit: 'Credit card', petrol: 'Petrol card'},
   statuses: {
@@ -59,13 +60,34 @@ export const cards = {
     action: 'Cancel application',
     title: 'Cancel this application?',
     message: 'This cannot be undone, but you can apply again.',
+    confirm: 'Yes, cancel it',
     keep: 'Keep it',
     done: 'Application cancelled',
   },
   steps: {
-    under_review: {action: 'Start review', title: 'Start the review?', done: 'Review started'},
-    approved: {action: 'Approve', title: 'Approve this application?', done: 'Application approved'},
-    rejected: {action: 'Reject', title: 'Reject this application?', done: 'Application rejected'},
-    issued: {action: 'Issue card', title: 'Issue the card', done: 'Card issued'},
+    under_review: {
+      action: 'Start review',
+      title: 'Start the review?',
+      confirm: 'Start',
+      done: 'Review started',
+    },
+    approved: {
+      action: 'Approve',
+      title: 'Approve this application?',
+      confirm: 'Yes, approve',
+      done: 'Application approved',
+    },
+    rejected: {
+      action: 'Reject',
+      title: 'Reject this application?',
+      confirm: 'Yes, reject',
+      done: 'Application rejected',
+    },
+    issued: {
+      action: 'Issue card',
+      title: 'Issue the card',
+      confirm: 'Mark as issued',
+      done: 'Card issued',
+    },
   },
 } as const;

@@ -136,6 +136,7 @@ export const sync = {
     uniquePhotos: '{{count}} only here',
     emptyValue: 'Left empty',
     open: 'Open the kept version',
+    receipts: 'View the receipts',
     signedCopy: 'View the signed copy',
     signedCopyHint: 'The timesheet as it was signed on this phone',
     reapply: {
@@ -145,6 +146,7 @@ export const sync = {
       title: 'Replace the kept version?',
       message: 'This replaces: {{fields}}.',
       confirm: 'Replace',
+      confirmSubmit: 'Replace and submit',
       done: 'Version saved',
       locked: 'This version cannot be put back now. You can select and copy its text.',
       reportSubmitted:
@@ -152,6 +154,10 @@ export const sync = {
     },
     merge: {
       action: 'Keep both texts',
+      title: 'Put both texts in one report?',
+      message:
+        'The report keeps its {{keptHours}} h. The other version had {{losingHours}} h, so check the hours when it opens.',
+      confirm: 'Combine',
       done: 'Both texts are in the report. Check its hours.',
     },
     dismiss: {

@@ -1,0 +1,131 @@
+import {screen, waitFor} from '@testing-library/react-native';
+import {tap} from '../setup/tap';
+import {createFirm} from '../support/firm';
+import {launchAppAs} from '../support/renderApp';
+import {fillForm, pressText, setConnected} from './users.support';
+
+let firm;
+
+beforeEach(async () => {
+  firm = await createFirm();
+});
+
+afterEach(() => jest.restoreAllMocks());
+
+const listApplications = () => Object.values(firm.api.tables['card-applications']);
+
+/** Stores a credit card application, then the administrator's `steps` on it. */
+async function addApplication(userId: string, steps: string[] = []) {
+  const id = `${userId}-card`;
+  const fields = {id, type: 'credit', requestedLimit: 2000, justification: 'Hotels'};
+  await firm.api.as(userId).put('card-applications', fields);
+  for (const status of steps) {
+    await firm.api.as('helen').put('card-applications', {id, status});
+  }
+}
+
+async function openCountedList(user) {
+  const phone = await launchAppAs(firm.api, user);
+  await pressText('Open card applications');
+  return phone;
+}
+
+describe('an applicant', () => {
+  test('sees closed applications only after clearing the tile’s filter', async () => {
+    await addApplication('amira', ['rejected']);
+    await openCountedList(firm.amira);
+    expect(screen.queryByText('Rejected')).toBeNull();
+    await pressText('All');
+    expect(screen.getByText('Rejected')).toBeOnTheScreen();
+  });
+
+  test('cannot submit a second open application of one type', async () => {
+    await addApplication('amira');
+    await openCountedList(firm.amira);
+    await pressText('Apply');
+    await pressText('Credit card');
+    expect(screen.getByText(/^You already have an open application/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Submit')).toBeDisabled();
+  });
+
+  test('gets a notice when another device applied for the same type first', async () => {
+    const phone = await openCountedList(firm.amira);
+    await setConnected(phone, false);
+    await pressText('Apply');
+    fillForm({'Requested limit': '500', Justification: 'Port fees'});
+    await pressText('Submit');
+    await addApplication('amira');
+    await setConnected(phone, true);
+    expect(listApplications()).toMatchObject([{requestedLimit: 2000}]);
+    expect(screen.getByText('1 change needs attention')).toBeOnTheScreen();
+  });
+
+  test('keeps the form when storage is full', async () => {
+    const phone = await openCountedList(firm.amira);
+    await pressText('Apply');
+    fillForm({'Requested limit': '500', Justification: 'Port fees'});
+    jest.spyOn(console, 'error').mockImplementation(() => {});
+    jest.spyOn(phone.device.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+    await pressText('Submit');
+    expect(screen.getByText(/^This phone could not store it/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Justification')).toHaveDisplayValue('Port fees');
+  });
+
+  test('edits a submitted application', async () => {
+    await addApplication('amira');
+    await openCountedList(firm.amira);
+    await pressText('Credit card');
+    await pressText('Edit');
+    fillForm({'Requested limit': '2.500,75'});
+    await pressText('Save');
+    expect(listApplications()).toMatchObject([{requestedLimit: 2500.75}]);
+  });
+
+  test('cancels an approved application', async () => {
+    await addApplication('amira', ['under_review', 'approved']);
+    await openCountedList(firm.amira);
+    await pressText('Credit card');
+    await pressText('Cancel application');
+    await pressText('Yes, cancel it');
+    await waitFor(() => expect(listApplications()).toMatchObject([{status: 'cancelled'}]), {
+      timeout: 10_000,
+    });
+  });
+});
+
+describe('an administrator', () => {
+  test('rejects with a note', async () => {
+    await addApplication('amira');
+    await openCountedList(firm.helen);
+    await pressText('Amira Haddad');
+    await pressText('Reject');
+    fillForm({'Note to the applicant (optional)': ' Use the office card '});
+    await pressText('Yes, reject');
+    expect(listApplications()).toMatchObject([
+      {status: 'rejected', adminNote: 'Use the office card'},
+    ]);
+  });
+
+  test('issues a card only with exactly four digits', async () => {
+    await addApplication('amira', ['under_review', 'approved']);
+    await openCountedList(firm.helen);
+    await pressText('Amira Haddad');
+    await pressText('Issue card');
+    fillForm({'Last four digits': '4111111111110932'});
+    await pressText('Mark as issued');
+    expect(screen.getByText('Enter exactly the last four digits.')).toBeOnTheScreen();
+
+    fillForm({'Last four digits': '0932 '});
+    await tap('Mark as issued');
+    await waitFor(() => expect(listApplications()).toMatchObject([{last4: '0932'}]));
+  });
+
+  test('cannot process their own application while another administrator is active', async () => {
+    firm.api.addUser({role: 'admin'});
+    await addApplication('helen');
+    await openCountedList(firm.helen);
+    await pressText('Helen Okafor');
+    expect(screen.getByText(/^Another administrator must process/)).toBeOnTheScreen();
+    expect(screen.queryByText('Start review')).toBeNull();
+  });
+});
