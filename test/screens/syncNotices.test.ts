@@ -62,6 +62,18 @@ describe('a lost review', () => {
   });
 });
 
+test('a replaced version can be restored', async () => {
+  await firm.api.as('amira').put('reports', aReport());
+  await saveOffline(firm.amira, 'reports', {id: 'report', hours: 9});
+  const earlierEdit = {id: 'report', hours: 6, updatedAt: '2025-04-01T08:00:00.500Z'};
+  await firm.api.as('amira').put('reports', earlierEdit);
+
+  const conflict = await syncConflict();
+  expect(conflict.notice.kind).toBe('replaced');
+  await reapplyNotice(conflict);
+  expect(firm.api.tables.reports.report.hours).toBe(6);
+});
+
 test('an edit of a deleted draft is reapplied as a new record', async () => {
   await firm.api.as('amira').put('reports', aReport());
   await saveOffline(firm.amira, 'reports', {id: 'report', hours: 9});

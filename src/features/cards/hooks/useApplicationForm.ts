@@ -13,6 +13,7 @@ import {useTranslation} from 'react-i18next';
 import {useLeaveGuard, useToast} from '../../../shared/components';
 import {useDevice} from '../../../shared/hooks/useDevice';
 import {useFormDraft} from '../../../shared/hooks/useFormDraft';
+import {useRefusalErrors} from '../../../shared/hooks/useRefusalErrors';
 import {useAppNavigation} from '../../../shared/navigation';
 import {ruleResolver, showFailure} from '../../../shared/utils';
 import {useAccount, useRecord, useWorkspace} from '../../../store';
@@ -70,6 +71,7 @@ export function useApplicationForm(application?: CardApplication) {
   const selectedType = useWatch({control: form.control, name: 'type'});
   const draft = useFormDraft(`card-applications/${application?.id ?? 'new'}`, form);
   const leave = useLeaveGuard(form.formState.isDirty, draft.drop);
+  useRefusalErrors(form, 'card-applications', id);
 
   async function saveApplication(fields: FormOutput) {
     try {

@@ -9,11 +9,15 @@ import {useUploadProgress} from '../hooks/useUploadProgress';
 import {selectSendableItems, type SyncStatus} from '../syncStatus';
 import {BannerRow} from './BannerRow';
 
+function SendingBanner() {
+  const summary = useStatusSummary('sending');
+  const {fileCount, percent} = useUploadProgress(useAppSelector(selectSendableItems));
+  return <BannerRow {...summary} percent={fileCount > 0 ? percent : undefined} />;
+}
+
 function StatusBanner({status}: {status: SyncStatus}) {
   const summary = useStatusSummary(status);
-  const {fileCount, percent} = useUploadProgress(useAppSelector(selectSendableItems));
-  const isUploading = status === 'sending' && fileCount > 0;
-  return <BannerRow {...summary} percent={isUploading ? percent : undefined} />;
+  return status === 'sending' ? <SendingBanner /> : <BannerRow {...summary} />;
 }
 
 /** Holds the banner's state above the navigator, so that every screen shows the same banner. */
@@ -23,6 +27,7 @@ export function SyncBannerProvider({children}: PropsWithChildren) {
   const attentionCount = useAppSelector(state => selectChangeCounts(state).needingAttention);
   const attentionText = attentionCount > 0 ? t('attention', {count: attentionCount}) : undefined;
   useAnnouncement(attentionText);
+  useAnnouncement(status === 'offline' ? t('noConnection') : undefined);
 
   const banner = useMemo(() => {
     if (!attentionText) {

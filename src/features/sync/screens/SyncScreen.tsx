@@ -47,7 +47,7 @@ export function SyncScreen() {
     await syncNow();
     // The status card looks the same before and after a failed attempt.
     if (!selectIsOnline(store.getState())) {
-      showToast(t('stillOffline'));
+      showToast(t('noConnection'));
     }
   }
 
@@ -67,7 +67,7 @@ export function SyncScreen() {
         header={<StatusCard />}
         onRefresh={handleSync}
         empty={{
-          icon: 'tray',
+          icon: 'inbox-outline',
           tone: 'neutral',
           title: t('emptyTitle'),
           text: t('emptyText'),

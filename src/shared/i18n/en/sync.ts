@@ -34,7 +34,7 @@ export const sync = {
   lastSync: 'Last sync',
   neverSynced: 'Not yet',
   syncNow: 'Sync now',
-  stillOffline: 'No connection to the server',
+  noConnection: 'No connection to the server',
   emptyTitle: 'Nothing is waiting',
   emptyText: 'Work that you save without signal is listed here until it has been sent.',
   sections: {attention: 'Needs attention', missing: 'Missing on the server', waiting: 'Waiting'},
