@@ -9,7 +9,7 @@ import {
   launchExpenses,
   openExpensesTab,
   pressText,
-} from './expensesSupport';
+} from './expenses.support';
 
 jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask']});
 

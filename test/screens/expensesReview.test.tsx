@@ -2,7 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {fakeJpeg} from '../fakeDevice';
 import {tap} from '../setup/tap';
 import {createFirm} from '../support/firm';
-import {addExpense, flushPromises, launchExpenses, pressText} from './expensesSupport';
+import {addExpense, flushPromises, launchExpenses, pressText} from './expenses.support';
 
 jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask']});
 
@@ -138,6 +138,20 @@ describe('bulk approval', () => {
     );
   });
 
+  test('reports an expense that was decided while the confirmation was open', async () => {
+    const {api, phone} = await launchWithQueue();
+    await pressText('Select');
+    await pressText('Select all');
+    await pressText('Approve 2');
+    await api.as('priya').put('expenses', {id: 'ferry', status: 'approved'});
+    await triggerSync(phone);
+
+    await pressText('Approve');
+
+    expect(await screen.findByText('1 of 2 approved')).toBeOnTheScreen();
+    expect(screen.getByText(/^Priya Nair already approved “Ferry”/)).toBeOnTheScreen();
+  });
+
   test('deselects an expense that changes after it was selected', async () => {
     const {api, phone} = await launchWithQueue();
     await pressText('Select');
@@ -156,6 +170,38 @@ test('the export contains only the filtered rows', async () => {
 
   const [, ...rows] = phone.shared[0].bytes.toString().split('\r\n');
   expect(rows).toEqual([expect.stringContaining('Ferry')]);
+});
+
+describe('the export, with an archived project', () => {
+  async function launchWithArchive() {
+    let serverTime = Date.parse('2025-03-02T00:00:00.000Z');
+    const {api, tom} = await createFirm({now: () => serverTime});
+    const {id} = await addExpense(api, {description: 'Archived ferry'});
+    await api.as('tom').put('expenses', {id, status: 'approved'});
+    await addExpense(api, {id: 'pending'});
+    await api.as('tom').put('projects', {id: 'harbour', status: 'completed'});
+    serverTime = Date.now();
+    return launchExpenses(api, tom);
+  }
+
+  test('loads its expenses first', async () => {
+    const phone = await launchWithArchive();
+    expect(screen.queryByText('Archived ferry')).not.toBeOnTheScreen();
+
+    await pressText('Export CSV');
+
+    expect(phone.shared[0].bytes.toString()).toContain('Archived ferry');
+  });
+
+  test('asks before sharing an incomplete file offline', async () => {
+    const phone = await launchWithArchive();
+    await act(async () => phone.setConnected(false));
+
+    await pressText('Export CSV');
+
+    expect(screen.getByText('Export an incomplete list?')).toBeOnTheScreen();
+    expect(phone.shared).toEqual([]);
+  });
 });
 
 test('the list downloads thumbnails only', async () => {

@@ -2,10 +2,11 @@ import {decimalsOf, type Expense} from '@leadline/domain';
 import Papa from 'papaparse';
 import {i18n} from '../../shared/i18n';
 import {getFlags, type DuplicateIndex} from './duplicates';
+import type {GetUserName} from './labels';
 
 export interface CsvContext {
   duplicateIndex: DuplicateIndex;
-  getUserName(userId: string): string;
+  getUserName: GetUserName;
   getProjectName(projectId: string): string;
   hasPendingWrite(expenseId: string): boolean;
 }

@@ -1,4 +1,10 @@
-import {judgeDelete, mediaKeysOf, type RecordOf, type WritableEntity} from '@leadline/domain';
+import {
+  judgeDelete,
+  mediaKeysOf,
+  Refusal,
+  type RecordOf,
+  type WritableEntity,
+} from '@leadline/domain';
 import type {Context} from '../context';
 import type {Media} from '../media';
 import {selectActor} from '../selectors';
@@ -52,6 +58,30 @@ export function outboxActions(
       });
       media.release(mediaKeysOf(saved));
       return saved;
+    },
+
+    /**
+     * Queues `edits` in one storage write, and returns the refusals of those that it left out.
+     * All are validated against the same state, so no edit may depend on another.
+     */
+    async saveBatch<E extends WritableEntity>(entity: E, edits: Edit<E>[]): Promise<Refusal[]> {
+      const refusals: Refusal[] = [];
+      await changeAndSync(async state => {
+        const items: (OutboxItem | undefined)[] = [];
+        for (const edit of edits) {
+          try {
+            const {item} = await validateEdit(context, ownVersions, entity, edit);
+            items.push(item);
+          } catch (error) {
+            if (!(error instanceof Refusal)) {
+              throw error;
+            }
+            refusals.push(error);
+          }
+        }
+        return items.flatMap(item => (item ? buildQueueActions(state, item) : []));
+      });
+      return refusals;
     },
 
     /** Whether the rules would let `save` through. */

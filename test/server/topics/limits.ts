@@ -132,6 +132,7 @@ describe('an invalid upload stores nothing', () => {
     ['a truncated PNG', 422, 'file_damaged', 'image/png', () => truncateFile(newPng)],
     ['a truncated PDF', 422, 'file_damaged', 'application/pdf', () => truncateFile(newPdf)],
     ['a PDF labelled as a JPEG', 415, 'file_type', 'image/jpeg', newPdf],
+    ['a JPEG labelled as a GIF', 415, 'file_type', 'image/gif', newJpeg],
   ])('%s gets %d %s', async (_title, status, code, mediaType, buildFile) => {
     const bytes = await buildFile();
 

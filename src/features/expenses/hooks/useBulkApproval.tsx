@@ -1,6 +1,7 @@
 import type {Expense} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useToast} from '../../../shared/components';
+import {useAttempt} from '../../../shared/hooks/useAttempt';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
 import {useWorkspace} from '../../../store';
@@ -11,46 +12,40 @@ import {describeDecisionError} from '../labels';
 export function useBulkApproval() {
   const {t} = useTranslation('expenses');
   const navigation = useAppNavigation();
-  const {save} = useWorkspace();
+  const {saveBatch} = useWorkspace();
+  const attempt = useAttempt();
   const dialogs = useDialogs();
   const showToast = useToast();
   const getUserName = useNames();
 
-  /** Returns one error message for each expense that was not approved. */
-  async function saveApprovals(expenses: Expense[]): Promise<string[]> {
-    const errorMessages: string[] = [];
-    for (const {id, version} of expenses) {
-      try {
-        await save('expenses', {id, version, status: 'approved'});
-      } catch (error) {
-        errorMessages.push(describeDecisionError(error, getUserName));
-      }
-    }
-    return errorMessages;
-  }
-
-  return async function approveExpenses(expenses: Expense[], flaggedCount: number) {
+  async function saveApprovals(expenses: Expense[]) {
     const total = expenses.length;
-    const isConfirmed = await dialogs.confirm({
-      title: t('bulk.confirmTitle', {count: total}),
-      message: flaggedCount > 0 ? t('bulk.flaggedIncluded', {count: flaggedCount}) : undefined,
-      children: <CurrencyTotals expenses={expenses} />,
-      confirmLabel: t('review.approve'),
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    const errorMessages = await saveApprovals(expenses);
-    if (errorMessages.length > 0) {
+    const refusals = await saveBatch(
+      'expenses',
+      expenses.map(({id, version}) => ({id, version, status: 'approved'})),
+    );
+    if (refusals.length > 0) {
       await dialogs.inform({
-        title: t('bulk.partlyApproved', {count: total - errorMessages.length, total}),
-        message: [...new Set(errorMessages)].join('\n'),
+        title: t('bulk.partlyApproved', {count: total - refusals.length, total}),
+        message: refusals.map(refusal => describeDecisionError(refusal, getUserName)).join('\n'),
       });
       return;
     }
     showToast(t('bulk.approved', {count: total}));
     if (navigation.isFocused()) {
       navigation.goBack();
+    }
+  }
+
+  return async function approveExpenses(expenses: Expense[], flaggedCount: number) {
+    const isConfirmed = await dialogs.confirm({
+      title: t('bulk.confirmTitle', {count: expenses.length}),
+      message: flaggedCount > 0 ? t('bulk.flaggedIncluded', {count: flaggedCount}) : undefined,
+      children: <CurrencyTotals expenses={expenses} />,
+      confirmLabel: t('review.approve'),
+    });
+    if (isConfirmed) {
+      await attempt(() => saveApprovals(expenses));
     }
   };
 }
