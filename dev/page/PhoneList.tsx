@@ -1,12 +1,8 @@
+import {app} from '../../src/shared/i18n/en/app';
 import {SPARE_PHONE} from '../browser/switches';
 import logins from '../logins.json';
 
-const ROLE_NAMES: Record<string, string> = {
-  engineer: 'Field engineer',
-  manager: 'Project manager',
-  admin: 'Administrator',
-  none: 'Awaiting access',
-};
+const ROLE_NAMES: Record<string, string> = app.roles;
 
 const PHONES = [
   ...logins.map(({email, name, role}) => ({id: email, name, detail: ROLE_NAMES[role]})),

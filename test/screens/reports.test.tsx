@@ -5,7 +5,7 @@ import {tap} from '../setup/tap';
 import {aReport, createFirm} from '../support/firm';
 import {launchApp, launchAppAs} from '../support/renderApp';
 import {settle} from '../support/store';
-import {fillForm, pressText, syncPhone} from './users.support';
+import {fillForm, pressText, setConnected, syncPhone} from './users.support';
 
 const TYPED_VALUES = {
   'Hours worked': '7:20',
@@ -91,6 +91,19 @@ describe('a new report', () => {
     await killAndRelaunch(await typeNewReport());
     await pressText('Continue report');
 
+    expect(screen.getByLabelText('Description')).toHaveDisplayValue(TYPED_VALUES.Description);
+  });
+
+  test('returns to the editor with the reason when the server refuses it', async () => {
+    const phone = await typeNewReport();
+    await setConnected(phone, false);
+    await pressText('Submit');
+    await firm.api.as('tom').put('projects', {id: 'harbour', assigneeIds: []});
+    await setConnected(phone, true);
+    await pressText('1 change needs attention');
+    await pressText('Open and fix');
+
+    expect(screen.getByText('You are not assigned to this project.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Description')).toHaveDisplayValue(TYPED_VALUES.Description);
   });
 

@@ -5,15 +5,12 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, UnavailableScreen, type IconName} from '../../shared/components';
 import {useIsWide} from '../../shared/hooks/useIsWide';
 import {useAccount} from '../../store';
-import {Fonts, Typography, useColors} from '../../theme';
+import {Fonts, Spacing, Typography, useColors} from '../../theme';
 import {SCREENS, TAB_ICONS, tabsFor} from './screens';
 import {TabBar} from './TabBar';
 
 const BAR_HEIGHT = 60;
 const RAIL_WIDTH = 220;
-
-/** At 320 px an item leaves its label 54 px, which would truncate "Timesheets". */
-const LABEL_WIDTH = 64;
 
 const Tab = createBottomTabNavigator();
 
@@ -67,8 +64,9 @@ const styles = StyleSheet.create({
     fontFamily: Fonts.semiBold,
     fontSize: 11,
     lineHeight: 16,
-    width: LABEL_WIDTH,
-    maxWidth: LABEL_WIDTH,
+    // At 320 px an item's padding leaves 54 px, which would truncate "Timesheets".
+    marginHorizontal: -Spacing.sm,
+    maxWidth: 80,
     flexShrink: 0,
   },
 });

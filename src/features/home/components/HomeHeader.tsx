@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {Mark, Row, Stack, Text} from '../../../shared/components';
-import {useCurrentHour} from '../../../shared/hooks/useCurrentHour';
+import {useCurrentHour} from '../../../shared/hooks/clock';
 import {formatMoment, formatWeekday, joinFacts} from '../../../shared/utils';
 import {selectLastSyncedAt, useAccount, useAppSelector} from '../../../store';
 import {Spacing} from '../../../theme';

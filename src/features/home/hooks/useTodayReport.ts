@@ -1,5 +1,5 @@
 import type {ReportStatus} from '@leadline/domain';
-import {useToday} from '../../../shared/hooks/useCurrentHour';
+import {useToday} from '../../../shared/hooks/clock';
 import {projectLabel, useWorkProjects} from '../../../shared/hooks/useWorkProjects';
 import {formatWeekday, joinFacts} from '../../../shared/utils';
 import {useAppSelector, useTable} from '../../../store';

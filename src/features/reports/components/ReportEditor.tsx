@@ -11,7 +11,7 @@ import {
   Screen,
   TextField,
 } from '../../../shared/components';
-import {useToday} from '../../../shared/hooks/useCurrentHour';
+import {useToday} from '../../../shared/hooks/clock';
 import {useReportEditor} from '../hooks/useReportEditor';
 import {EditorNotices} from './EditorNotices';
 import {PreviousReportButton} from './PreviousReportButton';
