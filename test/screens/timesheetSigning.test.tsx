@@ -16,8 +16,8 @@ import {
 
 const HAND_BACK = 'Please hand the device back to Amira Haddad.';
 
-async function openCustomerPad() {
-  const firm = await seedTimesheet(2);
+async function openCustomerPad(approvedFirm?) {
+  const firm = approvedFirm ?? (await seedTimesheet(2));
   const phone = await openTimesheet(firm);
   await openPad('Hand to customer');
   fillField('Full name', 'Chen Wei');
@@ -130,6 +130,18 @@ describe('the final PDF', () => {
     const [customerFile, keptFile] = phone.shared;
     expect(keptFile).toEqual(customerFile);
     expect(keptFile.bytes.toString()).toContain('Chen Wei');
+  });
+
+  test('is not attached while the approver’s signature is missing from the cache', async () => {
+    const firm = await seedTimesheet(2);
+    delete firm.api.tables.signatures.approved_by;
+    const {api} = await openCustomerPad(firm);
+
+    await tap('Accept');
+    await waitFor(() => expect(api.tables.timesheets.sheet.status).toBe('customer_signed'));
+    await act(settle);
+
+    expect(api.tables.timesheets.sheet.pdfKey).toBeNull();
   });
 
   test('is not attached by a user who did not capture the customer’s signature', async () => {

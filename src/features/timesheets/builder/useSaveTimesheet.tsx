@@ -1,6 +1,6 @@
 import {headingFor, signaturesOn, type Signature, type Timesheet} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
-import {FactList, FactRow, useDialogs, useToast} from '../../../shared/components';
+import {FactList, FactRow, useDialogs} from '../../../shared/components';
 import {useAttempt} from '../../../shared/hooks/useAttempt';
 import {selectFirm, selectRecords, selectTable, useWorkspace} from '../../../store';
 import {hasSameContent, type EditedContent} from './values';
@@ -10,7 +10,6 @@ export function useSaveTimesheet(initialSheet: Timesheet | undefined) {
   const {t} = useTranslation(['timesheets', 'document']);
   const {store, save} = useWorkspace();
   const dialogs = useDialogs();
-  const showToast = useToast();
   const attempt = useAttempt();
 
   function confirmRemoval(signatures: Signature[]): Promise<boolean> {
@@ -43,14 +42,13 @@ export function useSaveTimesheet(initialSheet: Timesheet | undefined) {
       return false;
     }
     const project = selectTable(state, 'projects')[content.projectId];
-    return attempt(async () => {
-      await save('timesheets', {
+    return attempt(() =>
+      save('timesheets', {
         ...content,
         version,
         heading: project && headingFor(selectFirm(state), project),
         clearsSignatureIds: signatures.map(signature => signature.id),
-      });
-      showToast(t('builder.saved'));
-    });
+      }),
+    );
   };
 }

@@ -1,4 +1,5 @@
-import {canAttachPdf, signaturesOn} from '@leadline/domain';
+import {canAttachPdf, SIGNATURE_ROLES, signaturesOn} from '@leadline/domain';
+import {Unreachable} from '../../../services/api';
 import {createQueue} from '../../../services/concurrency';
 import {
   createStableSelector,
@@ -50,6 +51,12 @@ export function attachFinalPdf(services: PdfServices, id: string): Promise<strin
       return sheet?.pdfKey ?? null;
     }
     const signatures = signaturesOn(sheet, selectRecords(state, 'signatures'));
+    // An interrupted pull can deliver the status before its signatures, and `pdfKey` is set once.
+    if (signatures.length < SIGNATURE_ROLES.length) {
+      throw new Unreachable(
+        `Timesheet ${id} has only ${signatures.length} signatures in the cache.`,
+      );
+    }
     const uri = await printSignedCopy(services, {sheet, signatures});
     const pdfKey = await workspace.keepFile(uri, 'pdf');
     await workspace.save('timesheets', {id, revision: sheet.revision, pdfKey});

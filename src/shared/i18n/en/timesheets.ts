@@ -56,7 +56,6 @@ export const timesheets = {
     restored: 'Your unsaved changes were put back.',
     signedWarning: 'This timesheet is signed. Saving a change removes its signatures.',
     save: 'Save and continue',
-    saved: 'Timesheet saved',
     clearTitle_one: 'Remove the signature?',
     clearTitle_other: 'Remove {{count}} signatures?',
     clearMessage: 'Your change returns the timesheet to draft, and it must be signed again.',
