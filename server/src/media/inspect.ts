@@ -5,7 +5,7 @@ import {buffer} from 'node:stream/consumers';
 import {pipeline} from 'node:stream/promises';
 import {Limits, mediaKeyFor, Refusal, type MediaExtension} from '@leadline/domain';
 import pLimit from 'p-limit';
-import sharp from 'sharp';
+import sharp, {type Metadata} from 'sharp';
 import type {Schema} from '../database/schema';
 
 /** A whole JPEG, PNG or PDF on disk. */
@@ -14,6 +14,8 @@ export type SoundFile = Schema['media'] & {path: string};
 const THUMBNAIL_EDGE = 320;
 const EDGE_BYTES = 1024;
 const RECEIPT_PIXELS = 1600 * 1600;
+const MAX_DECODE_BYTES = 50_000_000;
+const JPEG_END_MARKER = '\xff\xd9';
 
 /** How each format opens, and how it ends where decoding alone would not miss the end. */
 const FORMATS: {extension: MediaExtension; opening: string; ending?: RegExp}[] = [
@@ -22,7 +24,7 @@ const FORMATS: {extension: MediaExtension; opening: string; ending?: RegExp}[] =
   {extension: 'pdf', opening: '%PDF-', ending: /%%EOF\W*$/},
 ];
 
-// Decoding a picture at the limit can take over 100 MB. Those go singly, and hold up no receipt.
+// Large images are decoded one at a time, in their own queue so that receipts do not wait.
 const lanes = {small: pLimit(2), large: pLimit(1)};
 sharp.cache(false);
 sharp.concurrency(1);
@@ -31,16 +33,29 @@ function refuseAsDamaged(): never {
   throw new Refusal(422, 'file_damaged');
 }
 
-/** Making it decodes the whole picture, which is also the check that it is sound. */
-async function thumbnailOf(path: string): Promise<Buffer> {
-  const picture = sharp(path, {limitInputPixels: false, autoOrient: true});
-  const {width, height} = await picture.metadata().catch(refuseAsDamaged);
-  if (width * height > Limits.filePixels) {
+/** A progressive JPEG or interlaced PNG is decoded whole, at up to two bytes for each sample. */
+function exceedsDecodeMemory({isProgressive, width, height, channels}: Metadata): boolean {
+  return isProgressive && width * height * channels * 2 > MAX_DECODE_BYTES;
+}
+
+/**
+ * Decoding also validates the image. One that exceeds `MAX_DECODE_BYTES` gets no thumbnail, and is
+ * only checked for truncation, by the end marker in `tail`.
+ */
+async function createThumbnail(path: string, tail: string): Promise<Buffer | null> {
+  const image = sharp(path, {limitInputPixels: false, autoOrient: true});
+  const metadata = await image.metadata().catch(refuseAsDamaged);
+  const pixelCount = metadata.width * metadata.height;
+  if (pixelCount > Limits.filePixels) {
     throw new Refusal(413, 'file_too_large');
   }
-  picture.resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, {fit: 'inside', withoutEnlargement: true});
-  const inLane = width * height > RECEIPT_PIXELS ? lanes.large : lanes.small;
-  return inLane(() => picture.toBuffer()).catch(refuseAsDamaged);
+  if (exceedsDecodeMemory(metadata)) {
+    const isTruncated = metadata.format === 'jpeg' && !tail.includes(JPEG_END_MARKER);
+    return isTruncated ? refuseAsDamaged() : null;
+  }
+  image.resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, {fit: 'inside', withoutEnlargement: true});
+  const limitConcurrency = pixelCount > RECEIPT_PIXELS ? lanes.large : lanes.small;
+  return limitConcurrency(() => image.toBuffer()).catch(refuseAsDamaged);
 }
 
 async function textAt(path: string, start: number): Promise<string> {
@@ -49,7 +64,7 @@ async function textAt(path: string, start: number): Promise<string> {
   );
 }
 
-/** Judges a file by its bytes alone, or rejects with a `Refusal`. */
+/** Validates the file at `path` by its content. Rejects with a `Refusal` if it is invalid. */
 export async function inspectFile(path: string): Promise<SoundFile> {
   const {size} = await stat(path);
   if (size === 0) {
@@ -60,10 +75,11 @@ export async function inspectFile(path: string): Promise<SoundFile> {
   if (!format) {
     throw new Refusal(415, 'file_type');
   }
-  if (format.ending && !format.ending.test(await textAt(path, Math.max(size - EDGE_BYTES, 0)))) {
+  const tail = await textAt(path, Math.max(size - EDGE_BYTES, 0));
+  if (format.ending && !format.ending.test(tail)) {
     refuseAsDamaged();
   }
-  const thumbnail = format.extension === 'pdf' ? null : await thumbnailOf(path);
+  const thumbnail = format.extension === 'pdf' ? null : await createThumbnail(path, tail);
   const hash = createHash('sha256');
   await pipeline(createReadStream(path), hash);
   return {path, size, thumbnail, key: mediaKeyFor(hash.digest('hex'), format.extension)};
