@@ -1,5 +1,5 @@
-import {screen, waitFor} from '@testing-library/react-native';
-import {tap} from '../setup/tap';
+import {screen} from '@testing-library/react-native';
+import {confirmDialog, installFakeTimers} from '../support/fakeTimers';
 import {createFirm} from '../support/firm';
 import {launchAppAs} from '../support/renderApp';
 import {fillForm, pressText, setConnected} from './users.support';
@@ -7,10 +7,14 @@ import {fillForm, pressText, setConnected} from './users.support';
 let firm;
 
 beforeEach(async () => {
+  installFakeTimers();
   firm = await createFirm();
 });
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+  jest.restoreAllMocks();
+  jest.useRealTimers();
+});
 
 const listApplications = () => Object.values(firm.api.tables['card-applications']);
 
@@ -86,10 +90,8 @@ describe('an applicant', () => {
     await openCountedList(firm.amira);
     await pressText('Credit card');
     await pressText('Cancel application');
-    await pressText('Yes, cancel it');
-    await waitFor(() => expect(listApplications()).toMatchObject([{status: 'cancelled'}]), {
-      timeout: 10_000,
-    });
+    await confirmDialog('Yes, cancel it');
+    expect(listApplications()).toMatchObject([{status: 'cancelled'}]);
   });
 });
 
@@ -100,7 +102,7 @@ describe('an administrator', () => {
     await pressText('Amira Haddad');
     await pressText('Reject');
     fillForm({'Note to the applicant (optional)': ' Use the office card '});
-    await pressText('Yes, reject');
+    await confirmDialog('Yes, reject');
     expect(listApplications()).toMatchObject([
       {status: 'rejected', adminNote: 'Use the office card'},
     ]);
@@ -112,12 +114,12 @@ describe('an administrator', () => {
     await pressText('Amira Haddad');
     await pressText('Issue card');
     fillForm({'Last four digits': '4111111111110932'});
-    await pressText('Mark as issued');
+    await confirmDialog('Mark as issued');
     expect(screen.getByText('Enter exactly the last four digits.')).toBeOnTheScreen();
 
     fillForm({'Last four digits': '0932 '});
-    await tap('Mark as issued');
-    await waitFor(() => expect(listApplications()).toMatchObject([{last4: '0932'}]));
+    await confirmDialog('Mark as issued');
+    expect(listApplications()).toMatchObject([{status: 'issued', last4: '0932'}]);
   });
 
   test('cannot process their own application while another administrator is active', async () => {

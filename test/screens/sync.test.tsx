@@ -1,19 +1,18 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {HIDE_DELAY_MS, SHOW_DELAY_MS} from '../../src/features/sync/hooks/useBannerStatus';
 import * as syncRows from '../../src/features/sync/syncRows';
 import {createFakePhone, fakeJpeg, fakePng} from '../fakeDevice';
+import {advanceTime, confirmDialog, installFakeTimers} from '../support/fakeTimers';
 import {anExpense, aReport, aTimesheet, createFirm} from '../support/firm';
 import {launchApp} from '../support/renderApp';
-import {settle, signedInStore} from '../support/store';
+import {signedInStore} from '../support/store';
 import {fillForm, pressText, setConnected} from './users.support';
-
-const DIALOG_ANIMATION_MS = 500;
 
 let firm;
 let phone;
 
 beforeEach(async () => {
-  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
+  installFakeTimers();
   firm = await createFirm();
   phone = createFakePhone(firm.api);
 });
@@ -22,21 +21,6 @@ afterEach(() => {
   jest.restoreAllMocks();
   jest.useRealTimers();
 });
-
-async function advanceTime(ms: number) {
-  await act(async () => {
-    jest.advanceTimersByTime(ms);
-    await settle();
-  });
-}
-
-/** A dialog resolves only after its opening and closing animations have finished. */
-async function confirmDialog(label: string) {
-  await advanceTime(DIALOG_ANIMATION_MS);
-  await pressText(label);
-  await advanceTime(DIALOG_ANIMATION_MS);
-  await act(settle);
-}
 
 /** Runs `saveChanges` on the user's workspace without screens, and leaves the phone offline. */
 async function queueOffline(user, saveChanges) {
