@@ -3,7 +3,7 @@ import {selectDeliveries} from '../../src/store';
 import {fakePdf} from '../fakeDevice';
 import {anExpense, aReport, aTimesheet} from '../support/firm';
 import {settle} from '../support/store';
-import {createFixture, listRequests, signOnServer} from './support';
+import {createFixture, failPages, listRequests, signOnServer} from './support';
 
 let app;
 
@@ -41,6 +41,17 @@ describe('writes made offline', () => {
     await app.save('reports', aReport());
     await app.workspace.deleteDraft('reports', 'report');
     expect(app.outbox.items).toEqual([]);
+  });
+
+  test('a report can take the date of one that was moved and then deleted', async () => {
+    await app.save('reports', aReport());
+    await app.reconnect();
+    app.phone.setConnected(false);
+    await app.save('reports', {id: 'report', date: '2025-03-02'});
+    await app.save('reports', aReport({id: 'second'}));
+    await app.workspace.deleteDraft('reports', 'report');
+    await app.reconnect();
+    expect(Object.keys(app.api.tables.reports)).toEqual(['second']);
   });
 
   test('more writes than one batch holds are all sent', async () => {
@@ -118,11 +129,7 @@ describe('writes on an unreliable connection', () => {
     await app.save('timesheets', aTimesheet());
     await app.signSheet('prepared_by');
     await app.syncNow();
-    const {batch} = app.workspace.api;
-    app.workspace.api.batch = async (calls, timeoutMs) => {
-      const replies = await batch(calls, timeoutMs);
-      return calls.map((call, index) => (call.method === 'GET' ? {status: 500} : replies[index]));
-    };
+    failPages(app, 'signatures');
     await app.save('timesheets', {
       id: 'sheet',
       workSummary: 'Revised',

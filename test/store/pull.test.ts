@@ -1,9 +1,17 @@
 import {DAY_MS, shiftDate} from '@leadline/domain';
 import {selectIsFirstLoad, selectUnloadedProjects} from '../../src/store';
 import {fakeJpeg} from '../fakeDevice';
-import {anExpense, aReport} from '../support/firm';
+import {anExpense, aReport, aTimesheet} from '../support/firm';
 import {settle} from '../support/store';
-import {createFixture, failStorage, listRequests, setAssignees, setRole} from './support';
+import {
+  createFixture,
+  failPages,
+  failStorage,
+  listRequests,
+  setAssignees,
+  setRole,
+  signOnServer,
+} from './support';
 
 let app;
 
@@ -44,6 +52,16 @@ test('an interrupted first sync resumes from its last page after a relaunch', as
   expect(listRequests(app.api, '/batch')).toHaveLength(1);
   expect(listIds('reports')).toHaveLength(8);
   expect(selectIsFirstLoad(app.state)).toBe(false);
+});
+
+test('returning a sheet whose signatures have not been pulled is refused', async () => {
+  app = await createFixture('tom');
+  await app.api.as('amira').put('timesheets', aTimesheet());
+  await signOnServer(app.api, 'amira', 'prepared_by');
+  failPages(app, 'signatures');
+  await app.syncNow();
+  const decision = {id: 'sheet', status: 'draft', statusReason: 'Wrong hours'};
+  await expect(app.save('timesheets', decision)).rejects.toMatchObject({status: 409});
 });
 
 describe('a change of scope', () => {

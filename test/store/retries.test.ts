@@ -69,6 +69,16 @@ test('a request without a response times out after 30 s and is retried', async (
   expect(app.outbox.items).toEqual([]);
 });
 
+test('a failed write is retried after 1 s while an upload is still running', async () => {
+  app.api.fail('silence', {on: 'POST /media'});
+  await app.saveExpenseWithPhotos(['taxi']);
+  await jest.advanceTimersByTimeAsync(0);
+  app.api.fail(503, {times: 1, on: 'PUT /reports'});
+  await app.save('reports', aReport());
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(app.api.tables.reports.report).toBeDefined();
+});
+
 test('an idle app makes one request a minute', async () => {
   const times = recordRequestTimes();
   await jest.advanceTimersByTimeAsync(180_000);

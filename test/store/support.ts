@@ -100,3 +100,14 @@ export function failStorage(phone, method: string, pattern = /./) {
     return original(key, value);
   });
 }
+
+/** Replaces the response to each later pull of `entity` with a 500. */
+export function failPages(app, entity: string) {
+  const {batch} = app.workspace.api;
+  app.workspace.api.batch = async (calls, timeoutMs) => {
+    const replies = await batch(calls, timeoutMs);
+    return calls.map((call, index) =>
+      call.path.startsWith(`/${entity}?`) ? {status: 500} : replies[index],
+    );
+  };
+}

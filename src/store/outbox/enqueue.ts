@@ -82,7 +82,8 @@ export function enqueueWrite(items: OutboxItem[], write: QueuedWrite): OutboxIte
     const otherItems = items.filter(other => !recordItems.includes(other));
     const mayBeOnServer =
       isOnServer || write.item.record.version > 0 || recordItems.some(other => other.attempts > 0);
-    return mayBeOnServer ? [...otherItems, write.item] : otherItems;
+    // A deletion goes first, because a queued report may need the date that it frees.
+    return mayBeOnServer ? [write.item, ...otherItems] : otherItems;
   }
 
   // The record was first saved at the earlier `projectVersion`, when the project may have been open.

@@ -1,4 +1,5 @@
 import {
+  conflict,
   judgeWrite,
   recordFacts,
   signaturesOn,
@@ -84,6 +85,10 @@ export async function validateEdit<E extends WritableEntity>(
   const record = {...result.record, version: baseVersion};
   const [change] = result.changes;
   if (change?.op !== 'put') {
+    // After a partial pull a sheet can lack its signatures, and returning it would then do nothing.
+    if ('status' in edit && 'status' in record && edit.status && edit.status !== record.status) {
+      throw conflict('timesheet_changed');
+    }
     return {record};
   }
   const item = newItem(context, {entity, record} as Subject, change.event);

@@ -20,9 +20,9 @@ function linkAfter(error: unknown): Partial<Link> {
 export function startScheduler({device, ledger}: Context, sync: () => Promise<void>) {
   const {dispatch} = ledger.store;
   let timer: ReturnType<typeof setTimeout> | undefined;
-  let running = 0;
-  let hasFailed = false;
-  let failuresInARow = 0;
+  let runningCount = 0;
+  let retryCount = 0;
+  let isRetryScheduled = false;
   let isStopped = false;
 
   function wakeIn(ms: number) {
@@ -30,34 +30,41 @@ export function startScheduler({device, ledger}: Context, sync: () => Promise<vo
     timer = isStopped ? undefined : setTimeout(syncNow, ms);
   }
 
-  /** Never rejects: how it went is in the store. Runs may overlap, so a save overtakes photos. */
+  /** Overlapping runs that fail together count as one failure. */
+  function scheduleRetry() {
+    if (!isRetryScheduled) {
+      isRetryScheduled = true;
+      wakeIn(RETRY_DELAYS_MS[retryCount] ?? HEARTBEAT_MS);
+      retryCount++;
+    }
+  }
+
+  /** Never rejects: the result is in `state.link`. Runs overlap, so that a save overtakes uploads. */
   async function syncNow(): Promise<void> {
     if (isStopped) {
       return;
     }
-    running++;
+    runningCount++;
+    isRetryScheduled = false;
     wakeIn(HEARTBEAT_MS);
     dispatch(linkChanged({isSyncing: true}));
     try {
       await sync();
-      hasFailed = false;
+      retryCount = 0;
       dispatch(linkChanged({fault: null}));
     } catch (error) {
-      hasFailed = true;
+      scheduleRetry();
       dispatch(linkChanged(linkAfter(error)));
     }
-    if (--running === 0) {
-      failuresInARow = hasFailed ? failuresInARow + 1 : 0;
-      wakeIn(RETRY_DELAYS_MS[failuresInARow - 1] ?? HEARTBEAT_MS);
-      dispatch(linkChanged({isSyncing: false}));
-    }
+    runningCount--;
+    dispatch(linkChanged({isSyncing: runningCount > 0}));
   }
 
   let wasConnected: boolean | undefined;
   const stopWatching = device.network.watch(isConnected => {
     if (isConnected !== wasConnected) {
       wasConnected = isConnected;
-      failuresInARow = 0;
+      retryCount = 0;
       dispatch(linkChanged({isOnline: isConnected}));
       if (isConnected) {
         void syncNow();
