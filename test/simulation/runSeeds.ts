@@ -4,6 +4,9 @@ import path from 'node:path';
 import type {SeedResult} from './runSeed';
 import type {Job} from './worker';
 
+// A seed allocates mostly short-lived objects, which a larger young generation collects faster.
+const GC_OPTIONS = ['--min-semi-space-size=32', '--max-semi-space-size=32', '--single-threaded-gc'];
+
 interface RunOptions extends Partial<Job> {
   seeds: number[];
   processCount?: number;
@@ -12,7 +15,7 @@ interface RunOptions extends Partial<Job> {
 
 async function runWorker(job: Partial<Job>, onResult: (result: SeedResult) => void) {
   const worker = fork(path.join(__dirname, 'worker.ts'), {
-    execArgv: ['--require', 'tsx/cjs'],
+    execArgv: ['--require', 'tsx/cjs', ...GC_OPTIONS],
     // As in a release build, Redux then skips its development checks and logging.
     env: {...process.env, NODE_ENV: 'production', TZ: 'UTC'},
   });

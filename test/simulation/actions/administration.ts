@@ -104,7 +104,8 @@ export const ACCOUNT_ACTIONS: Action[] = [
   {
     name: 'rename_user',
     weight: 0.5,
-    listTargets: device => (device.user.role === 'admin' ? device.listRecords('users') : []),
+    listTargets: device =>
+      device.user.role === 'admin' ? device.listRecords('users').filter(user => user.active) : [],
     run: (scenario, device, user) => saveContent(scenario, device, 'users', user, {}),
   },
 ];
