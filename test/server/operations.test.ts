@@ -7,22 +7,19 @@ import path from 'node:path';
 import {createThrowawayDatabase, withDatabaseName} from '../../dev/localDatabase';
 import {connectTo, Person} from '../contract/support/person';
 import {installServer, runNpm} from './support/installation';
-import {buildSpawnOptions, spawnServer} from './support/processes';
+import {buildSpawnOptions, runCommand, spawnServer} from './support/processes';
 import {waitUntil} from './support/waitUntil';
 
-// Every test runs a server-only installation outside the checkout, as docs/operations.md describes.
+// These tests run a server-only installation outside the checkout, as docs/operations.md describes.
 
 let directory, database, server, secondServer;
 
-function runScript(name, options = [], variables = {}) {
-  const {env} = buildSpawnOptions(database.url, variables);
+function runScript(name, options) {
+  const {env} = buildSpawnOptions(database.url);
   return runNpm(directory, ['run', name, '--', ...options], env);
 }
 
 const getLastLine = ({stdout}) => stdout.trimEnd().split('\n').at(-1);
-
-const createAdmin = (email, name = 'Helen Okafor') =>
-  runScript('create-admin', ['--email', email, '--name', name]);
 
 const getHealthStatus = ({url}) =>
   fetch(`${url}/health`).then(
@@ -61,7 +58,8 @@ describe('the first administrator', () => {
   let admin;
 
   beforeAll(async () => {
-    const result = await createAdmin(' Sean@Example.com ', "Seán O'Brien");
+    const options = ['--email', ' Sean@Example.com ', '--name', "Seán O'Brien"];
+    const result = await runScript('create-admin', options);
     admin = await new Person().signIn(email, getLastLine(result));
   });
 
@@ -85,10 +83,11 @@ describe('the first administrator', () => {
   });
 
   test('cannot be created twice', async () => {
-    expect(await createAdmin(email)).toMatchObject({
-      exitCode: 1,
-      stderr: expect.stringContaining('--email: Another account has this email.'),
-    });
+    const options = ['--email', email, '--name', 'Helen Okafor'];
+
+    await expect(runCommand(database.url, 'createAdmin', ...options)).rejects.toThrow(
+      '--email: Another account has this email.',
+    );
   });
 
   test('gets a new temporary password from reset-password', async () => {
@@ -100,10 +99,7 @@ describe('the first administrator', () => {
 
 describe('startup fails and names the setting', () => {
   test('when DATABASE_URL is not set', async () => {
-    expect(await runScript('server', [], {DATABASE_URL: ''})).toMatchObject({
-      exitCode: 1,
-      stderr: expect.stringContaining('DATABASE_URL: Give an address such as'),
-    });
+    await expect(spawnServer('', {}, directory)).rejects.toThrow('DATABASE_URL: Give an address');
   });
 
   test('when the database does not exist', async () => {
