@@ -1,6 +1,7 @@
 import {sumHours} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, Screen, SectionTitle, TextField} from '../../../shared/components';
+import {useIsJustMounted} from '../../../shared/hooks/useIsJustMounted';
 import {formatPeriod, joinFacts} from '../../../shared/utils';
 import {useRecord} from '../../../store';
 import {EntryList} from '../components/EntryList';
@@ -16,6 +17,7 @@ import type {PeriodValues} from './values';
 export function EntriesStep({period}: {period: PeriodValues}) {
   const {t} = useTranslation('timesheets');
   const navigation = useBuilderNavigation();
+  const isJustMounted = useIsJustMounted();
   const {initialSheet, control, entries, source, saveAndContinue} = useBuilder();
   const project = useRecord('projects', period.projectId);
   return (
@@ -29,7 +31,7 @@ export function EntriesStep({period}: {period: PeriodValues}) {
       body="fixed"
       footer={
         <ActionBar>
-          <Button label={t('builder.save')} onPress={saveAndContinue} />
+          <Button label={t('builder.save')} disabled={isJustMounted} onPress={saveAndContinue} />
         </ActionBar>
       }>
       <EntryList

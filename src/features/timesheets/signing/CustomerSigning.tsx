@@ -2,6 +2,7 @@ import type {Timesheet} from '@leadline/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, Screen, Text} from '../../../shared/components';
+import {useIsJustMounted} from '../../../shared/hooks/useIsJustMounted';
 import {useAppNavigation} from '../../../shared/navigation';
 import {ContentSummary} from '../components/ContentSummary';
 import {EntryList} from '../components/EntryList';
@@ -30,6 +31,7 @@ interface CustomerSigningProps {
 export function CustomerSigning({sheet, isOutdated}: CustomerSigningProps) {
   const {t} = useTranslation('timesheets');
   const navigation = useAppNavigation();
+  const isJustMounted = useIsJustMounted();
   const [phase, setPhase] = useState<Phase>('reading');
   const exitScreen = useBackInterceptor(true, () => setPhase(PHASE_AFTER_BACK[phase]));
 
@@ -69,7 +71,11 @@ export function CustomerSigning({sheet, isOutdated}: CustomerSigningProps) {
           body="fixed"
           footer={
             <ActionBar>
-              <Button label={t('signing.continue')} onPress={() => setPhase('drawing')} />
+              <Button
+                label={t('signing.continue')}
+                disabled={isJustMounted}
+                onPress={() => setPhase('drawing')}
+              />
             </ActionBar>
           }>
           <EntryList

@@ -2,6 +2,7 @@ import type {SignatureRole, Timesheet} from '@leadline/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, EmptyState, Screen, useToast} from '../../../shared/components';
+import {useIsJustMounted} from '../../../shared/hooks/useIsJustMounted';
 import {useAppNavigation} from '../../../shared/navigation';
 import {useAccount} from '../../../store';
 import {StaffReader} from '../components/StaffReader';
@@ -20,6 +21,7 @@ interface StaffSigningProps {
 export function StaffSigning({sheet, role, isOutdated}: StaffSigningProps) {
   const {t} = useTranslation(['timesheets', 'app']);
   const navigation = useAppNavigation();
+  const isJustMounted = useIsJustMounted();
   const account = useAccount();
   const showToast = useToast();
   const {returnTimesheet} = useTimesheetActions(sheet);
@@ -70,7 +72,11 @@ export function StaffSigning({sheet, role, isOutdated}: StaffSigningProps) {
           {role === 'approved_by' && (
             <Button variant="danger" label={t('actions.draft.label')} onPress={handleReturn} />
           )}
-          <Button label={t('signing.continue')} onPress={() => setIsPadOpen(true)} />
+          <Button
+            label={t('signing.continue')}
+            disabled={isJustMounted}
+            onPress={() => setIsPadOpen(true)}
+          />
         </ActionBar>
       }>
       <StaffReader sheet={sheet} />

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button} from '../../../../shared/components';
+import {useIsJustMounted} from '../../../../shared/hooks/useIsJustMounted';
 import type {TargetStatus} from '../../hooks/useExpenseEditor';
-import {useIsJustMounted} from '../../hooks/useIsJustMounted';
 
 interface EditorActionBarProps {
   isRejected: boolean;

@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, EmptyState, Screen, ScrollBody} from '../../../../shared/components';
+import {useIsJustMounted} from '../../../../shared/hooks/useIsJustMounted';
 import {useAnnouncement} from '../../../../shared/hooks/useAnnouncement';
 import type {Routes} from '../../../../shared/navigation';
-import {useIsJustMounted} from '../../hooks/useIsJustMounted';
 import {useReviewQueue} from '../../hooks/useReviewQueue';
 import {ExpenseDetails} from '../ExpenseDetails';
 import {DecisionConflicts} from './DecisionConflicts';

@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {DOUBLE_TAP_MS} from '../../../shared/hooks/useGuardedPress';
+import {DOUBLE_TAP_MS} from './useGuardedPress';
 
 /**
  * True for the duration of a double tap after mounting. An irreversible button that appears where
