@@ -35,7 +35,12 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{domain,server,src,test}/**/*.test.ts'],
     },
-    {...phone, testPathIgnorePatterns: ['/test/native/']},
+    {
+      ...phone,
+      testPathIgnorePatterns: ['/test/native/'],
+      // The store and the fake API need the real task queues.
+      fakeTimers: {enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']},
+    },
     nativeOn('ios', 'android'),
     nativeOn('android', 'ios'),
   ],

@@ -2,9 +2,9 @@ import {DAY_MS} from '@leadline/domain';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakePhone} from '../fakeDevice';
 import {aReport, createFirm} from '../support/firm';
+import {fillForm, pressText, setConnected, syncPhone} from '../support/interactions';
 import {launchApp, launchAppAs} from '../support/renderApp';
 import {signedInStore} from '../support/store';
-import {fillForm, pressText, setConnected, syncPhone} from './users.support';
 
 const HOME_GREETING = /^Good (morning|afternoon|evening)/;
 const NEW_PASSWORD = 'neap tide at noon';

@@ -1,20 +1,15 @@
 import {screen} from '@testing-library/react-native';
-import {confirmDialog, installFakeTimers} from '../support/fakeTimers';
 import {createFirm} from '../support/firm';
+import {confirmDialog, fillForm, pressText, setConnected} from '../support/interactions';
 import {launchAppAs} from '../support/renderApp';
-import {fillForm, pressText, setConnected} from './users.support';
 
 let firm;
 
 beforeEach(async () => {
-  installFakeTimers();
   firm = await createFirm();
 });
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  jest.useRealTimers();
-});
+afterEach(() => jest.restoreAllMocks());
 
 const listApplications = () => Object.values(firm.api.tables['card-applications']);
 

@@ -1,11 +1,9 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import type {FakeApi} from '../fakeApi';
 import {fakeJpeg} from '../fakeDevice';
 import {anExpense} from '../support/firm';
+import {flushPromises} from '../support/interactions';
 import {launchAppAs} from '../support/renderApp';
-import {settle} from '../support/store';
-
-export const flushPromises = () => act(settle);
 
 /** Stores a submitted travel expense with its own receipt, as if sent from another device. */
 export function addExpense(api: FakeApi, {userId = 'amira', id = 'expense', ...fields} = {}) {
@@ -23,11 +21,4 @@ export async function launchExpenses(...parameters: Parameters<typeof launchAppA
   const phone = await launchAppAs(...parameters);
   await openExpensesTab();
   return phone;
-}
-
-/** Presses the element with this text once it is enabled. Faster than a role query. */
-export async function pressText(text: string | RegExp) {
-  await waitFor(() => expect(screen.getByText(text)).toBeEnabled(), {interval: 200});
-  fireEvent.press(screen.getByText(text));
-  await flushPromises();
 }

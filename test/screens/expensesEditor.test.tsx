@@ -2,16 +2,9 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {fakeJpeg} from '../fakeDevice';
 import {tap} from '../setup/tap';
 import {createFirm} from '../support/firm';
+import {flushPromises, pressText} from '../support/interactions';
 import {launchApp} from '../support/renderApp';
-import {
-  addExpense,
-  flushPromises,
-  launchExpenses,
-  openExpensesTab,
-  pressText,
-} from './expenses.support';
-
-jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask']});
+import {addExpense, launchExpenses, openExpensesTab} from './expenses.support';
 
 async function openNewExpense(firm?) {
   const {api, amira} = firm ?? (await createFirm());

@@ -2,9 +2,8 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {fakeJpeg} from '../fakeDevice';
 import {tap} from '../setup/tap';
 import {createFirm} from '../support/firm';
-import {addExpense, flushPromises, launchExpenses, pressText} from './expenses.support';
-
-jest.useFakeTimers({doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask']});
+import {flushPromises, pressText, syncPhone} from '../support/interactions';
+import {addExpense, launchExpenses} from './expenses.support';
 
 /** Tom's list with two submitted expenses. "Ferry" was submitted before "Taxi". */
 async function launchWithQueue(...additionalExpenses) {
@@ -20,12 +19,6 @@ async function launchWithQueue(...additionalExpenses) {
     await addExpense(api, fields);
   }
   return {api, phone: await launchExpenses(api, tom)};
-}
-
-async function triggerSync(phone) {
-  await act(async () => phone.setConnected(false));
-  await act(async () => phone.setConnected(true));
-  await flushPromises();
 }
 
 async function resubmitWithAmount(api, id, amount) {
@@ -93,7 +86,7 @@ describe('the review queue', () => {
     const {api, phone} = await launchWithQueue();
     await pressText('Ferry');
     await resubmitWithAmount(api, 'ferry', 900);
-    await triggerSync(phone);
+    await syncPhone(phone);
 
     await pressText('Approve');
     await pressText('OK');
@@ -144,7 +137,7 @@ describe('bulk approval', () => {
     await pressText('Select all');
     await pressText('Approve 2');
     await api.as('priya').put('expenses', {id: 'ferry', status: 'approved'});
-    await triggerSync(phone);
+    await syncPhone(phone);
 
     await pressText('Approve');
 
@@ -157,7 +150,7 @@ describe('bulk approval', () => {
     await pressText('Select');
     await pressText('Select all');
     await resubmitWithAmount(api, 'ferry', 900);
-    await triggerSync(phone);
+    await syncPhone(phone);
 
     expect(screen.getByText('1 of 2 selected')).toBeOnTheScreen();
   });

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {today} from '../../src/shared/utils';
 import {anExpense, aReport, createFirm} from '../support/firm';
+import {pressText} from '../support/interactions';
 import {launchAppAs} from '../support/renderApp';
-import {pressText} from './users.support';
 
 let firm;
 

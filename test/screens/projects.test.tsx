@@ -1,9 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {tap} from '../setup/tap';
 import {aReport, createFirm} from '../support/firm';
+import {fillForm, flushPromises, pressText, setConnected, syncPhone} from '../support/interactions';
 import {launchAppAs} from '../support/renderApp';
-import {settle} from '../support/store';
-import {fillForm, pressText, setConnected, syncPhone} from './users.support';
 
 const CABLE_PROJECT = {
   id: 'cable',
@@ -81,7 +80,7 @@ describe('the project editor', () => {
 
     await pressText('Complete project');
     await screen.findByText('Project saved');
-    await act(settle);
+    await flushPromises();
     expect(firm.api.tables.projects.harbour.status).toBe('completed');
   });
 

@@ -1,11 +1,18 @@
 import {shiftDate} from '@leadline/domain';
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {today} from '../../src/shared/utils';
 import {tap} from '../setup/tap';
 import {aReport, createFirm} from '../support/firm';
+import {
+  advanceTime,
+  fillForm,
+  flushPromises,
+  pressText,
+  setConnected,
+  syncPhone,
+} from '../support/interactions';
 import {launchApp, launchAppAs} from '../support/renderApp';
 import {settle} from '../support/store';
-import {fillForm, pressText, setConnected, syncPhone} from './users.support';
 
 const TYPED_VALUES = {
   'Hours worked': '7:20',
@@ -23,7 +30,7 @@ beforeEach(async () => {
 const addReport = fields => firm.api.as('amira').put('reports', aReport(fields));
 
 async function listServerReports() {
-  await act(settle);
+  await flushPromises();
   return Object.values(firm.api.tables.reports);
 }
 
@@ -44,7 +51,7 @@ async function openSavedReport(user) {
 
 /** Waits for the form's write interval, as a real kill gives the app no chance to flush. */
 async function killAndRelaunch(phone) {
-  await act(() => new Promise(resolve => setTimeout(resolve, 450)));
+  await advanceTime(450);
   const storageAtKill = new Map(phone.stored);
   screen.unmount();
   await settle();
@@ -111,7 +118,7 @@ describe('a new report', () => {
     await typeNewReport();
     fillForm({'Hours worked': '', Description: '', 'Work summary': ''});
     await tap('Back');
-    await act(settle);
+    await flushPromises();
     await pressText('Write report');
 
     expect(screen.queryByText(/What you typed earlier/)).toBeNull();

@@ -2,25 +2,26 @@ import {screen} from '@testing-library/react-native';
 import {HIDE_DELAY_MS, SHOW_DELAY_MS} from '../../src/features/sync/hooks/useBannerStatus';
 import * as syncRows from '../../src/features/sync/syncRows';
 import {createFakePhone, fakeJpeg, fakePng} from '../fakeDevice';
-import {advanceTime, confirmDialog, installFakeTimers} from '../support/fakeTimers';
 import {anExpense, aReport, aTimesheet, createFirm} from '../support/firm';
+import {
+  advanceTime,
+  confirmDialog,
+  fillForm,
+  pressText,
+  setConnected,
+} from '../support/interactions';
 import {launchApp} from '../support/renderApp';
 import {signedInStore} from '../support/store';
-import {fillForm, pressText, setConnected} from './users.support';
 
 let firm;
 let phone;
 
 beforeEach(async () => {
-  installFakeTimers();
   firm = await createFirm();
   phone = createFakePhone(firm.api);
 });
 
-afterEach(() => {
-  jest.restoreAllMocks();
-  jest.useRealTimers();
-});
+afterEach(() => jest.restoreAllMocks());
 
 /** Runs `saveChanges` on the user's workspace without screens, and leaves the phone offline. */
 async function queueOffline(user, saveChanges) {

@@ -1,17 +1,9 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {tap} from '../setup/tap';
 import {aReport} from '../support/firm';
+import {fillForm, flushPromises, setConnected, syncPhone} from '../support/interactions';
 import {launchApp} from '../support/renderApp';
-import {settle} from '../support/store';
-import {
-  fillField,
-  openList,
-  openTimesheet,
-  seedTimesheet,
-  setConnected,
-  signTimesheet,
-  syncPhone,
-} from './timesheets.support';
+import {openList, openTimesheet, seedTimesheet, signTimesheet} from './timesheets.support';
 
 const WORK_SUMMARY = 'Work summary (optional)';
 
@@ -24,7 +16,7 @@ async function openEditor(firm) {
 async function saveTimesheet() {
   await tap('Save and continue');
   await screen.findByText('Read entries');
-  await act(settle);
+  await flushPromises();
 }
 
 test('the list finds a timesheet by its printed reference, in any letter case', async () => {
@@ -32,7 +24,7 @@ test('the list finds a timesheet by its printed reference, in any letter case', 
   await firm.api.as('amira').put('timesheets', {...firm.api.tables.timesheets.sheet, id: 'b7f3a'});
   await openList(firm);
 
-  fillField('Search reference or client', ' ms-014-20250301-7f3a ');
+  fillForm({'Search reference or client': ' ms-014-20250301-7f3a '});
 
   expect(screen.getAllByText(/^MS-014-20250301/)).toHaveLength(1);
   expect(screen.getByText(/^MS-014-20250301-7F3A/)).toBeOnTheScreen();
@@ -54,10 +46,10 @@ test('entries of 7,1 and 8:12 hours total exactly 15.3', async () => {
   await openEditor(firm);
 
   await tap(/Ran lines/);
-  fillField('Hours', '7,1');
+  fillForm({Hours: '7,1'});
   await tap('Done');
   await tap('Add entry');
-  fillField('Hours', '8:12');
+  fillForm({Hours: '8:12'});
   await tap('Done');
   await saveTimesheet();
 
@@ -71,7 +63,7 @@ test('an entry that takes one person’s day over 24 hours is refused at its fie
   await tap('Add entry');
   phone.pickedDate = '2025-03-01';
   await tap(/^Date/);
-  fillField('Hours', '16.5');
+  fillForm({Hours: '16.5'});
   await tap('Done');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/come to more than 24 hours/);
@@ -124,7 +116,7 @@ test('an offline edit does not remove an approval that its author has not seen',
   const firm = await seedTimesheet(1);
   const phone = await openEditor(firm);
   await setConnected(phone, false);
-  fillField(WORK_SUMMARY, 'Edited at sea');
+  fillForm({[WORK_SUMMARY]: 'Edited at sea'});
   await tap('Save and continue');
   await tap('Remove and save');
   await screen.findByText('Read entries');
@@ -138,7 +130,7 @@ test('an offline edit does not remove an approval that its author has not seen',
 
 test('unsaved edits are restored after the app is killed', async () => {
   const phone = await openEditor(await seedTimesheet(0));
-  fillField(WORK_SUMMARY, 'Typed before the crash');
+  fillForm({[WORK_SUMMARY]: 'Typed before the crash'});
   await waitFor(() => expect([...phone.stored.values()].join()).toContain('before the crash'));
 
   screen.unmount();
@@ -152,7 +144,7 @@ test('unsaved edits are restored after the app is killed', async () => {
 test('leaving with an edited entry asks before discarding it', async () => {
   await openEditor(await seedTimesheet(0));
   await tap(/Ran lines/);
-  fillField('Hours', '9');
+  fillForm({Hours: '9'});
   await tap('Done');
 
   await tap('Back');

@@ -2,17 +2,9 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 import {fakePdf} from '../fakeDevice';
 import {tap} from '../setup/tap';
+import {fillForm, flushPromises, setConnected, syncPhone} from '../support/interactions';
 import {launchApp} from '../support/renderApp';
-import {settle} from '../support/store';
-import {
-  DRAWING,
-  fillField,
-  openPad,
-  openTimesheet,
-  seedTimesheet,
-  setConnected,
-  syncPhone,
-} from './timesheets.support';
+import {DRAWING, openPad, openTimesheet, seedTimesheet} from './timesheets.support';
 
 const HAND_BACK = 'Please hand the device back to Amira Haddad.';
 
@@ -20,7 +12,7 @@ async function openCustomerPad(approvedFirm?) {
   const firm = approvedFirm ?? (await seedTimesheet(2));
   const phone = await openTimesheet(firm);
   await openPad('Hand to customer');
-  fillField('Full name', 'Chen Wei');
+  fillForm({'Full name': 'Chen Wei'});
   phone.drawing = DRAWING;
   return {api: firm.api, phone};
 }
@@ -39,7 +31,7 @@ describe('the pad', () => {
     ['a blank name', '  ', DRAWING, 'Fill in this field.'],
   ])('refuses %s with a reason', async (_case, signerName, drawing, expectedError) => {
     const {api, phone} = await openCustomerPad();
-    fillField('Full name', signerName);
+    fillForm({'Full name': signerName});
     phone.drawing = drawing;
 
     await tap('Accept');
@@ -139,7 +131,7 @@ describe('the final PDF', () => {
 
     await tap('Accept');
     await waitFor(() => expect(api.tables.timesheets.sheet.status).toBe('customer_signed'));
-    await act(settle);
+    await flushPromises();
 
     expect(api.tables.timesheets.sheet.pdfKey).toBeNull();
   });
@@ -150,7 +142,7 @@ describe('the final PDF', () => {
 
     await tap('Open final PDF');
     await tap('Share or save');
-    await act(settle);
+    await flushPromises();
 
     expect(firm.api.tables.timesheets.sheet.pdfKey).toBeNull();
   });
@@ -177,7 +169,7 @@ describe('the preview', () => {
     await openTimesheet(await seedTimesheet(0));
 
     await tap(/^Preview PDF/);
-    await act(settle);
+    await flushPromises();
 
     expect(screen.getByRole('button', {name: 'Share or save'})).toBeDisabled();
     expect(screen.getByText(/^The preparer must sign/)).toBeOnTheScreen();
@@ -228,11 +220,11 @@ test('a manager voids a signed timesheet with a reason', async () => {
   await openTimesheet(firm, 'tom');
 
   await tap('Void timesheet');
-  fillField('Reason', 'Wrong order number');
+  fillForm({Reason: 'Wrong order number'});
   await tap('Void it');
 
   expect(await screen.findByText('Voided by a manager')).toBeOnTheScreen();
-  await act(settle);
+  await flushPromises();
   expect(firm.api.tables.timesheets.sheet).toMatchObject({
     status: 'void',
     statusReason: 'Wrong order number',

@@ -1,10 +1,9 @@
 import {SIGNATURE_ROLES} from '@leadline/domain';
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {fakePng} from '../fakeDevice';
 import {tap} from '../setup/tap';
 import {aReport, aTimesheet, createFirm} from '../support/firm';
 import {launchAppAs} from '../support/renderApp';
-import {settle} from '../support/store';
 
 const SIGNERS = {
   prepared_by: {userId: 'amira', signerName: 'Amira Haddad'},
@@ -63,21 +62,4 @@ export async function openPad(action: string) {
   await tap('Continue to sign');
   const layout = {width: 350, height: 400};
   fireEvent(screen.getByLabelText(/^Signature pad/), 'layout', {nativeEvent: {layout}});
-}
-
-export function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
-export async function setConnected(phone, isConnected: boolean) {
-  await act(async () => {
-    phone.setConnected(isConnected);
-    await settle();
-  });
-}
-
-/** Reconnecting starts a sync. */
-export async function syncPhone(phone) {
-  await setConnected(phone, false);
-  await setConnected(phone, true);
 }

@@ -1,8 +1,8 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {tap} from '../setup/tap';
 import {aReport, createFirm} from '../support/firm';
+import {fillForm, pressText, setConnected, syncPhone} from '../support/interactions';
 import {launchAppAs} from '../support/renderApp';
-import {fillForm, pressText, setConnected, syncPhone} from './users.support';
 
 const TEMPORARY_PASSWORD = /^temporary-/;
 

@@ -1,4 +1,3 @@
-import {zodResolver} from '@hookform/resolvers/zod';
 import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {
@@ -13,12 +12,11 @@ import {TextInput, View} from 'react-native';
 import {z} from 'zod';
 import {Button, DialogProvider, Form, Screen, TextField, useLeaveGuard} from '..';
 import {tap} from '../../../../test/setup/tap';
-
-jest.useFakeTimers();
+import {ruleResolver} from '../../utils';
 
 const Routes = createNativeStackNavigator();
 const required = z.string().min(1, 'Fill this in.');
-const resolver = zodResolver(z.object({code: required, name: required, client: required}));
+const resolver = ruleResolver(z.object({code: required, name: required, client: required}));
 
 function Editor({navigation}) {
   const {control, handleSubmit, formState} = useForm({

@@ -3,8 +3,6 @@ import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Select} from '..';
 import {tap} from '../../../../test/setup/tap';
 
-jest.useFakeTimers();
-
 test('on iOS the wheel changes the value only on Done', async () => {
   const onChange = jest.fn();
   const options = [

@@ -1,8 +1,6 @@
 import {render, screen} from '@testing-library/react-native';
 import {List, Text} from '..';
 
-jest.useFakeTimers();
-
 test.each([
   ['No projects yet', {}],
   ['Nothing matches', {isFiltered: true}],

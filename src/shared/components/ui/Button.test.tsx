@@ -1,8 +1,6 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Button} from './Button';
 
-jest.useFakeTimers();
-
 const press = () => fireEvent.press(screen.getByRole('button', {name: 'Save'}));
 const wait = ms => act(() => jest.advanceTimersByTimeAsync(ms));
 

@@ -2,8 +2,6 @@ import {act, fireEvent, renderHook, screen, waitFor} from '@testing-library/reac
 import {tap} from '../../../../test/setup/tap';
 import {DialogProvider, useDialogs} from './DialogProvider';
 
-jest.useFakeTimers();
-
 const finishFading = () => act(() => jest.advanceTimersByTimeAsync(1000));
 
 async function open(ask) {
