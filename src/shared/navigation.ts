@@ -29,7 +29,8 @@ export type Routes = {
   TimesheetPdf: {id: string};
   TimesheetHistory: {id: string};
   SupersededPdf: SignedCopy;
-  SignedCopy: {noticeId: string};
+  /** `id` is that of a notice or of a refused outbox item. */
+  SignedCopy: {id: string};
 
   Cards: {counted?: boolean} | undefined;
   CardApplication: {id: string};

@@ -1,6 +1,6 @@
 export * from './hooks';
 export {createLauncher, type Launcher, type SignOutReason} from './launcher';
-export {withFollowers} from './outbox/enqueue';
+export {findSignedCopy, withFollowers} from './outbox/enqueue';
 export type {Edit} from './outbox/judging';
 export * from './outbox/types';
 export * from './selectors';

@@ -89,6 +89,17 @@ test('a draft takes in a report submitted since and keeps the user’s edit', as
   ]);
 });
 
+test('adding a report that takes a day over 24 hours names the person and the day', async () => {
+  const firm = await seedTimesheet(0);
+  const entries = [{date: '2025-03-01', hours: 20}];
+  await firm.api.as('amira').put('timesheets', {id: 'sheet', entries});
+  await openEditor(firm);
+
+  await tap(/^Add the report of Amira/);
+
+  expect(screen.getByText('Amira Haddad: 1 Mar 2025')).toBeOnTheScreen();
+});
+
 test('the builder names the days and reports that it does not bill', async () => {
   const firm = await seedTimesheet(0);
   await firm.api.as('amira').put('reports', aReport({id: 'draft', date: '2025-03-04'}));
@@ -128,7 +139,7 @@ test('an offline edit does not remove an approval that its author has not seen',
   expect(screen.getByText('Approved')).toBeOnTheScreen();
 });
 
-test('unsaved edits are restored after the app is killed', async () => {
+test('the timesheet offers its unsaved edits after the app is killed', async () => {
   const phone = await openEditor(await seedTimesheet(0));
   fillForm({[WORK_SUMMARY]: 'Typed before the crash'});
   await waitFor(() => expect([...phone.stored.values()].join()).toContain('before the crash'));
@@ -136,7 +147,7 @@ test('unsaved edits are restored after the app is killed', async () => {
   screen.unmount();
   await launchApp(phone);
   await tap(/MS-014-20250301-HEET/);
-  await tap('Edit');
+  await tap('Continue editing');
 
   expect(screen.getByLabelText(WORK_SUMMARY)).toHaveDisplayValue('Typed before the crash');
 });

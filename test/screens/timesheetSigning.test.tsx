@@ -2,6 +2,7 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {BackHandler} from 'react-native';
 import {fakePdf} from '../fakeDevice';
 import {tap} from '../setup/tap';
+import {aReport} from '../support/firm';
 import {fillForm, flushPromises, setConnected, syncPhone} from '../support/interactions';
 import {launchApp} from '../support/renderApp';
 import {DRAWING, openPad, openTimesheet, seedTimesheet} from './timesheets.support';
@@ -164,6 +165,45 @@ describe('the final PDF', () => {
   });
 });
 
+describe('a customer signature that the server does not accept', () => {
+  async function signOffline() {
+    const {api, phone} = await openCustomerPad();
+    await setConnected(phone, false);
+    await tap('Accept');
+    await tap('Staff: continue');
+    await tap('I have the device back');
+    await screen.findByText('Share or save');
+    return {api, phone};
+  }
+
+  async function shareSignedCopy(phone) {
+    await tap(/^View the signed copy/);
+    await tap('Share or save');
+    return phone.shared[0].bytes.toString();
+  }
+
+  test('opens from its notice after a conflict', async () => {
+    const {api, phone} = await signOffline();
+
+    await editAsManager(api);
+    await setConnected(phone, true);
+    await tap(/needs attention/);
+    await tap(/MS-014/);
+
+    expect(await shareSignedCopy(phone)).toContain('Chen Wei');
+  });
+
+  test('opens from the Sync screen after the user’s assignment was removed', async () => {
+    const {api, phone} = await signOffline();
+
+    await api.as('tom').put('projects', {id: 'harbour', assigneeIds: ['joel']});
+    await setConnected(phone, true);
+    await tap(/needs attention/);
+
+    expect(await shareSignedCopy(phone)).toContain('Chen Wei');
+  });
+});
+
 describe('the preview', () => {
   test('cannot be shared before the preparer signs', async () => {
     await openTimesheet(await seedTimesheet(0));
@@ -204,6 +244,16 @@ test('the approver sees that an entry’s report was reopened', async () => {
   await tap('Read and approve');
 
   expect(await screen.findByText('Its report was reopened and may change')).toBeOnTheScreen();
+});
+
+test('the approver sees a report of the period that no timesheet bills', async () => {
+  const firm = await seedTimesheet(1);
+  await firm.api.as('joel').put('reports', aReport({id: 'late', status: 'submitted'}));
+  await openTimesheet(firm, 'tom');
+
+  await tap('Read and approve');
+
+  expect(await screen.findByText('Joel Santos: 1 Mar 2025')).toBeOnTheScreen();
 });
 
 test('a timesheet cannot be returned without a reason', async () => {

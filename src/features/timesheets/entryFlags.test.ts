@@ -1,4 +1,5 @@
 import {getEntryFlags} from './entryFlags';
+import {getReportDayKey, indexManualUsage} from './reportUsage';
 
 const ENTRY = {
   reportId: 'report',
@@ -9,6 +10,7 @@ const ENTRY = {
 };
 
 const REPORT = {
+  projectId: 'harbour',
   date: '2025-03-01',
   authorId: 'amira',
   hours: 8,
@@ -17,9 +19,20 @@ const REPORT = {
   updatedAt: '2025-03-01T18:00:00.000Z',
 };
 
+const OTHER_DRAFT = {
+  id: 'sheet-7f3a',
+  projectId: 'harbour',
+  status: 'draft',
+  periodStart: '2025-03-01',
+  heading: {projectCode: 'MS-014'},
+};
+
 const buildContext = (reportFields = {}, usage = new Map()) => ({
+  projectId: 'harbour',
   reportsById: {report: {...REPORT, ...reportFields}},
+  reportsByDay: {},
   usage,
+  manualUsage: new Map(),
   getName: () => 'Amira Haddad',
   savedAt: '2025-03-02T08:00:00.000Z',
 });
@@ -39,6 +52,7 @@ test.each([
 });
 
 test.each([
+  [{projectId: 'cable', projectCode: 'MS-011'}, 'Its report was moved to project MS-011'],
   [{status: 'reopened'}, 'Its report was reopened and may change'],
   [{hours: 6, updatedAt: '2025-03-03T08:00:00.000Z'}, 'Its report has changed and now says: 6 h'],
 ])('an entry whose report has %j is flagged "%s"', (fields, expected) => {
@@ -46,14 +60,24 @@ test.each([
 });
 
 test('an entry whose report is on another draft names that draft', () => {
-  const draft = {
-    id: 'sheet-7f3a',
-    status: 'draft',
-    periodStart: '2025-03-01',
-    heading: {projectCode: 'MS-014'},
-  };
-
-  expect(getEntryFlags(ENTRY, buildContext({}, new Map([['report', draft]])))).toEqual([
+  expect(getEntryFlags(ENTRY, buildContext({}, new Map([['report', OTHER_DRAFT]])))).toEqual([
     'Its report is also on draft MS-014-20250301-7F3A',
+  ]);
+});
+
+test('a manual entry names the hours of a report for the same person and day', () => {
+  const context = {...buildContext(), reportsByDay: {[getReportDayKey(REPORT)]: REPORT}};
+
+  expect(getEntryFlags({...ENTRY, reportId: null}, context)).toEqual([
+    'Added by hand, although this person’s report for the day says 8 h',
+  ]);
+});
+
+test('an entry names another timesheet with a manual entry for the same person and day', () => {
+  const otherSheet = {...OTHER_DRAFT, entries: [{...ENTRY, reportId: null}]};
+  const context = {...buildContext(), manualUsage: indexManualUsage([otherSheet], 'edited-sheet')};
+
+  expect(getEntryFlags(ENTRY, context)).toEqual([
+    'Hours for this person and day were also added by hand on MS-014-20250301-7F3A',
   ]);
 });

@@ -1,4 +1,5 @@
 import {shiftDate, type Timesheet} from '@leadline/domain';
+import groupBy from 'lodash/groupBy';
 import {i18n} from '../../shared/i18n';
 import {formatPeriod, joinFacts} from '../../shared/utils';
 
@@ -22,4 +23,17 @@ export function formatDateRanges(dates: readonly string[]): string {
     }
   }
   return ranges.map(({start, end}) => formatPeriod(start, end)).join(', ');
+}
+
+/** One line for each group of `items`, such as "Amira Haddad: 1–3 Dec 2026". */
+export function formatDateGroups<Item extends {date: string}>(
+  items: readonly Item[],
+  getGroupName: (item: Item) => string,
+): string {
+  return Object.entries(groupBy(items, getGroupName))
+    .map(([name, group]) => {
+      const dates = formatDateRanges(group.map(item => item.date));
+      return i18n.t('coverage.group', {ns: 'timesheets', name, dates});
+    })
+    .join('\n');
 }

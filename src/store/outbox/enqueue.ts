@@ -121,3 +121,10 @@ export function withFollowers(items: OutboxItem[], item: OutboxItem): OutboxItem
   }
   return items.filter(other => ids.has(other.id));
 }
+
+/** The latest signed copy among `item` and the writes that depend on it. */
+export function findSignedCopy(items: OutboxItem[], item: OutboxItem) {
+  return withFollowers(items, item)
+    .flatMap(({signedCopy}) => signedCopy ?? [])
+    .at(-1);
+}

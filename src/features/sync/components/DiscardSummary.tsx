@@ -39,6 +39,9 @@ export function DiscardSummary({refusedItem}: {refusedItem: OutboxItem}) {
       {groupPendingChanges(discardedItems).map(({id, latestItem}) => (
         <Note key={id} icon="trash-can-outline" tone="text" text={describeItem(latestItem)} />
       ))}
+      {discardedItems.some(item => item.signedCopy) && (
+        <Callout tone="waiting" text={t('notice.dismiss.signedMessage')} />
+      )}
       {orphanCount > 0 && (
         <Callout tone="waiting" text={t('discard.orphans', {count: orphanCount})} />
       )}

@@ -1,8 +1,15 @@
 import {useTranslation} from 'react-i18next';
 import {Button, ButtonRow, Callout, Card, useDialogs, useToast} from '../../../shared/components';
 import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useAppNavigation} from '../../../shared/navigation';
 import {reasonText} from '../../../shared/utils';
-import {useWorkspace, type OutboxItem} from '../../../store';
+import {
+  findSignedCopy,
+  selectOutboxItems,
+  useAppSelector,
+  useWorkspace,
+  type OutboxItem,
+} from '../../../store';
 import {useChangeProjectCode} from '../hooks/useChangeProjectCode';
 import {useOpenRecord} from '../hooks/useOpenRecord';
 import type {PendingChange} from '../pendingChanges';
@@ -17,12 +24,14 @@ interface RefusedCardProps {
 export function RefusedCard({change, refusedItem}: RefusedCardProps) {
   const {items, latestItem} = change;
   const {t} = useTranslation(['sync', 'common']);
+  const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const dialogs = useDialogs();
   const attempt = useAttempt();
   const showToast = useToast();
   const openRecord = useOpenRecord(latestItem);
   const changeProjectCode = useChangeProjectCode();
+  const signedCopy = useAppSelector(state => findSignedCopy(selectOutboxItems(state), refusedItem));
   const {refusal} = refusedItem;
   const needsNewCode = latestItem.entity === 'projects' && refusal?.code === 'code_taken';
 
@@ -49,6 +58,14 @@ export function RefusedCard({change, refusedItem}: RefusedCardProps) {
           announce={false}
           title={t('refused.title')}
           text={reasonText(refusal)}
+        />
+      )}
+      {signedCopy && (
+        <Button
+          variant="outline"
+          icon="file-sign"
+          label={t('notice.signedCopy')}
+          onPress={() => navigation.navigate('SignedCopy', {id: refusedItem.id})}
         />
       )}
       {openRecord && (

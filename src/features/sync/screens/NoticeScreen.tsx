@@ -83,7 +83,7 @@ function NoticeDetail({notice}: {notice: Notice}) {
           icon="file-sign"
           title={t('notice.signedCopy')}
           subtitle={t('notice.signedCopyHint')}
-          onPress={() => navigation.navigate('SignedCopy', {noticeId: notice.id})}
+          onPress={() => navigation.navigate('SignedCopy', {id: notice.id})}
         />
       )}
       <Card gap="lg">

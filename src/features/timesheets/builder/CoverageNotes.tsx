@@ -1,10 +1,9 @@
 import {timesheetReference, type Report} from '@leadline/domain';
-import groupBy from 'lodash/groupBy';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Callout, Card, IconButton, Row, Stack, Text} from '../../../shared/components';
 import {formatWeekday, joinFacts, today} from '../../../shared/utils';
-import {formatDateRanges, formatHours} from '../format';
+import {formatDateGroups, formatDateRanges, formatHours} from '../format';
 import {findCoverageGaps} from './coverage';
 import {addReportEntries, type Scope} from './entries';
 import {useBuilder} from './useBuilder';
@@ -55,19 +54,12 @@ function AvailableReports({reports}: {reports: Report[]}) {
 export function CoverageNotes({scope}: {scope: Scope}) {
   const {t} = useTranslation('timesheets');
   const {entries, source} = useBuilder();
-  const {missingDates, unsubmitted, onSignedSheets, available} = useMemo(
+  const {missingDates, unsubmitted, onSignedSheets, available, unbilledEarlier} = useMemo(
     () => findCoverageGaps(entries, scope, source, today()),
     [entries, scope, source],
   );
 
-  function formatGroups(reports: Report[], getGroupName: (report: Report) => string): string {
-    return Object.entries(groupBy(reports, getGroupName))
-      .map(([name, group]) => {
-        const dates = formatDateRanges(group.map(report => report.date));
-        return t('coverage.group', {name, dates});
-      })
-      .join('\n');
-  }
+  const getAuthorName = (report: Report) => source.getName(report.authorId);
 
   function getOtherReference(report: Report): string {
     const otherSheet = source.usage.get(report.id);
@@ -77,12 +69,20 @@ export function CoverageNotes({scope}: {scope: Scope}) {
   return (
     <>
       {available.length > 0 && <AvailableReports reports={available} />}
+      {unbilledEarlier.length > 0 && (
+        <Callout
+          tone="waiting"
+          icon="notebook-outline"
+          title={t('coverage.unbilledEarlier', {count: unbilledEarlier.length})}
+          text={formatDateGroups(unbilledEarlier, getAuthorName)}
+        />
+      )}
       {unsubmitted.length > 0 && (
         <Callout
           tone="waiting"
           icon="notebook-edit-outline"
           title={t('coverage.unsubmitted', {count: unsubmitted.length})}
-          text={formatGroups(unsubmitted, report => source.getName(report.authorId))}
+          text={formatDateGroups(unsubmitted, getAuthorName)}
         />
       )}
       {missingDates.length > 0 && (
@@ -98,7 +98,7 @@ export function CoverageNotes({scope}: {scope: Scope}) {
           tone="neutral"
           icon="file-sign"
           title={t('coverage.onSignedSheets', {count: onSignedSheets.length})}
-          text={formatGroups(onSignedSheets, getOtherReference)}
+          text={formatDateGroups(onSignedSheets, getOtherReference)}
         />
       )}
     </>

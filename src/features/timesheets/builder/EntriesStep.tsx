@@ -8,8 +8,10 @@ import {EntryList} from '../components/EntryList';
 import {HoursCard} from '../components/HoursCard';
 import {TimesheetSteps} from '../components/TimesheetSteps';
 import {formatHours} from '../format';
+import {useFlagContext} from '../hooks/useFlagContext';
 import {BuilderCallouts} from './BuilderCallouts';
 import {CoverageNotes} from './CoverageNotes';
+import {DayLimitCallout} from './DayLimitCallout';
 import {useBuilderNavigation} from './routes';
 import {useBuilder} from './useBuilder';
 import type {PeriodValues} from './values';
@@ -18,7 +20,8 @@ export function EntriesStep({period}: {period: PeriodValues}) {
   const {t} = useTranslation('timesheets');
   const navigation = useBuilderNavigation();
   const isJustMounted = useIsJustMounted();
-  const {initialSheet, control, entries, source, saveAndContinue} = useBuilder();
+  const {id, initialSheet, control, entries, source, saveAndContinue} = useBuilder();
+  const flagContext = useFlagContext(id, period.projectId, source);
   const project = useRecord('projects', period.projectId);
   return (
     <Screen
@@ -36,7 +39,7 @@ export function EntriesStep({period}: {period: PeriodValues}) {
       }>
       <EntryList
         entries={entries}
-        flagContext={source}
+        flagContext={flagContext}
         onEdit={index => navigation.navigate('Entry', {index})}
         header={
           <>
@@ -61,6 +64,7 @@ export function EntriesStep({period}: {period: PeriodValues}) {
                 />
               }
             />
+            <DayLimitCallout scope={period} />
             <CoverageNotes scope={period} />
             <SectionTitle
               title={t('entries.title')}

@@ -2,6 +2,7 @@ import {datesBetween, reportIdsOf, type Report, type TimesheetEntry} from '@lead
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
 import {isOnSignedSheet} from '../reportUsage';
+import {findUnbilledReports} from '../unbilledReports';
 import {isReportInScope, type ReportSource, type Scope} from './entries';
 
 /** Everything in a scope that the entries do not bill. */
@@ -13,14 +14,25 @@ export interface CoverageGaps {
   onSignedSheets: Report[];
   /** Submitted reports that can be added. */
   available: Report[];
+  /** Submitted reports dated before the period that no timesheet bills. */
+  unbilledEarlier: Report[];
+}
+
+function isBeforeScope(report: Report, {projectId, periodStart, personId}: Scope): boolean {
+  return (
+    report.projectId === projectId &&
+    report.date < periodStart &&
+    (personId === '' || report.authorId === personId)
+  );
 }
 
 export function findCoverageGaps(
   entries: readonly TimesheetEntry[],
   scope: Scope,
-  {reports, usage}: ReportSource,
+  source: ReportSource,
   today: string,
 ): CoverageGaps {
+  const {reports, usage} = source;
   const reportsInScope = reports.filter(report => isReportInScope(report, scope));
   const listedIds = new Set(reportIdsOf({entries}));
   const unlisted = reportsInScope.filter(report => !listedIds.has(report.id));
@@ -30,5 +42,12 @@ export function findCoverageGaps(
   const missingDates = datesBetween(scope.periodStart, scope.periodEnd).filter(
     date => date <= today && !coveredDates.has(date),
   );
-  return {missingDates, unsubmitted, onSignedSheets, available: sortBy(available, 'date')};
+  const earlierReports = reports.filter(report => isBeforeScope(report, scope));
+  return {
+    missingDates,
+    unsubmitted,
+    onSignedSheets,
+    available: sortBy(available, 'date'),
+    unbilledEarlier: findUnbilledReports(earlierReports, entries, source),
+  };
 }

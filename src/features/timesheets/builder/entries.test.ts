@@ -1,4 +1,4 @@
-import {indexReportUsage} from '../reportUsage';
+import {indexManualUsage, indexReportUsage} from '../reportUsage';
 import {findCoverageGaps} from './coverage';
 import {applyScope, upsertEntry} from './entries';
 
@@ -25,6 +25,7 @@ const buildSheet = (status, reportId) => ({id: status, status, entries: [{report
 const buildSource = (reports, otherSheets = []) => ({
   reports,
   usage: indexReportUsage(otherSheets, 'edited-sheet'),
+  manualUsage: indexManualUsage(otherSheets, 'edited-sheet'),
   getName: id => id.toUpperCase(),
 });
 
@@ -137,6 +138,7 @@ describe('coverage gaps', () => {
       unsubmitted: [reports[0]],
       onSignedSheets: [reports[1]],
       available: [reports[2]],
+      unbilledEarlier: [],
       missingDates: ['2025-03-04', '2025-03-05'],
     });
   });
@@ -145,5 +147,29 @@ describe('coverage gaps', () => {
     const {missingDates} = findCoverageGaps([], SCOPE, buildSource([]), '2025-03-02');
 
     expect(missingDates).toEqual(['2025-03-01', '2025-03-02']);
+  });
+});
+
+describe('a submitted report dated before the period', () => {
+  const report = buildReport(1, {date: '2025-02-28'});
+  const findUnbilledEarlier = (otherSheets, scope = SCOPE) =>
+    findCoverageGaps([], scope, buildSource([report], otherSheets), '2025-04-01').unbilledEarlier;
+
+  test('is unbilled when only a void timesheet lists it', () => {
+    expect(findUnbilledEarlier([buildSheet('void', report.id)])).toEqual([report]);
+  });
+
+  test('is billed when another timesheet lists it', () => {
+    expect(findUnbilledEarlier([buildSheet('prepared', report.id)])).toEqual([]);
+  });
+
+  test('is billed when another timesheet has a manual entry for its author and date', () => {
+    const entries = [{reportId: null, personId: 'amira', date: report.date}];
+
+    expect(findUnbilledEarlier([{status: 'approved', projectId: 'harbour', entries}])).toEqual([]);
+  });
+
+  test.each([{projectId: 'other'}, {personId: 'joel'}])('is ignored in a scope with %j', fields => {
+    expect(findUnbilledEarlier([], {...SCOPE, ...fields})).toEqual([]);
   });
 });

@@ -1,7 +1,7 @@
 import {reportIdsOf, type Report, type TimesheetEntry} from '@leadline/domain';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
-import {isOnSignedSheet, type ReportUsage} from '../reportUsage';
+import {isOnSignedSheet, type ManualUsage, type ReportUsage} from '../reportUsage';
 
 /** Selects the reports that a timesheet is built from. `personId` is '' for all authors. */
 export interface Scope {
@@ -14,6 +14,7 @@ export interface Scope {
 export interface ReportSource {
   reports: readonly Report[];
   usage: ReportUsage;
+  manualUsage: ManualUsage;
   getName(userId: string): string;
 }
 

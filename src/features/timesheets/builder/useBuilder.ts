@@ -7,6 +7,7 @@ import {useFormDraft} from '../../../shared/hooks/useFormDraft';
 import {useAppNavigation} from '../../../shared/navigation';
 import {ruleResolver} from '../../../shared/utils';
 import {useReportSource} from '../hooks/useReportSource';
+import {getFormDraftKey} from './draftKey';
 import {useSaveTimesheet} from './useSaveTimesheet';
 import {toBuilderValues, toEditedContent, type BuilderValues, type PeriodValues} from './values';
 
@@ -34,10 +35,7 @@ export function useBuilderState({initialSheet, initialProjectId}: BuilderOptions
   const id = useWatch({control, name: 'id'});
   const {field: periodField} = useController({control, name: 'period'});
   const {field: entriesField} = useController({control, name: 'entries'});
-  const draftKey = initialSheet
-    ? `timesheets/${initialSheet.id}`
-    : `timesheets/new/${initialProjectId ?? ''}`;
-  const draft = useFormDraft(draftKey, form);
+  const draft = useFormDraft(getFormDraftKey(initialSheet?.id), form);
   const leave = useLeaveGuard(form.formState.isDirty, draft.drop);
   const source = useReportSource(id);
 

@@ -1,23 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {Callout} from '../../../shared/components';
 import {problemText, reasonText} from '../../../shared/utils';
-import type {Notice} from '../../../store';
+import type {RejectedCopy} from '../rejectedCopies';
 
 interface SignedCopyCalloutProps {
-  /** A notice that has a `signedCopy`. */
-  notice: Notice;
+  copy: RejectedCopy;
   onOpen?(): void;
 }
 
-export function SignedCopyCallout({notice, onOpen}: SignedCopyCalloutProps) {
+export function SignedCopyCallout({copy, onOpen}: SignedCopyCalloutProps) {
   const {t} = useTranslation('timesheets');
-  const reason = notice.reason ? reasonText(notice.reason) : problemText('timesheet_changed');
-  const name = notice.signedCopy?.signatures.at(-1)?.signerName ?? '';
+  const reason = copy.reason ? reasonText(copy.reason) : problemText('timesheet_changed');
+  const name = copy.signedCopy.signatures.at(-1)?.signerName ?? '';
   return (
     <Callout
       tone="waiting"
       icon="file-alert-outline"
-      title={t('signedCopy.noticeTitle')}
+      title={t(copy.cause === 'conflict' ? 'signedCopy.noticeTitle' : 'signedCopy.refusedTitle')}
       text={t('signedCopy.noticeText', {reason, name})}
       action={onOpen && {label: t('signedCopy.open'), onPress: onOpen}}
     />

@@ -2,8 +2,12 @@ import {reportIdsOf, type Timesheet} from '@leadline/domain';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Callout, OldProjectsNote} from '../../../shared/components';
+import {isReportInScope} from '../builder/entries';
 import {getEntryFlags} from '../entryFlags';
+import {formatDateGroups} from '../format';
+import {useFlagContext} from '../hooks/useFlagContext';
 import {useReportSource} from '../hooks/useReportSource';
+import {findUnbilledReports} from '../unbilledReports';
 import {ContentSummary} from './ContentSummary';
 import {EntryList} from './EntryList';
 
@@ -11,14 +15,20 @@ import {EntryList} from './EntryList';
 export function StaffReader({sheet}: {sheet: Timesheet}) {
   const {t} = useTranslation('timesheets');
   const source = useReportSource(sheet.id);
+  const flagContext = useFlagContext(sheet.id, sheet.projectId, source);
   const projectIds = useMemo(() => [sheet.projectId], [sheet.projectId]);
-  const flaggedEntries = sheet.entries.filter(entry => getEntryFlags(entry, source).length > 0);
-  const hasAllReports = reportIdsOf(sheet).every(reportId => reportId in source.reportsById);
+  const flaggedEntries = sheet.entries.filter(
+    entry => getEntryFlags(entry, flagContext).length > 0,
+  );
+  const hasAllReports = reportIdsOf(sheet).every(reportId => reportId in flagContext.reportsById);
   const isVerified = sheet.entries.length > 0 && hasAllReports && flaggedEntries.length === 0;
+  const scope = {...sheet, personId: ''};
+  const periodReports = source.reports.filter(report => isReportInScope(report, scope));
+  const unbilledReports = findUnbilledReports(periodReports, sheet.entries, source);
   return (
     <EntryList
       entries={sheet.entries}
-      flagContext={source}
+      flagContext={flagContext}
       header={
         <>
           <OldProjectsNote loadsAtOnce projectIds={projectIds} />
@@ -27,6 +37,14 @@ export function StaffReader({sheet}: {sheet: Timesheet}) {
               tone="waiting"
               icon="alert-outline"
               text={t('flags.count', {count: flaggedEntries.length})}
+            />
+          )}
+          {unbilledReports.length > 0 && (
+            <Callout
+              tone="waiting"
+              icon="notebook-outline"
+              title={t('coverage.unbilledInPeriod', {count: unbilledReports.length})}
+              text={formatDateGroups(unbilledReports, report => source.getName(report.authorId))}
             />
           )}
           {isVerified && <Callout tone="done" icon="check" text={t('flags.none')} />}

@@ -1,11 +1,13 @@
-import type {Timesheet} from '@leadline/domain';
+import {canEditTimesheet, type Timesheet} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {Callout, RefusalCallout} from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/navigation';
-import {selectIsOnline, selectNotices, useActor, useAppSelector} from '../../../store';
+import {selectIsOnline, useActor, useAppSelector} from '../../../store';
 import {useUnsentSignature} from '../hooks/useUnsentSignature';
+import {selectRejectedCopies} from '../rejectedCopies';
 import {isWaitingFor} from '../turn';
 import {SignedCopyCallout} from './SignedCopyCallout';
+import {UnsavedChangesCallout} from './UnsavedChangesCallout';
 
 /** Shown while the signing cannot progress without a sync. */
 function SyncCallout({sheet}: {sheet: Timesheet}) {
@@ -30,18 +32,19 @@ function SyncCallout({sheet}: {sheet: Timesheet}) {
 export function TimesheetCallouts({sheet}: {sheet: Timesheet}) {
   const {t} = useTranslation('timesheets');
   const navigation = useAppNavigation();
-  const notices = useAppSelector(selectNotices).filter(
-    notice => notice.signedCopy?.sheet.id === sheet.id,
+  const actor = useActor();
+  const rejectedCopies = useAppSelector(selectRejectedCopies).filter(
+    ({signedCopy}) => signedCopy.sheet.id === sheet.id,
   );
   const isVoid = sheet.status === 'void';
   return (
     <>
       <RefusalCallout entity="timesheets" id={sheet.id} />
-      {notices.map(notice => (
+      {rejectedCopies.map(copy => (
         <SignedCopyCallout
-          key={notice.id}
-          notice={notice}
-          onOpen={() => navigation.navigate('SignedCopy', {noticeId: notice.id})}
+          key={copy.id}
+          copy={copy}
+          onOpen={() => navigation.navigate('SignedCopy', {id: copy.id})}
         />
       ))}
       {!!sheet.statusReason && (
@@ -53,6 +56,7 @@ export function TimesheetCallouts({sheet}: {sheet: Timesheet}) {
           text={sheet.statusReason}
         />
       )}
+      {canEditTimesheet(actor, sheet) && <UnsavedChangesCallout id={sheet.id} />}
       <SyncCallout sheet={sheet} />
     </>
   );

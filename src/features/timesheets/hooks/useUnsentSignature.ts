@@ -4,11 +4,12 @@ const selectSignatureItems = createStableSelector([selectOutboxItems], items =>
   items.filter(item => item.entity === 'signatures'),
 );
 
-/** The outbox item of the latest signature on this timesheet that the server has not accepted. */
+/** The timesheet's refused signature, which blocks later ones, or else its latest queued one. */
 export function useUnsentSignature(timesheetId: string) {
-  return useAppSelector(state =>
-    selectSignatureItems(state)
-      .filter(item => item.record.timesheetId === timesheetId)
-      .at(-1),
-  );
+  return useAppSelector(state => {
+    const items = selectSignatureItems(state).filter(
+      item => item.record.timesheetId === timesheetId,
+    );
+    return items.find(item => item.refusal) ?? items.at(-1);
+  });
 }

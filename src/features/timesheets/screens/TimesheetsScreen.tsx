@@ -5,6 +5,7 @@ import {AddButton, Chips, OldProjectsNote, Screen, SearchField} from '../../../s
 import {useAppNavigation, useParams} from '../../../shared/navigation';
 import {selectUnloadedProjects, useActor, useAppSelector} from '../../../store';
 import {TimesheetList} from '../components/TimesheetList';
+import {UnsavedChangesCallout} from '../components/UnsavedChangesCallout';
 import {useBillableProjects} from '../hooks/useBillableProjects';
 import {useSortedTimesheets} from '../hooks/useTimesheets';
 import {createTimesheetSearch, matchesFilter, type TimesheetFilter} from '../listing';
@@ -55,6 +56,7 @@ export function TimesheetsScreen() {
         onClearFilters={clearFilters}
         header={
           <>
+            {canAdd && <UnsavedChangesCallout />}
             <SearchField label={t('list.search')} value={query} onChange={setQuery} />
             <Chips
               label={t('list.filter')}
