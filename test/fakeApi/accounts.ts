@@ -6,6 +6,7 @@ import {
   forbidden,
   invalidField,
   isErased,
+  normalizeTemporaryPassword,
   notFound,
   parseOrRefuse,
   passwordChangeSchema,
@@ -61,15 +62,19 @@ export function acceptToken(db: Database, kind: Token['kind'], text = ''): Token
   throw new Refusal(401, 'signed_out', {epoch});
 }
 
+function isCorrectPassword(db: Database, userId: string, password: string): boolean {
+  const stored = db.contents.passwords[userId];
+  return stored?.text === (stored?.expiresAt ? normalizeTemporaryPassword(password) : password);
+}
+
 export function login(db: Database, body: unknown): SignIn {
   const {email, password} = parseOrRefuse(credentialsSchema, body);
   const user = Object.values(db.contents.tables.users).find(one => one.email === email);
-  const kept = user && db.contents.passwords[user.id];
-  if (!user || kept?.text !== password) {
+  if (!user || !isCorrectPassword(db, user.id, password)) {
     throw new Refusal(401, 'wrong_credentials');
   }
   requireActive(db.account(user.id));
-  if ((kept.expiresAt ?? Infinity) <= db.settings.now()) {
+  if ((db.contents.passwords[user.id]?.expiresAt ?? Infinity) <= db.settings.now()) {
     throw new Refusal(401, 'password_expired');
   }
   return startSignIn(db, user.id);
@@ -91,7 +96,7 @@ export function refresh(db: Database, body: unknown): SignIn {
 
 export function changePassword(db: Database, {userId, signInId}: Token, body: unknown): void {
   const {currentPassword, newPassword} = parseOrRefuse(passwordChangeSchema, body);
-  if (db.contents.passwords[userId]?.text !== currentPassword) {
+  if (!isCorrectPassword(db, userId, currentPassword)) {
     throw invalidField('currentPassword', 'wrong_password');
   }
   if (newPassword === currentPassword) {

@@ -1,4 +1,4 @@
-import {Refusal} from '@leadline/domain';
+import {normalizeTemporaryPassword, Refusal} from '@leadline/domain';
 import {hash, verify} from '@node-rs/argon2';
 import {sql} from 'kysely';
 import pLimit from 'p-limit';
@@ -45,14 +45,18 @@ async function countTry(db: Database, emailHash: string, address: string): Promi
   }
 }
 
-async function check(db: Database, {email, password, address}: Attempt) {
+async function verifyAttempt(db: Database, {email, password, address}: Attempt) {
   const emailHash = sha256(email);
   await countTry(db, emailHash, address);
   const found = await db
     .selectFrom('users')
     .innerJoin('passwords', 'passwords.userId', 'users.id')
     .select(accountColumns)
-    .select(eb => ['hash as passwordHash', eb('expiresAt', '<=', NOW).as('hasExpired')])
+    .select(eb => [
+      'hash as passwordHash',
+      eb('expiresAt', 'is not', null).as('isTemporary'),
+      eb('expiresAt', '<=', NOW).as('hasExpired'),
+    ])
     .where('email', '=', email)
     .executeTakeFirst();
   if (!found) {
@@ -60,8 +64,9 @@ async function check(db: Database, {email, password, address}: Attempt) {
     await hashPassword(password);
     return undefined;
   }
-  const {passwordHash, hasExpired, ...account} = found;
-  if (!(await verify(passwordHash, composed(password)))) {
+  const {passwordHash, isTemporary, hasExpired, ...account} = found;
+  const candidate = isTemporary ? normalizeTemporaryPassword(password) : password;
+  if (!(await verify(passwordHash, composed(candidate)))) {
     return undefined;
   }
   await db
@@ -72,4 +77,5 @@ async function check(db: Database, {email, password, address}: Attempt) {
 }
 
 /** The account, if the password is right. Wrong tries are limited by email and address together. */
-export const checkPassword = (db: Database, attempt: Attempt) => fewAtOnce(check, db, attempt);
+export const checkPassword = (db: Database, attempt: Attempt) =>
+  fewAtOnce(verifyAttempt, db, attempt);

@@ -118,6 +118,17 @@ describe('passwords', () => {
     expect(await starter.find(user)).toMatchObject({mustChangePassword: false});
   });
 
+  test('a temporary password ignores letter case and surrounding spaces', async () => {
+    const user = await admin.save(newUser());
+    const password = await resetPassword(user);
+
+    expect((await login(user.email, ` ${password.toUpperCase()}\n`)).status).toBe(200);
+  });
+
+  test('a chosen password is case-sensitive', async () => {
+    expect((await login(owner.email, owner.password.toUpperCase())).status).toBe(401);
+  });
+
   test.each([
     ['11 characters', {newPassword: 'x'.repeat(11)}, 'newPassword'],
     ['129 characters', {newPassword: 'x'.repeat(129)}, 'newPassword'],
