@@ -156,3 +156,39 @@ test('a sheet is not shown as final when its approval was refused', async () => 
   expect(app.getTable('timesheets').sheet).toMatchObject({status: 'prepared', pdfKey: null});
   expect(Object.keys(app.getTable('signatures'))).toEqual(['prepared_by']);
 });
+
+describe('an account edit made offline', () => {
+  async function editOnServer(fields) {
+    jest.setSystemTime(Date.now() + 1000);
+    await app.api.as('helen').put('users', {id: 'tom', ...fields});
+    jest.setSystemTime(Date.now() + 1000);
+  }
+
+  beforeEach(async () => {
+    app = await createFixture('helen');
+    app.phone.setConnected(false);
+  });
+
+  test('does not restore a role that was removed meanwhile', async () => {
+    await editOnServer({role: 'engineer'});
+    await app.save('users', {id: 'tom', name: 'Thomas Berg'});
+    await app.reconnect();
+    expect(app.api.tables.users.tom).toMatchObject({name: 'Thomas Berg', role: 'engineer'});
+  });
+
+  test('does not reactivate an account that was deactivated meanwhile', async () => {
+    await editOnServer({active: false});
+    await app.save('users', {id: 'tom', name: 'Thomas Berg'});
+    await app.save('users', {id: 'tom', role: 'engineer'});
+    await app.reconnect();
+    expect(app.api.tables.users.tom).toMatchObject({role: 'engineer', active: false});
+  });
+
+  test('does not hide the loss of an earlier deactivation', async () => {
+    await app.save('users', {id: 'tom', active: false});
+    await editOnServer({role: 'engineer'});
+    await app.save('users', {id: 'tom', name: 'Thomas Berg'});
+    await app.reconnect();
+    expect(app.outbox.notices).toMatchObject([{kind: 'lost', record: {active: false}}]);
+  });
+});

@@ -3,6 +3,7 @@ import {
   judgeWrite,
   recordFacts,
   signaturesOn,
+  type AnyRecord,
   type Change,
   type Facts,
   type RecordOf,
@@ -52,6 +53,14 @@ function signedCopyIn(changes: Change[]): SignedCopy | undefined {
   return undefined;
 }
 
+/** Sending a cached `role` or `active` would undo another administrator's change to it. */
+function listUnchangedAccessFields(previous: AnyRecord | undefined, record: AnyRecord) {
+  if (!previous || !('active' in previous) || !('active' in record)) {
+    return undefined;
+  }
+  return (['role', 'active'] as const).filter(name => previous[name] === record[name]);
+}
+
 /** Runs the server's own rules on the device's copy. There is no item when nothing would change. */
 export async function validateEdit<E extends WritableEntity>(
   context: Context,
@@ -93,5 +102,7 @@ export async function validateEdit<E extends WritableEntity>(
   }
   const item = newItem(context, {entity, record} as Subject, change.event);
   const {clearsSignatureIds} = edit;
-  return {record, item: {...item, clearsSignatureIds, signedCopy: signedCopyIn(result.changes)}};
+  const omittedFields = listUnchangedAccessFields(current, result.record);
+  const signedCopy = signedCopyIn(result.changes);
+  return {record, item: {...item, clearsSignatureIds, omittedFields, signedCopy}};
 }

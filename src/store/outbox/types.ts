@@ -33,6 +33,8 @@ export type OutboxItem = Subject & {
   dependsOn: string[];
   projectVersion?: number;
   clearsSignatureIds?: string[];
+  /** Fields of `record` that the request leaves out, so that the server keeps its own values. */
+  omittedFields?: string[];
   signedCopy?: SignedCopy;
   /** Set while the item is stopped. */
   refusal?: Reason;

@@ -77,8 +77,10 @@ export const outboxSlice = createSlice({
       const hasLaterEdit = otherItems.some(
         item => keyOf(item) === keyOf(lostItem) && isContentWrite(item),
       );
-      // A later edit contains this one's text and has a newer `updatedAt`, so it can still win.
-      if (payload.reason.code === 'stale' && hasLaterEdit) {
+      const isAccessChange = lostItem.entity === 'users' && lostItem.deed !== 'edited';
+      // A later edit contains this one's text and has a newer `updatedAt`, so it can still win. It
+      // does not repeat a change of `role` or `active`.
+      if (payload.reason.code === 'stale' && hasLaterEdit && !isAccessChange) {
         return setItems(outbox, otherItems);
       }
       const lostItems = takeOut(outbox, payload.id);

@@ -9,6 +9,7 @@ import {
   type WriteReply,
 } from '@leadline/domain';
 import type {UnknownAction} from '@reduxjs/toolkit';
+import omit from 'lodash/omit';
 import {errorFor, isSuccess} from '../../services/api';
 import {keyOf, type Notice, type OutboxItem} from '../outbox/types';
 import {signatureAccepted, tableChanged} from '../slices/cache';
@@ -28,13 +29,13 @@ export function fitInBatch(items: OutboxItem[]): OutboxItem[] {
 export function writeCalls(items: OutboxItem[]): BatchCall[] {
   const indexes = new Map(items.map((item, index) => [item.id, index]));
   return items.map(item => {
-    const {idempotencyKey, projectVersion, clearsSignatureIds} = item;
+    const {idempotencyKey, projectVersion, clearsSignatureIds, omittedFields = []} = item;
     const path = `/${keyOf(item)}`;
     if (item.deed === 'deleted') {
       return {method: 'DELETE', path};
     }
     const {id, version: baseVersion, ...fields} = item.record;
-    const body = {...fields, baseVersion, projectVersion, clearsSignatureIds};
+    const body = {...omit(fields, omittedFields), baseVersion, projectVersion, clearsSignatureIds};
     const after = item.dependsOn.flatMap(earlier => indexes.get(earlier) ?? []);
     return {method: 'PUT', path, body, idempotencyKey, after};
   });
