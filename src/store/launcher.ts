@@ -1,14 +1,15 @@
-import type {Credentials, Refusal} from '@leadline/domain';
+import {isErased, type Credentials, type Refusal} from '@leadline/domain';
 import {requestSignIn, storeTokens} from '../services/api';
 import {createQueue, finishAll} from '../services/concurrency';
 import type {Device} from '../services/device';
 import {orStorageFailure, storedValue} from '../services/storage';
 import {CACHE_ROOT, SESSION_KEY} from './persistence/keys';
+import {deleteUserData} from './persistence/userData';
 import {newSession, type Session} from './slices/session';
 import {openWorkspace, type Workspace} from './workspace';
 
 /** Why the server ended the sign-in. */
-export type SignOutReason = 'deactivated' | 'ended';
+export type SignOutReason = 'deactivated' | 'erased' | 'ended';
 
 export type Phase =
   | {name: 'loading'}
@@ -16,62 +17,74 @@ export type Phase =
   | {name: 'signedOut'; reason?: SignOutReason}
   | {name: 'signedIn'; workspace: Workspace};
 
+function getSignOutReason({body: {code, user}}: Refusal): SignOutReason {
+  if (code !== 'deactivated') {
+    return 'ended';
+  }
+  return user && isErased(user) ? 'erased' : 'deactivated';
+}
+
 /** Takes the app from launch to a workspace, and from one person's sign-in to the next. */
 export function createLauncher(device: Device, now: () => number = () => Date.now()) {
   const {storage, keychain, network} = device;
   const storedSession = storedValue<Session>(device, SESSION_KEY);
   const listeners = new Set<() => void>();
-  const inTurn = createQueue();
+  const runExclusive = createQueue();
   let phase: Phase = {name: 'loading'};
 
-  function enter(next: Phase) {
+  function setPhase(next: Phase) {
     phase = next;
     listeners.forEach(listener => listener());
   }
 
-  async function forgetSignIn(): Promise<void> {
+  async function clearTokensAndCache(): Promise<void> {
     await keychain.clear();
     const cacheKeys = (await storage.getAllKeys()).filter(key => key.startsWith(CACHE_ROOT));
     await finishAll(cacheKeys.map(key => storage.removeItem(key)));
   }
 
-  const leave = (workspace: Workspace, refusal?: Refusal) =>
-    inTurn(async () => {
+  const endSession = (workspace: Workspace, refusal?: Refusal) =>
+    runExclusive(async () => {
       if (phase.name !== 'signedIn' || phase.workspace !== workspace) {
         return;
       }
+      const reason = refusal && getSignOutReason(refusal);
+      const userId = workspace.store.getState().stored.session.user.id;
       await workspace.close(refusal?.body.epoch);
       try {
+        if (reason === 'erased') {
+          // This precedes the session's removal, so that an interrupted deletion runs again.
+          await orStorageFailure(deleteUserData(device, userId));
+        }
         await orStorageFailure(storage.removeItem(SESSION_KEY));
       } catch (error) {
-        // The next launch would find this person still signed in, so do not pretend otherwise.
-        await open();
+        // The session is still stored, so the user stays signed in.
+        await openSession();
         throw error;
       }
       if (!refusal) {
-        // With no signal the tokens are only wiped here, and lapse on the server in time.
+        // If this request fails, the tokens stay valid on the server until they expire.
         workspace.api.logOut().catch(() => {});
       }
-      // The next launch or sign-in finishes what this leaves.
-      await forgetSignIn().catch(() => {});
-      const isDeactivated = refusal?.body.code === 'deactivated';
-      enter({name: 'signedOut', reason: refusal && (isDeactivated ? 'deactivated' : 'ended')});
+      // The next launch or sign-in retries this after a failure.
+      await clearTokensAndCache().catch(() => {});
+      setPhase({name: 'signedOut', reason});
     });
 
-  async function open(): Promise<void> {
+  async function openSession(): Promise<void> {
     try {
       const session = await storedSession.read();
       if (!session) {
         // On iOS the keychain outlives a reinstall.
-        await forgetSignIn().catch(() => {});
-        return enter({name: 'signedOut'});
+        await clearTokensAndCache().catch(() => {});
+        return setPhase({name: 'signedOut'});
       }
-      // If leaving fails, the next call to the server brings it up again.
-      const onSignInEnded = (refusal: Refusal) => leave(workspace, refusal).catch(() => {});
+      // If `endSession` fails, the next 401 response calls it again.
+      const onSignInEnded = (refusal: Refusal) => endSession(workspace, refusal).catch(() => {});
       const workspace: Workspace = await openWorkspace({device, session, now, onSignInEnded});
-      enter({name: 'signedIn', workspace});
+      setPhase({name: 'signedIn', workspace});
     } catch {
-      enter({name: 'unreadable'});
+      setPhase({name: 'unreadable'});
     }
   }
 
@@ -86,32 +99,32 @@ export function createLauncher(device: Device, now: () => number = () => Date.no
     },
 
     /** Reads what is stored. Call it again to retry from `unreadable`. */
-    start: () => inTurn(async () => (phase.name === 'signedIn' ? undefined : open())),
+    start: () => runExclusive(async () => (phase.name === 'signedIn' ? undefined : openSession())),
 
     /** Ends background work, as when the app's root is unmounted. What is stored stays. */
     stop: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         if (phase.name === 'signedIn') {
           await phase.workspace.suspend();
         }
-        enter({name: 'loading'});
+        setPhase({name: 'loading'});
       }),
 
     /** Rejects with a `Refusal`, `Unreachable` or a `StorageFailure`. */
     signIn: (credentials: Credentials) =>
-      inTurn(async () => {
+      runExclusive(async () => {
         if (phase.name !== 'signedOut') {
           return;
         }
         const signIn = await requestSignIn(network, '/auth/login', credentials);
-        await orStorageFailure(forgetSignIn());
+        await orStorageFailure(clearTokensAndCache());
         await storeTokens(keychain, signIn, now());
         await storedSession.write(newSession(signIn.user));
-        await open();
+        await openSession();
       }),
 
     /** Unsent work stays on the device for this person's next sign-in. */
-    signOut: async () => (phase.name === 'signedIn' ? leave(phase.workspace) : undefined),
+    signOut: async () => (phase.name === 'signedIn' ? endSession(phase.workspace) : undefined),
   };
 }
 

@@ -14,6 +14,7 @@ import {
   type Firm,
   type HistoryEntry,
   type Tables,
+  type TermDigest,
 } from '@leadline/domain';
 
 export interface Settings {
@@ -57,6 +58,7 @@ interface Contents {
   passwords: Record<string, {text: string; expiresAt?: number}>;
   tokens: Record<string, Token>;
   lastSyncedAt: Record<string, string>;
+  erasedTerms: TermDigest[];
 }
 
 const byEntity = <T>(make: () => T) =>
@@ -89,6 +91,7 @@ export class Database {
     passwords: {},
     tokens: {},
     lastSyncedAt: {},
+    erasedTerms: [],
   };
 
   readonly facts: Facts = {

@@ -1,26 +1,25 @@
-import {ENTITIES, planErasure, type AnyRecord, type Entity} from '@leadline/domain';
-import {endTokens} from './accounts';
+import {digestIdentity, ENTITIES, planErasure, type AnyRecord, type Entity} from '@leadline/domain';
 import {sha256, type Database} from './database';
 import {versionsHolding} from './media';
 
-export function erase(db: Database, userId: string, byUserId: string): void {
-  const {tables, history, files, passwords, lastSyncedAt} = db.contents;
-  const versionsOf = <E extends Entity>(entity: E, id: string) =>
-    db.historyOf(entity, id).map(step => step.record);
+export function eraseUser(db: Database, userId: string, byUserId: string): void {
+  const {tables, history, files, passwords, lastSyncedAt, erasedTerms} = db.contents;
+  const listVersions = <E extends Entity>(entity: E, id: string) =>
+    db.historyOf(entity, id).map(entry => entry.record);
   const erasure = planErasure({
     userId,
-    accounts: versionsOf('users', userId),
+    accounts: listVersions('users', userId),
     applications: Object.values(tables['card-applications'])
       .filter(application => application.userId === userId)
-      .flatMap(({id}) => versionsOf('card-applications', id)),
+      .flatMap(({id}) => listVersions('card-applications', id)),
     users: Object.values(tables.users),
     now: db.now,
     sha256,
   });
 
   for (const entity of ENTITIES) {
-    for (const step of Object.values(history[entity]).flat()) {
-      step.record = erasure.scrub(entity, step.record);
+    for (const entry of Object.values(history[entity]).flat()) {
+      entry.record = erasure.scrub(entity, entry.record);
     }
     const records = Object.values<AnyRecord>(tables[entity]);
     db.store(
@@ -35,7 +34,7 @@ export function erase(db: Database, userId: string, byUserId: string): void {
       delete files[key];
     }
   }
-  endTokens(db, token => token.userId === userId);
+  erasedTerms.push(...digestIdentity(erasure.identity, sha256));
   delete passwords[userId];
   delete lastSyncedAt[userId];
 }

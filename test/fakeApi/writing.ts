@@ -5,6 +5,7 @@ import {
   judgeWrite,
   latestDateAt,
   parseOrRefuse,
+  redactVerdict,
   Refusal,
   viewOf,
   type Actor,
@@ -14,7 +15,7 @@ import {
   type WriteReply,
 } from '@leadline/domain';
 import {sha256, type Database} from './database';
-import {erase} from './erasure';
+import {eraseUser} from './erasure';
 
 interface Put<E extends Entity> {
   entity: E;
@@ -46,10 +47,11 @@ async function storeOnce<E extends Entity>(db: Database, actor: Actor, write: Pu
     return {record: versionAt(earlier.step) ?? current!, replaced};
   }
 
-  const verdict = await judgeWrite(entity, id, body, context);
+  const unredacted = await judgeWrite(entity, id, body, context);
+  const verdict = await redactVerdict(entity, unredacted, db.contents.erasedTerms, context);
   db.store(verdict.changes, actor.id);
   if (verdict.changes.some(change => change.op === 'put' && change.event === 'erased')) {
-    erase(db, db.contents.tables['deletion-requests'][id]!.userId, actor.id);
+    eraseUser(db, db.contents.tables['deletion-requests'][id]!.userId, actor.id);
   }
   if (key) {
     db.contents.writes[writeName] = {step: steps().length - 1, wonConflict: !!verdict.replaced};

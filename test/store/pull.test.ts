@@ -149,6 +149,27 @@ describe('an erasure', () => {
     await eraseJoel();
     expect(readStoredText()).not.toContain('SV21 XYZ');
   });
+
+  test('removes the refused writes that hold the person’s records', async () => {
+    app.api.addUser({role: 'engineer', email: 'taken@leadline.test'});
+    await app.save('users', {id: 'joel', email: 'taken@leadline.test'});
+    await app.syncNow();
+    expect(app.outbox.items).toMatchObject([{refusal: {code: 'email_taken'}}]);
+    await eraseJoel();
+    expect(readStoredText()).not.toContain('Joel Santos');
+  });
+});
+
+test('the first role starts a first sync, which lasts until every page has arrived', async () => {
+  app = await createFixture('amira');
+  await setRole(app.api, 'amira', 'none');
+  await app.syncNow();
+  await setRole(app.api, 'amira', 'engineer');
+  failPages(app, 'reports');
+
+  await app.syncNow();
+
+  expect(selectIsFirstLoad(app.state)).toBe(true);
 });
 
 describe('a project closed more than 90 days ago', () => {

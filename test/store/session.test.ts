@@ -140,6 +140,56 @@ describe.each([
   });
 });
 
+describe('an erased user’s unsent work', () => {
+  const eraseAmira = () =>
+    app.api.as('helen').put('deletion-requests', {id: 'request', status: 'done'});
+
+  beforeEach(async () => {
+    await app.api.as('amira').put('deletion-requests', {id: 'request'});
+    app.phone.setConnected(false);
+    await app.saveExpenseWithPhotos(['taxi']);
+    // This length makes storage split the value into part keys.
+    await app.workspace.keepFormDraft('reports/new', {values: 'x'.repeat(250_000), mediaKeys: []});
+    await eraseAmira();
+  });
+
+  test('is deleted from their device at its next sync', async () => {
+    await app.reconnect();
+    await settle();
+
+    expect(app.phase).toEqual({name: 'signedOut', reason: 'erased'});
+    expect([...app.phone.stored.keys(), ...app.phone.kept.keys()]).toEqual([]);
+  });
+
+  test('is deleted on retry after a storage failure', async () => {
+    jest.spyOn(app.phone.device.files, 'remove').mockRejectedValueOnce(new Error('EIO'));
+
+    await app.reconnect();
+    await settle();
+
+    expect([...app.phone.stored.keys(), ...app.phone.kept.keys()]).toEqual([]);
+  });
+
+  test('is deleted from a shared device when another user syncs', async () => {
+    await app.launcher.signOut();
+    app.phone.setConnected(true);
+
+    await app.signIn('joel');
+
+    expect([...app.phone.stored.keys(), ...app.phone.kept.keys()].join()).not.toContain('amira');
+  });
+});
+
+test('a deactivated user’s unsent work survives another user’s sync', async () => {
+  await app.api.as('helen').put('users', {id: 'amira', active: false});
+  await app.save('reports', aReport());
+  await settle();
+
+  await app.signIn('joel');
+
+  expect(app.phone.stored.get('outbox/amira')).toContain(aReport().description);
+});
+
 test('queued work waits without a refusal until a temporary password is changed', async () => {
   const {accessToken} = app.api.as('helen').signIn();
   const response = await app.api.fetch(`${app.api.url}/users/amira/password-reset`, {

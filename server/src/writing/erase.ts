@@ -64,9 +64,16 @@ async function scrubHistory(db: Database, erasure: Erasure, entity: Entity, ids:
 }
 
 async function eraseAccess(db: Database, userId: string, {identity}: Erasure) {
-  for (const table of ['passwords', 'signIns', 'activity'] as const) {
+  for (const table of ['passwords', 'activity'] as const) {
     await db.deleteFrom(table).where('userId', '=', userId).execute();
   }
+  // The token hashes stay so that the user's devices get `deactivated` and erase their own copies.
+  // Resetting `expiresAt` revokes them and removes the time of their last use.
+  await db
+    .updateTable('tokens')
+    .set({expiresAt: sql`'epoch'`})
+    .where('signInId', 'in', db.selectFrom('signIns').select('id').where('userId', '=', userId))
+    .execute();
   const emailHashes = identity.emails.map(sha256);
   await db.deleteFrom('passwordTries').where(isAnyOf('emailHash', emailHashes)).execute();
 }

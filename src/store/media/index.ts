@@ -4,6 +4,7 @@ import {createQueue} from '../../services/concurrency';
 import type {FileUri} from '../../services/device';
 import {orStorageFailure} from '../../services/storage';
 import type {Context} from '../context';
+import {getMediaDirectory} from '../persistence/keys';
 import {selectCachedKeys, selectSigningKeys, selectUnsentKeys} from './references';
 
 /** The most that files which can be fetched again may take up. */
@@ -14,10 +15,10 @@ const IMAGE_BASE64 = /^(\/9j\/|iVBOR)/;
 
 /** One user's files on the device, by media key. */
 export function createMedia({device: {files}, ledger, api}: Context) {
-  const folder = `media/${ledger.stored().session.user.id}`;
+  const directory = getMediaDirectory(ledger.stored().session.user.id);
   const nameOf = (key: string, size: MediaSize = 'full') =>
-    `${folder}/${size === 'thumb' ? THUMB_PREFIX : ''}${key}`;
-  const keyIn = (name: string) => name.slice(folder.length + 1).replace(THUMB_PREFIX, '');
+    `${directory}/${size === 'thumb' ? THUMB_PREFIX : ''}${key}`;
+  const keyIn = (name: string) => name.slice(directory.length + 1).replace(THUMB_PREFIX, '');
 
   // In use by a screen, though no stored record refers to them (yet).
   const loose = new Set<string>();
@@ -74,7 +75,7 @@ export function createMedia({device: {files}, ledger, api}: Context) {
 
   /** Removes unreferenced files, then the oldest downloads beyond `capBytes`. Unsent files stay. */
   async function evictFiles(capBytes: number, isInUse: (key: string) => boolean): Promise<void> {
-    const newestFirst = (await files.list(folder)).sort((a, b) => b.keptAt - a.keptAt);
+    const newestFirst = (await files.list(directory)).sort((a, b) => b.keptAt - a.keptAt);
     let downloadedBytes = 0;
     for (const {name, size} of newestFirst) {
       const state = ledger.store.getState();

@@ -20,6 +20,10 @@ export const sessionSlice = createSlice({
   initialState: {} as Session,
   reducers: {
     serverHeard(session, {payload}: PayloadAction<Omit<Session, 'lastSyncedAt'>>) {
+      // Role `none` pulls no work records, so the first role starts a first sync.
+      if (session.user.role === 'none' && payload.user.role !== 'none') {
+        session.lastSyncedAt = null;
+      }
       // Equal values keep their identity, so that an idle sync redraws nothing.
       if (!shallowEqual(session.user, payload.user)) {
         session.user = payload.user;

@@ -1,15 +1,39 @@
-import {audienceOf, FORMER_STAFF_NAME} from '@leadline/domain';
+import {audienceOf, FORMER_STAFF_NAME, type User} from '@leadline/domain';
 import type {UnknownAction} from '@reduxjs/toolkit';
-import {noticesDismissed} from '../slices/outbox';
+import type {Context} from '../context';
+import type {Subject} from '../outbox/types';
+import {deleteUserData, filterUserKeys} from '../persistence/userData';
+import {noticesDismissed, writeDiscarded} from '../slices/outbox';
 import type {RootState} from '../state';
 
-/** A notice holds a copy of a record, which must not outlive the erasure of the record's owner. */
-export function dismissErasedNotices({stored}: RootState): UnknownAction[] {
-  const erasedNotices = stored.outbox.notices.filter(({entity, record}) => {
+/** Only administrators receive `email`, which `isErased` tests. */
+const isErasedColleague = (user?: User) => user?.name === FORMER_STAFF_NAME && !user.active;
+
+/** Notices and refused writes hold a copy of a record, which must not outlive its erased owner. */
+export function dismissErasedNotices({stored: {outbox, cache}}: RootState): UnknownAction[] {
+  function hasErasedOwner({entity, record}: Subject): boolean {
     const {ownerId = ''} = audienceOf(entity, record);
-    const owner = stored.cache.tables.users[ownerId];
-    // Only administrators receive `email`, which `isErased` tests.
-    return owner?.name === FORMER_STAFF_NAME && !owner.active;
-  });
-  return erasedNotices.length > 0 ? [noticesDismissed(erasedNotices.map(({id}) => id))] : [];
+    return isErasedColleague(cache.tables.users[ownerId]);
+  }
+
+  const notices = outbox.notices.filter(hasErasedOwner);
+  const refusedItems = outbox.items.filter(item => item.refusal && hasErasedOwner(item));
+  return [
+    ...notices.map(({id}) => noticesDismissed([id])),
+    ...refusedItems.map(({id}) => writeDiscarded(id)),
+  ];
+}
+
+/** On a shared device, deletes what erased colleagues left behind when they signed out. */
+export async function deleteErasedUsersData({device, ledger}: Context): Promise<void> {
+  const erasedUsers = Object.values(ledger.stored().cache.tables.users).filter(isErasedColleague);
+  if (erasedUsers.length === 0) {
+    return;
+  }
+  const storageKeys = await device.storage.getAllKeys();
+  for (const {id} of erasedUsers) {
+    if (filterUserKeys(storageKeys, id).length > 0) {
+      await deleteUserData(device, id);
+    }
+  }
 }

@@ -1,8 +1,10 @@
 import {coalesce, createQueue, finishAll} from '../../services/concurrency';
+import {orStorageFailure} from '../../services/storage';
 import type {Context} from '../context';
 import type {Media} from '../media';
 import type {OwnVersions} from '../outbox/ownVersions';
 import {selectUnloadedProjects} from '../selectors';
+import {deleteErasedUsersData} from './erasure';
 import {createExchange, PartlyFailed} from './exchange';
 import {fetchOldProjects, PROJECTS_PER_BATCH} from './oldProjects';
 import {startScheduler} from './scheduler';
@@ -22,6 +24,7 @@ export function startSync(context: Context, media: Media, ownVersions: OwnVersio
     await exchanged.catch(error => (error instanceof PartlyFailed ? undefined : exchanged));
     await finishAll([exchanged, sendFiles(), prefetchSignatures()]);
     await media.removeUnusedFiles();
+    await orStorageFailure(deleteErasedUsersData(context));
   });
 
   async function loadOldProjects(projectIds: readonly string[]): Promise<void> {

@@ -84,6 +84,20 @@ describe('completing a deletion request', () => {
     expect(await admin.post(`/users/${leaver.id}/password-reset`)).toMatchObject(refusal(409));
   });
 
+  test('reports the erased account to the user’s own tokens', async () => {
+    const {refreshToken} = leaver;
+    const expected = refusal(401, {code: 'deactivated', user: {email: null, active: false}});
+
+    expect(await leaver.fetch('/me')).toMatchObject(expected);
+    expect(await anonymous.post('/auth/refresh', {refreshToken})).toMatchObject(expected);
+  });
+
+  test('redacts the name from the text of a late write', async () => {
+    const expense = await owner.save(newExpense(project, {description: `Taxi for ${leaver.name}`}));
+
+    expect(expense.description).toBe(`Taxi for ${FORMER}`);
+  });
+
   test('removes drafts, card applications and rejected expenses from other devices', async () => {
     for (const record of going) {
       expect((await admin.pull(entityOf(record.id), {since})).removed).toContain(record.id);

@@ -34,7 +34,7 @@ export function ErasureScope() {
         title={t('removedTitle')}
         icon="trash-can-outline"
         tone="refused"
-        items={[t('removed.account'), t('removed.cards'), t('removed.drafts')]}
+        items={[t('removed.account'), t('removed.cards'), t('removed.drafts'), t('removed.unsent')]}
       />
       <Divider />
       <ScopeList

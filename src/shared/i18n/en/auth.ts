@@ -11,9 +11,13 @@ export const auth = {
       title: 'Your account was deactivated',
       text: 'That is why you were signed out. If it is a mistake, ask an administrator. Any unsent work is kept on this phone.',
     },
+    erased: {
+      title: 'Your data was deleted',
+      text: 'An administrator completed your request. Your account is closed, and your data has been removed from this phone.',
+    },
     ended: {
       title: 'You were signed out',
-      text: 'This happens after a password change, a data deletion, a server restore or 90 days without syncing. Any unsent work is kept on this phone.',
+      text: 'This happens after a password change, a server restore or 90 days without syncing. Any unsent work is kept on this phone.',
     },
   },
   change: {

@@ -161,6 +161,7 @@ export const users = {
       account: 'Name, email, password and sign-ins. The account closes for good.',
       cards: 'Card applications and vehicle registrations',
       drafts: 'Drafts and rejected expenses, with their receipts and history',
+      unsent: 'Any work that is still waiting on a phone to be sent',
     },
     retainedTitle: 'What stays',
     retained: {
