@@ -1,10 +1,11 @@
 import type {ReactNode} from 'react';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaFrame, useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Radius, Shadows, Size, Spacing, themedStyles, useColors} from '../../../theme';
 import {ButtonRow} from './Button';
 import {Text} from './Text';
+import {useModalQueue} from './useModalQueue';
 
 const FADE_MS = 140;
 
@@ -37,10 +38,21 @@ export function Dialog({
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const {height} = useSafeAreaFrame();
+  const {width, height} = useSafeAreaFrame();
+  const {isVisible, leaveQueue} = useModalQueue(isOpen);
+
+  function handleClosed() {
+    leaveQueue();
+    onClosed?.();
+  }
+
+  // `onModalHide` fires before iOS has dismissed the view controller. Android has no `onDismiss`.
+  const closeProps =
+    Platform.OS === 'ios' ? {onDismiss: handleClosed} : {onModalHide: handleClosed};
+
   return (
     <Modal
-      isVisible={isOpen}
+      isVisible={isVisible}
       role="group"
       aria-label={title}
       animationIn={sheet ? 'fadeInUp' : 'fadeIn'}
@@ -51,16 +63,20 @@ export function Dialog({
       backdropTransitionOutTiming={FADE_MS}
       backdropColor={colors.backdrop}
       backdropOpacity={0.6}
+      deviceWidth={width}
       deviceHeight={height}
       statusBarTranslucent
       onBackButtonPress={onCancel}
       // The second half of a double tap lands on the backdrop, and must not answer a question.
       onBackdropPress={sheet ? onCancel : undefined}
+      // The `KeyboardAvoidingView` below does not detect a keyboard that is already open.
+      onModalWillShow={() => Keyboard.dismiss()}
       onModalShow={() => onOpened?.()}
-      onModalHide={() => onClosed?.()}
+      {...closeProps}
       style={styles.modal}>
       <KeyboardAvoidingView behavior="padding" style={[styles.frame, sheet && styles.atFoot]}>
         <View
+          onAccessibilityEscape={onCancel}
           style={[
             styles.dialog,
             {marginTop: insets.top + Spacing.lg, marginBottom: insets.bottom + Spacing.lg},

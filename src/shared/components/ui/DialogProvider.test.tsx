@@ -1,5 +1,7 @@
-import {act, fireEvent, renderHook, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, render, renderHook, screen, waitFor} from '@testing-library/react-native';
+import {Modal} from 'react-native';
 import {tap} from '../../../../test/setup/tap';
+import {Dialog} from './Dialog';
 import {DialogProvider, useDialogs} from './DialogProvider';
 
 const finishFading = () => act(() => jest.advanceTimersByTimeAsync(1000));
@@ -47,4 +49,54 @@ test('a reason is checked and trimmed', async () => {
   await tap('Reject');
   await finishFading();
   expect(answered).toHaveBeenCalledWith('No receipt');
+});
+
+test("VoiceOver's escape gesture cancels a dialog", async () => {
+  const answered = await open(({confirm}) => confirm({title: 'Sign out?', confirmLabel: 'Yes'}));
+  fireEvent(screen.getByText('Sign out?'), 'accessibilityEscape');
+  await waitFor(() => expect(answered).toHaveBeenCalledWith(false));
+});
+
+test('on iOS, onClosed waits for the native dismissal', async () => {
+  const onClosed = jest.fn();
+  render(<Dialog isOpen title="Currency" onClosed={onClosed} />);
+  await finishFading();
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'modalHide');
+  expect(onClosed).not.toHaveBeenCalled();
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
+  expect(onClosed).toHaveBeenCalledTimes(1);
+});
+
+describe('dialogs of different components', () => {
+  function Dialogs({openTitles}) {
+    return ['First', 'Second', 'Third'].map(title => (
+      <Dialog key={title} title={title} isOpen={openTitles.includes(title)} />
+    ));
+  }
+
+  async function setOpenTitles(...titles) {
+    screen.rerender(<Dialogs openTitles={titles} />);
+    await finishFading();
+  }
+
+  beforeEach(async () => {
+    render(<Dialogs openTitles={['First']} />);
+    await setOpenTitles('First', 'Second', 'Third');
+  });
+
+  test('a dialog stays hidden while an earlier one is open', () => {
+    expect(screen.getByRole('heading')).toHaveTextContent('First');
+  });
+
+  test('a queued dialog appears once the earlier one is dismissed', async () => {
+    await setOpenTitles('Second', 'Third');
+    expect(screen.getByRole('heading')).toHaveTextContent('Second');
+  });
+
+  test('a dialog that closes while queued does not block the next', async () => {
+    await setOpenTitles('Third');
+    expect(screen.getByRole('heading')).toHaveTextContent('Third');
+  });
 });

@@ -16,7 +16,7 @@ interface Dialogs {
 
 const DialogsContext = createContext<Dialogs | null>(null);
 
-/** Shows dialogs one at a time, since iOS drops one presented while another is leaving. */
+/** Shows the requested dialogs one at a time, in order. */
 export function DialogProvider({children}: PropsWithChildren) {
   const [[current], setQueue] = useState<{id: number; props: QuestionDialogProps}[]>([]);
 
