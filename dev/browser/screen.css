@@ -20,3 +20,8 @@ body,
   display: flex !important;
   visibility: hidden;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -35,7 +35,7 @@ export function CountTile({route, icon, tone, count, isFullWidth}: CountTileProp
       <Row gap={isFullWidth ? 'md' : 'none'} justify="space-between">
         <IconBadge icon={icon} tone={tone} />
         {isFullWidth && <Stack fill>{labelText}</Stack>}
-        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.count}>
           {isFirstLoad ? t('unknownCount') : count}
         </Text>
       </Row>
@@ -47,4 +47,6 @@ export function CountTile({route, icon, tone, count, isFullWidth}: CountTileProp
 const styles = StyleSheet.create({
   halfWidth: {flexGrow: 1, flexBasis: '40%'},
   fullWidth: {width: '100%'},
+  // iOS does not scale `lineHeight`, so a rounding error in it would shrink the font to 4 pt.
+  count: {lineHeight: undefined},
 });

@@ -61,7 +61,6 @@ export function TextBox({
   const noteId = useId();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const [height, setHeight] = useState<number>();
   const isSecret = kind === 'password' || kind === 'newPassword';
   const words = {label, hint, optional};
 
@@ -83,13 +82,7 @@ export function TextBox({
             setIsFocused(false);
             onBlur?.();
           }}
-          // A phone's input grows with its text unaided; a browser's has to be told.
-          onContentSizeChange={
-            Platform.OS === 'web'
-              ? event => setHeight(event.nativeEvent.contentSize.height)
-              : undefined
-          }
-          style={[control.content, control.input, kind === 'multiline' && [styles.tall, {height}]]}
+          style={[control.content, control.input, kind === 'multiline' && styles.tall]}
           {...KINDS[kind]}
           {...props}
         />

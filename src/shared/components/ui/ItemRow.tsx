@@ -39,7 +39,8 @@ export function ItemRow({title, subtitle, leading, trailing}: ItemRowProps) {
 }
 
 const styles = StyleSheet.create({
-  words: {flexGrow: 1, flexShrink: 1},
+  // With `flexShrink` too, Yoga ignores the `flexBasis` of a sole flexible child and never wraps.
+  words: {flexGrow: 1, maxWidth: '100%'},
   trailing: {maxWidth: '100%'},
   inLine: {flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: Spacing.sm},
 });

@@ -46,6 +46,14 @@ export function ReceiptImage({source: {uri, errorText}, label, onMeasure}: Recei
 }
 
 const styles = StyleSheet.create({
-  image: {flex: 1},
+  // Phones decode an image at its layout size. Twice the visible size keeps it sharp when zoomed.
+  image: {
+    position: 'absolute',
+    left: '-50%',
+    top: '-50%',
+    width: '200%',
+    height: '200%',
+    transform: [{scale: 0.5}],
+  },
   placeholder: {flex: 1, alignItems: 'center', justifyContent: 'center'},
 });
