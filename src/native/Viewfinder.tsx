@@ -32,6 +32,8 @@ export function Viewfinder({ref, isActive, isTorchOn, onReady, onError}: Viewfin
       device={device}
       outputs={[output]}
       isActive={isActive}
+      // The default is the accelerometer, which has no orientation while the phone is held flat.
+      orientationSource="interface"
       enableNativeTapToFocusGesture={device.supportsFocusMetering}
       onStarted={() => {
         setIsRunning(true);

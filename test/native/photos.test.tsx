@@ -86,3 +86,9 @@ test('the viewfinder waits for its camera, and outlives a torch that refuses', a
   expect(props.onError).not.toHaveBeenCalled();
   expect(await props.ref.current.capture()).toBe('file:///t/a.jpg');
 });
+
+test('a photo takes the orientation of the screen, not of the accelerometer', () => {
+  vision.useCameraDevice.mockReturnValue({});
+  render(<camera.Viewfinder isActive />);
+  expect(vision.Camera.mock.lastCall[0].orientationSource).toBe('interface');
+});

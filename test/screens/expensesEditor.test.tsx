@@ -209,3 +209,12 @@ test('saving a refused expense again replaces the refused write', async () => {
   expect(getStoredExpenses(api)).toMatchObject([{amount: 5, status: 'submitted'}]);
   expect(screen.queryByText(/needs attention/)).toBeNull();
 });
+
+test('the camera permission message is cleared after opening Settings', async () => {
+  const {phone} = await openNewExpense();
+  phone.cameraAccess = 'denied';
+  await pressText('Add receipt');
+  await pressText('Open Settings');
+
+  expect(screen.queryByText(/not allowed to use the camera/)).toBeNull();
+});

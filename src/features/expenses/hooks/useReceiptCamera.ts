@@ -15,9 +15,16 @@ export function useReceiptCamera() {
     setStatus(access === 'granted' ? 'open' : access);
   }
 
+  async function openSettings() {
+    await camera.openSettings();
+    // The user may grant access there, so `denied` is unknown until the next request.
+    setStatus('idle');
+  }
+
   return {
     status,
     openCamera,
+    openSettings,
     closeCamera: () => setStatus('closed'),
     handleCameraError: () => setStatus('unavailable'),
   };

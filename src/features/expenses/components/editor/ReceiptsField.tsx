@@ -9,7 +9,6 @@ import {
   useField,
 } from '../../../../shared/components';
 import {useAttempt} from '../../../../shared/hooks/useAttempt';
-import {useDevice} from '../../../../shared/hooks/useDevice';
 import type {ExpenseForm} from '../../formValues';
 import type {ReceiptCameraState} from '../../hooks/useReceiptCamera';
 import type {Receipts} from '../../hooks/useReceipts';
@@ -22,10 +21,10 @@ interface ReceiptsFieldProps {
   isRequired: boolean;
 }
 
-function CameraAccessCallout({status}: Pick<ReceiptCameraState, 'status'>) {
+function CameraAccessCallout({camera}: Pick<ReceiptsFieldProps, 'camera'>) {
   const {t} = useTranslation('expenses');
-  const {camera} = useDevice();
   const attempt = useAttempt();
+  const {status} = camera;
   if (status !== 'denied' && status !== 'unavailable') {
     return null;
   }
@@ -87,7 +86,7 @@ export function ReceiptsField({control, receipts, camera, isRequired}: ReceiptsF
             />
           </ButtonRow>
         )}
-        <CameraAccessCallout status={camera.status} />
+        <CameraAccessCallout camera={camera} />
         {!!errorText && <Callout tone="refused" icon="image-off-outline" text={errorText} />}
       </Stack>
     </FieldFrame>
