@@ -1,3 +1,4 @@
+import {compareText} from '../../shared/utils';
 import {createStableSelector, selectRecords, type RootState} from '../../store';
 import {getUserState, sortUsers} from './userList';
 
@@ -14,13 +15,13 @@ export const selectAwaitingUsers = createStableSelector([selectSortedUsers], use
 export const selectOpenRequests = createStableSelector([selectRequests], requests =>
   requests
     .filter(request => request.status === 'open')
-    .sort((a, b) => a.requestedAt.localeCompare(b.requestedAt)),
+    .sort((a, b) => compareText(a.requestedAt, b.requestedAt)),
 );
 
 const selectCompletedRequests = createStableSelector([selectRequests], requests =>
   requests
     .filter(request => request.status === 'done')
-    .sort((a, b) => b.updatedAt.localeCompare(a.updatedAt)),
+    .sort((a, b) => compareText(b.updatedAt, a.updatedAt)),
 );
 
 export const selectSortedRequests = createStableSelector(

@@ -1,5 +1,5 @@
 import {isErased, type Role, type User} from '@leadline/domain';
-import {searchMatcher} from '../../shared/utils';
+import {compareText, searchMatcher} from '../../shared/utils';
 
 /** In list order. */
 export const USER_STATES = ['awaiting', 'active', 'deactivated', 'erased'] as const;
@@ -27,7 +27,7 @@ export function getUserState(user: User): UserState {
 export function sortUsers(users: readonly User[]): User[] {
   const getStateIndex = (user: User) => USER_STATES.indexOf(getUserState(user));
   return [...users].sort(
-    (a, b) => getStateIndex(a) - getStateIndex(b) || a.name.localeCompare(b.name),
+    (a, b) => getStateIndex(a) - getStateIndex(b) || compareText(a.name, b.name),
   );
 }
 

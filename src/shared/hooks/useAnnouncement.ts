@@ -1,11 +1,20 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo} from 'react-native';
+import {AccessibilityInfo, Platform} from 'react-native';
+
+export function announceText(text: string) {
+  if (Platform.OS === 'ios') {
+    // Without `queue`, each announcement interrupts the previous one, such as a field's error.
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, {queue: true});
+  } else {
+    AccessibilityInfo.announceForAccessibility(text);
+  }
+}
 
 /** Has the screen reader speak the text when it appears or changes. */
 export function useAnnouncement(text: string | undefined) {
   useEffect(() => {
     if (text) {
-      AccessibilityInfo.announceForAccessibility(text);
+      announceText(text);
     }
   }, [text]);
 }

@@ -1,14 +1,14 @@
 import {canAddWork, type Project} from '@leadline/domain';
 import {useMemo} from 'react';
 import {selectLastProjectId, useActor, useAppSelector, useRecords} from '../../store';
-import {joinFacts} from '../utils';
+import {compareText, joinFacts} from '../utils';
 
 export const projectLabel = ({code, name}: Project) => joinFacts(code, name);
 
 export const projectOptions = (projects: readonly Project[]) =>
   projects
     .map(project => ({value: project.id, label: projectLabel(project)}))
-    .sort((a, b) => a.label.localeCompare(b.label));
+    .sort((a, b) => compareText(a.label, b.label));
 
 /** The projects that the user can add reports and expenses to, and the one to start a form on. */
 export function useWorkProjects() {
@@ -22,7 +22,7 @@ export function useWorkProjects() {
       2 * Number(actor.projectIds.includes(id)) +
       Number(status === 'active');
     const [likeliest] = [...projects].sort(
-      (a, b) => likelihood(b) - likelihood(a) || b.startDate.localeCompare(a.startDate),
+      (a, b) => likelihood(b) - likelihood(a) || compareText(b.startDate, a.startDate),
     );
     return {projects, likeliest};
   }, [actor, all, lastProjectId]);

@@ -6,7 +6,7 @@ import sortBy from 'lodash/sortBy';
 import {useMemo} from 'react';
 import type {Option} from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
-import {formatMonth, joinFacts} from '../../../shared/utils';
+import {compareText, formatMonth, joinFacts} from '../../../shared/utils';
 import {selectUnloadedProjects, useAppSelector, useTable} from '../../../store';
 import {getMonth} from '../filters';
 import {selectExpenses} from '../selectors';
@@ -37,7 +37,7 @@ export function useFilterOptions(): Record<'projects' | 'users' | 'months', Opti
     const userIds = new Set(expenses.map(({userId}) => userId));
     return [...userIds]
       .map(id => ({value: id, label: getUserName(id)}))
-      .sort((first, second) => first.label.localeCompare(second.label));
+      .sort((first, second) => compareText(first.label, second.label));
   }, [expenses, getUserName]);
 
   const months = useMemo(() => {

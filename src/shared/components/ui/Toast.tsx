@@ -6,8 +6,9 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Radius, Shadows, Size, Spacing, themedStyles} from '../../../theme';
+import {announceText} from '../../hooks/useAnnouncement';
 import {Text} from './Text';
 
 const SHOWN_MS = 4000;
@@ -22,7 +23,7 @@ export function ToastProvider({children}: PropsWithChildren) {
 
   useEffect(() => {
     if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.text);
+      announceText(toast.text);
       const timer = setTimeout(() => setToast(undefined), SHOWN_MS);
       return () => clearTimeout(timer);
     }
