@@ -9,6 +9,7 @@ import {
   fillForm,
   pressText,
   setConnected,
+  syncPhone,
 } from '../support/interactions';
 import {launchApp} from '../support/renderApp';
 import {signedInStore} from '../support/store';
@@ -51,6 +52,11 @@ async function launchOnline() {
 async function openAttentionList() {
   await launchOnline();
   await pressText('1 change needs attention');
+}
+
+function fillStorage() {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  jest.spyOn(phone.device.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
 }
 
 function stallUploads(fraction: number) {
@@ -106,11 +112,22 @@ describe('the banner', () => {
   test('reports full storage', async () => {
     await queueReport();
     await launchApp(phone);
-    jest.spyOn(console, 'error').mockImplementation(() => {});
-    jest.spyOn(phone.device.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+    fillStorage();
     await setConnected(phone, true);
     expect(screen.getByText('Sync paused – free some space on this phone')).toBeOnTheScreen();
   });
+});
+
+test('full storage is reported when an unreachable server returns', async () => {
+  await queueReport();
+  firm.api.fail('no_connection');
+  await launchOnline();
+  fillStorage();
+  firm.api.heal();
+
+  await advanceTime(1000);
+
+  expect(screen.getByText(/^Sync paused/)).toBeOnTheScreen();
 });
 
 describe('waiting changes', () => {
@@ -160,6 +177,36 @@ describe('a refused change', () => {
   });
 });
 
+test('Retry all sends every refused change', async () => {
+  await queueOffline(firm.amira, async workspace => {
+    await workspace.save('reports', aReport());
+    await workspace.save('expenses', anExpense());
+  });
+  await setAssignees([]);
+  await launchOnline();
+  await pressText('2 changes need attention');
+  await setAssignees(['amira']);
+
+  await pressText('Retry all 2');
+
+  expect(firm.api.tables).toMatchObject({reports: {report: {}}, expenses: {expense: {}}});
+});
+
+test('cancelling a card application that the server refused discards it', async () => {
+  const card = {id: 'card', type: 'credit', requestedLimit: 500, justification: 'Port fees'};
+  await queueOffline(firm.amira, workspace =>
+    workspace.save('card-applications', {...card, projectId: 'harbour'}),
+  );
+  await setAssignees([]);
+  await openAttentionList();
+  await pressText('Open and fix');
+
+  await pressText('Cancel application');
+  await confirmDialog('Yes, cancel it');
+
+  expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
+});
+
 test('a report waits until its project’s taken code is changed', async () => {
   const project = {code: 'MS-020', name: 'Berth survey', client: 'DP', startDate: '2025-01-01'};
   await queueOffline(firm.tom, async workspace => {
@@ -205,6 +252,62 @@ describe('a conflict notice', () => {
     await openReportNotice();
     await pressText('Dismiss');
     expect(screen.getByText('Dismiss and delete your version?')).toBeOnTheScreen();
+  });
+
+  test('offers Save as new once the kept report has another date', async () => {
+    await openReportNotice();
+    await firm.api.as('amira').put('reports', {id: 'kept', date: '2025-02-28'});
+    await syncPhone(phone);
+
+    await pressText('Save as new');
+
+    expect(Object.values(firm.api.tables.reports)).toMatchObject([
+      {date: '2025-02-28', description: 'Written on the tablet'},
+      {date: '2025-03-01', description: 'Written on the phone'},
+    ]);
+  });
+
+  test('asks before Dismiss deletes a replaced text', async () => {
+    const {updatedAt} = await firm.api.as('amira').put('reports', aReport());
+    await queueReport({hours: 9});
+    await firm.api.as('amira').put('reports', {id: 'report', hours: 6, updatedAt});
+    await advanceTime(1000);
+    await openAttentionList();
+    await pressText('Daily report, 1 Mar 2025');
+
+    await pressText('Dismiss');
+
+    expect(screen.getByText('Dismiss the replaced version?')).toBeOnTheScreen();
+  });
+
+  test('opens the receipts of the losing version', async () => {
+    await firm.api.as('amira').put('expenses', anExpense());
+    await queueExpenseWithPhoto();
+    await firm.api.as('amira').delete('expenses', 'expense');
+    await openAttentionList();
+    await pressText('Expense, EUR 12.50');
+
+    await pressText('View the receipts');
+
+    const {uri} = screen.getByLabelText('Receipt 1 of 1').props.source;
+    expect(phone.bytesAt(uri)).toEqual(fakeJpeg('receipt'));
+  });
+
+  test('hides a colleague’s expense from a former manager', async () => {
+    await firm.api.as('amira').put('expenses', anExpense({status: 'submitted'}));
+    const approval = {id: 'expense', status: 'approved'};
+    await queueOffline(firm.tom, workspace => workspace.save('expenses', approval));
+    await firm.api
+      .as('priya')
+      .put('expenses', {id: 'expense', status: 'rejected', rejectReason: 'Personal'});
+    await openAttentionList();
+    await firm.api.as('helen').put('users', {id: 'tom', role: 'engineer'});
+    await syncPhone(phone);
+
+    await pressText('Expense, EUR 12.50');
+
+    expect(screen.getByText(/details are no longer shown/)).toBeOnTheScreen();
+    expect(screen.queryByText('Launch to the anchorage')).toBeNull();
   });
 
   test('asks before Dismiss deletes a signed copy', async () => {

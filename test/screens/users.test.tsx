@@ -111,6 +111,16 @@ describe('managing a user', () => {
     expect([...phone.stored.values()].join()).not.toContain(password);
   });
 
+  test('a lost reset response warns that the old password may be invalid', async () => {
+    await openUser('Amira Haddad');
+    firm.api.fail('lost_reply', {on: 'POST /users'});
+
+    await pressText('Reset password');
+    await pressText('Yes, reset');
+
+    expect(await screen.findByText(/old password may have stopped working/)).toBeOnTheScreen();
+  });
+
   test('password reset is disabled offline, with the reason', async () => {
     await setConnected(await openUser('Amira Haddad'), false);
     expect(screen.getByLabelText('Reset password')).toBeDisabled();
@@ -197,6 +207,11 @@ describe('a deletion request', () => {
     await api.as('amira').put('reports', aReport({id: 'draft'}));
     await api.as('amira').put('reports', aReport({date: '2025-03-02', status: 'submitted'}));
     await api.as('joel').put('reports', aReport({id: 'other-draft'}));
+    const card = {id: 'card', type: 'credit', requestedLimit: 2000, justification: 'Hotels'};
+    await api.as('amira').put('card-applications', card);
+    for (const status of ['under_review', 'approved', 'issued']) {
+      await api.as('helen').put('card-applications', {id: 'card', status, last4: '0932'});
+    }
     await api.as('amira').put('deletion-requests', {id: 'request'});
     await launchAppAs(api, firm.helen);
     await pressText('Deletion requests');
@@ -205,6 +220,10 @@ describe('a deletion request', () => {
 
   test('counts only the records that the erasure removes', () => {
     expect(screen.getByLabelText('Draft reports: 1')).toBeOnTheScreen();
+  });
+
+  test('warns of an issued card', () => {
+    expect(screen.getByText(/^They hold a card ending 0932/)).toBeOnTheScreen();
   });
 
   test('erases the account after confirmation', async () => {

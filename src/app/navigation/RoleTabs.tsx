@@ -2,11 +2,11 @@ import {createBottomTabNavigator, type BottomTabBarProps} from '@react-navigatio
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {Icon, UnavailableScreen, type IconName} from '../../shared/components';
+import {Icon, type IconName} from '../../shared/components';
 import {useIsWide} from '../../shared/hooks/useIsWide';
 import {useAccount} from '../../store';
 import {Fonts, Spacing, Typography, useColors} from '../../theme';
-import {SCREENS, TAB_ICONS, tabsFor} from './screens';
+import {SCREENS, TAB_ICONS, getRoleTabs} from './screens';
 import {TabBar} from './TabBar';
 
 const BAR_HEIGHT = 60;
@@ -43,11 +43,11 @@ export function RoleTabs() {
         tabBarLabelStyle: isWide ? Typography.strong : styles.label,
         tabBarAllowFontScaling: isWide,
       }}>
-      {tabsFor(role).map(name => (
+      {getRoleTabs(role).map(name => (
         <Tab.Screen
           key={name}
           name={`${name}Tab`}
-          component={SCREENS[name] ?? UnavailableScreen}
+          component={SCREENS[name]}
           options={{
             title: t(`tabs.${name}`),
             tabBarAccessibilityLabel: t(`tabs.${name}`),

@@ -13,7 +13,7 @@ import {userScreens} from '../../features/users';
 import type {IconName} from '../../shared/components';
 import type {Routes} from '../../shared/navigation';
 
-export const SCREENS: Partial<Record<keyof Routes, ComponentType>> = {
+export const SCREENS: Record<keyof Routes, ComponentType> = {
   ...authScreens,
   ...cardScreens,
   ...expenseScreens,
@@ -36,7 +36,7 @@ export const TAB_ICONS = {
   Profile: 'account-circle',
 } satisfies Partial<Record<keyof Routes, IconName>>;
 
-const FIELD_TABS = ['Home', 'Projects', 'Expenses', 'Timesheets', 'Profile'] as const;
-const OFFICE_TABS = ['Home', 'Expenses', 'Cards', 'Users', 'Profile'] as const;
+const PROJECT_STAFF_TABS = ['Home', 'Projects', 'Expenses', 'Timesheets', 'Profile'] as const;
+const ADMIN_TABS = ['Home', 'Expenses', 'Cards', 'Users', 'Profile'] as const;
 
-export const tabsFor = (role: Role) => (role === 'admin' ? OFFICE_TABS : FIELD_TABS);
+export const getRoleTabs = (role: Role) => (role === 'admin' ? ADMIN_TABS : PROJECT_STAFF_TABS);

@@ -1,7 +1,7 @@
 import type {PropsWithChildren} from 'react';
 import {DialogProvider, ToastProvider} from '../../shared/components';
 
-/** Mounted afresh at each sign-in and sign-out, so that no dialog outlives its user. */
+/** Remounted at each sign-in and sign-out, so that no dialog stays open for the next user. */
 export function Overlays({children}: PropsWithChildren) {
   return (
     <ToastProvider>

@@ -24,11 +24,15 @@ export const selectSendableCount = createStableSelector(
 );
 
 export function selectSyncStatus(state: RootState): SyncStatus {
+  // A storage failure ends a sync before it can reset `isOnline`, so it takes precedence.
+  if (state.link.fault === 'storage') {
+    return 'storageError';
+  }
   if (!selectIsOnline(state)) {
     return 'offline';
   }
   if (state.link.fault) {
-    return state.link.fault === 'storage' ? 'storageError' : 'serverError';
+    return 'serverError';
   }
   if (selectIsFirstLoad(state)) {
     return 'firstSync';

@@ -1,7 +1,7 @@
 import type {Entity} from '@leadline/domain';
 import {useEffect} from 'react';
 import {get, type FieldPath, type FieldValues, type UseFormReturn} from 'react-hook-form';
-import {keyOf, recordKey, selectOutboxItems, useAppSelector} from '../../store';
+import {selectRefusedItem, useAppSelector} from '../../store';
 import {translateProblem} from '../utils';
 
 type ErrorMethods = 'getValues' | 'setError' | 'clearErrors' | 'subscribe';
@@ -13,8 +13,7 @@ export function useRefusalErrors<Values extends FieldValues>(
   id: string,
 ): void {
   const messagesByField = useAppSelector(
-    state =>
-      selectOutboxItems(state).find(item => keyOf(item) === recordKey(entity, id))?.refusal?.fields,
+    state => selectRefusedItem(state, entity, id)?.refusal?.fields,
   );
 
   useEffect(() => {

@@ -1,6 +1,6 @@
-import {ENTITIES, mediaKeysOf} from '@leadline/domain';
+import {ENTITIES, mediaKeysOf, type Entity} from '@leadline/domain';
 import {itemsFreeOf, unsentFilesOf} from '../outbox/order';
-import {keyOf, type OutboxItem} from '../outbox/types';
+import {keyOf, recordKey, type OutboxItem} from '../outbox/types';
 import {createStableSelector, selectNotices, selectOutboxItems, selectRecords} from '../selectors';
 import type {RootState} from '../state';
 
@@ -16,6 +16,12 @@ export const selectDeliveries = createStableSelector([selectOutboxItems], items 
   }
   return deliveries;
 });
+
+/** The record's first queued write, if the server refused it. */
+export function selectRefusedItem(state: RootState, entity: Entity, id: string) {
+  const firstItem = selectOutboxItems(state).find(item => keyOf(item) === recordKey(entity, id));
+  return firstItem?.refusal ? firstItem : undefined;
+}
 
 /** Counts records: an expense with its photos and its submission is one change. */
 export const selectChangeCounts = createStableSelector(

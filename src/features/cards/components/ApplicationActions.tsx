@@ -6,12 +6,12 @@ import {
   type CardApplication,
 } from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
-import {ActionBar, Button, useDialogs, useToast} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {ActionBar, Button} from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/navigation';
 import {problemText} from '../../../shared/utils';
-import {useActor, useRecords, useWorkspace} from '../../../store';
+import {useActor, useRecords} from '../../../store';
 import {getAdminSteps, type AdminStep} from '../applications';
+import {useCancelApplication} from '../hooks/useCancelApplication';
 
 interface ApplicationActionsProps {
   application: CardApplication;
@@ -21,33 +21,13 @@ interface ApplicationActionsProps {
 export function ApplicationActions({application, onStep}: ApplicationActionsProps) {
   const {t} = useTranslation(['cards', 'common']);
   const navigation = useAppNavigation();
-  const dialogs = useDialogs();
-  const attempt = useAttempt();
-  const showToast = useToast();
-  const {save} = useWorkspace();
+  const cancelApplication = useCancelApplication(application.id);
   const actor = useActor();
   const users = useRecords('users');
   const isOtherAdminActive = !isLastAdmin(actor.id, users);
   const canProcess = canProcessApplication(actor, application, isOtherAdminActive);
   const needsOtherAdmin = actor.role === 'admin' && !canProcess;
   const {id, status} = application;
-
-  async function cancelApplication() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('cancel.title'),
-      message: t('cancel.message'),
-      confirmLabel: t('cancel.confirm'),
-      cancelLabel: t('cancel.keep'),
-      destructive: true,
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    await attempt(async () => {
-      await save('card-applications', {id, status: 'cancelled'});
-      showToast(t('cancel.done'));
-    });
-  }
 
   return (
     <ActionBar note={needsOtherAdmin ? problemText('own_application') : undefined}>

@@ -3,8 +3,8 @@ import {Card, NavRow, Screen} from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/navigation';
 import {useAccount} from '../../../store';
 import {SignOutButton} from '../../auth';
+import {SyncStatusRow} from '../../sync';
 import {UserSummary} from '../../users';
-import {SyncStatusRow} from '../components/SyncStatusRow';
 import {useOwnDeletionRequest} from '../hooks/useOwnDeletionRequest';
 
 export function ProfileScreen() {

@@ -40,7 +40,7 @@ export function DiscardSummary({refusedItem}: {refusedItem: OutboxItem}) {
         <Note key={id} icon="trash-can-outline" tone="text" text={describeItem(latestItem)} />
       ))}
       {discardedItems.some(item => item.signedCopy) && (
-        <Callout tone="waiting" text={t('notice.dismiss.signedMessage')} />
+        <Callout tone="waiting" text={t('notice.dismiss.messages.signed')} />
       )}
       {orphanCount > 0 && (
         <Callout tone="waiting" text={t('discard.orphans', {count: orphanCount})} />

@@ -7,14 +7,14 @@ import {selectNotices, useAppSelector, useWorkspace} from '../../../store';
 export function MissingCard() {
   const {t} = useTranslation('sync');
   const {resendMissing} = useWorkspace();
-  const attempt = useAttempt();
+  const runAction = useAttempt();
   const notices = useAppSelector(selectNotices);
   const count = notices.filter(notice => notice.kind === 'missing').length;
   return (
     <Card>
       <Text>{t('missing.text', {count})}</Text>
       <Note icon="information-outline" text={t('missing.note')} />
-      <Button label={t('missing.resend', {count})} onPress={() => attempt(resendMissing)} />
+      <Button label={t('missing.resend', {count})} onPress={() => runAction(resendMissing)} />
     </Card>
   );
 }

@@ -27,7 +27,7 @@ export function RefusedCard({change, refusedItem}: RefusedCardProps) {
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const dialogs = useDialogs();
-  const attempt = useAttempt();
+  const runAction = useAttempt();
   const showToast = useToast();
   const openRecord = useOpenRecord(latestItem);
   const changeProjectCode = useChangeProjectCode();
@@ -79,7 +79,7 @@ export function RefusedCard({change, refusedItem}: RefusedCardProps) {
             <Button
               label={t('projectCode.action')}
               onPress={() =>
-                attempt(() => changeProjectCode(latestItem.record.id, latestItem.record.code))
+                runAction(() => changeProjectCode(latestItem.record.id, latestItem.record.code))
               }
             />
           )}
@@ -89,12 +89,12 @@ export function RefusedCard({change, refusedItem}: RefusedCardProps) {
         <Button
           variant="danger"
           label={t('discard.action')}
-          onPress={() => attempt(discardChange)}
+          onPress={() => runAction(discardChange)}
         />
         <Button
           variant="outline"
           label={t('common:retry')}
-          onPress={() => attempt(() => workspace.retry(items.map(item => item.id)))}
+          onPress={() => runAction(() => workspace.retry(items.map(item => item.id)))}
         />
       </ButtonRow>
     </Card>

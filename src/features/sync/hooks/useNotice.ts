@@ -6,19 +6,22 @@ import {useDialogs, useToast} from '../../../shared/components';
 import {useAttempt} from '../../../shared/hooks/useAttempt';
 import {useDevice} from '../../../shared/hooks/useDevice';
 import {useAppNavigation} from '../../../shared/navigation';
-import {useRecord, useWorkspace, type Notice, type Subject} from '../../../store';
+import {useActor, useRecords, useWorkspace, type Notice, type Subject} from '../../../store';
 import {compareVersions} from '../notices/compareVersions';
+import {findKeptVersion} from '../notices/keptVersion';
 import {buildMergeEdit} from '../notices/mergeReports';
+import {canViewNoticeContent} from '../notices/noticeAccess';
 import {buildReapplyEdit} from '../notices/reapply';
 import {useCanSave} from './useCanSave';
 import {useRecordLookups} from './useRecordLookups';
 
 const isSubmitted = ({record}: Subject) => 'status' in record && record.status === 'submitted';
 
-/** The kept record's current version, which may be newer than `notice.kept`. */
-function useKeptVersion({entity, record, kept}: Notice): Subject | undefined {
-  const current = useRecord(entity, (kept ?? record).id);
-  return useMemo(() => current && ({entity, record: current} as Subject), [entity, current]);
+function getContentType({kind, signedCopy}: Notice) {
+  if (signedCopy) {
+    return 'signed';
+  }
+  return kind === 'replaced' ? 'replaced' : 'own';
 }
 
 /** A notice's differences from the kept record, and the actions that resolve it. */
@@ -26,15 +29,20 @@ export function useNotice(notice: Notice) {
   const {t} = useTranslation('sync');
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
-  const attempt = useAttempt();
+  const runAction = useAttempt();
   const showToast = useToast();
   const workspace = useWorkspace();
   const lookups = useRecordLookups();
   const {crypto} = useDevice();
   const [newId] = useState(() => crypto.randomId());
-  const kept = useKeptVersion(notice);
+  const records = useRecords(notice.entity);
+  const kept = useMemo(() => findKeptVersion(notice, records), [notice, records]);
+  const canViewContent = canViewNoticeContent(useActor(), notice);
 
-  const reapplyEdit = useMemo(() => buildReapplyEdit(notice, kept, newId), [notice, kept, newId]);
+  const reapplyEdit = useMemo(
+    () => (canViewContent ? buildReapplyEdit(notice, kept, newId) : undefined),
+    [canViewContent, notice, kept, newId],
+  );
   const isReportPair = notice.entity === 'reports' && kept?.entity === 'reports';
   const mergeEdit = useMemo(
     () => (isReportPair ? buildMergeEdit(notice.record, kept.record) : undefined),
@@ -100,15 +108,14 @@ export function useNotice(notice: Notice) {
   }
 
   async function confirmDismiss(): Promise<boolean> {
-    const {kind, signedCopy} = notice;
-    // The server's history keeps a replaced version.
-    const isOnlyCopy = !!signedCopy || kind === 'missing' || (kind === 'lost' && !!reapplyEdit);
-    if (!isOnlyCopy) {
+    const hasUniqueContent = !!notice.signedCopy || notice.kind === 'missing' || !!reapplyEdit;
+    if (!hasUniqueContent) {
       return true;
     }
+    const contentType = getContentType(notice);
     return dialogs.confirm({
-      title: t(signedCopy ? 'notice.dismiss.signedTitle' : 'notice.dismiss.title'),
-      message: t(signedCopy ? 'notice.dismiss.signedMessage' : 'notice.dismiss.message'),
+      title: t(`notice.dismiss.titles.${contentType}`),
+      message: t(`notice.dismiss.messages.${contentType}`),
       confirmLabel: t('notice.dismiss.confirm'),
       cancelLabel: t('discard.keep'),
       destructive: true,
@@ -124,12 +131,13 @@ export function useNotice(notice: Notice) {
 
   return {
     kept,
+    canViewContent,
     differences: useMemo(() => compareVersions(notice, kept, lookups), [notice, kept, lookups]),
     canReapply,
     canMerge,
     isLocked: !!reapplyEdit && canReapply === false,
-    reapplyVersion: () => attempt(reapplyVersion),
-    mergeReports: () => attempt(mergeReports),
-    dismissNotice: () => attempt(dismissNotice),
+    reapplyVersion: () => runAction(reapplyVersion),
+    mergeReports: () => runAction(mergeReports),
+    dismissNotice: () => runAction(dismissNotice),
   };
 }

@@ -7,7 +7,7 @@ import {
   type RootState,
 } from '../../../store';
 import type {Tone} from '../../../theme';
-import {selectSendableCount, type SyncStatus} from '../syncStatus';
+import {selectSendableCount, selectSyncStatus, type SyncStatus} from '../syncStatus';
 
 const STATUS_STYLES: Record<SyncStatus, {icon: IconName; tone: Tone}> = {
   offline: {icon: 'cloud-off-outline', tone: 'waiting'},
@@ -33,4 +33,21 @@ export function useStatusSummary(status: SyncStatus) {
   const {t} = useTranslation('sync');
   const count = useAppSelector(state => selectStatusCount(state, status));
   return {...STATUS_STYLES[status], text: t(`status.${status}`, {count})};
+}
+
+/** The current status, except that changes needing attention take the place of `synced`. */
+export function useOverallStatus() {
+  const {t} = useTranslation('sync');
+  const status = useAppSelector(selectSyncStatus);
+  const attentionCount = useAppSelector(state => selectChangeCounts(state).needingAttention);
+  const summary = useStatusSummary(status);
+  if (status === 'synced' && attentionCount > 0) {
+    return {
+      icon: 'cloud-alert-outline',
+      tone: 'refused',
+      text: t('attention', {count: attentionCount}),
+      explanation: t('explanation.attention'),
+    } as const;
+  }
+  return {...summary, explanation: t(`explanation.${status}`)};
 }

@@ -61,7 +61,7 @@ function NoticeDetail({notice}: {notice: Notice}) {
   const navigation = useAppNavigation();
   const lookups = useRecordLookups();
   const resolution = useNotice(notice);
-  const {kept, differences} = resolution;
+  const {kept, differences, canViewContent} = resolution;
   const openRecord = useOpenRecord(kept ?? notice);
   const otherVersion = notice.kind === 'replaced' ? notice.record : notice.kept;
   const receiptKeys = notice.entity === 'expenses' ? notice.record.receiptKeys : [];
@@ -86,17 +86,21 @@ function NoticeDetail({notice}: {notice: Notice}) {
           onPress={() => navigation.navigate('SignedCopy', {id: notice.id})}
         />
       )}
-      <Card gap="lg">
-        {differences.length === 0 && <Text tone="secondary">{t('notice.noDifference')}</Text>}
-        {differences.map(difference => (
-          <FieldComparison
-            key={difference.label}
-            difference={difference}
-            losingLabel={losingLabel}
-          />
-        ))}
-      </Card>
-      {receiptKeys.length > 0 && (
+      {canViewContent ? (
+        <Card gap="lg">
+          {differences.length === 0 && <Text tone="secondary">{t('notice.noDifference')}</Text>}
+          {differences.map(difference => (
+            <FieldComparison
+              key={difference.label}
+              difference={difference}
+              losingLabel={losingLabel}
+            />
+          ))}
+        </Card>
+      ) : (
+        <Callout icon="lock-outline" text={t('notice.hidden')} />
+      )}
+      {canViewContent && receiptKeys.length > 0 && (
         <NavRow
           icon="receipt-text-outline"
           title={t('notice.receipts')}
@@ -104,7 +108,7 @@ function NoticeDetail({notice}: {notice: Notice}) {
           onPress={() => navigation.navigate('ReceiptViewer', {receiptKeys, initialIndex: 0})}
         />
       )}
-      {openRecord && (
+      {canViewContent && openRecord && (
         <NavRow icon="file-document-outline" title={t('notice.open')} onPress={openRecord} />
       )}
     </Screen>

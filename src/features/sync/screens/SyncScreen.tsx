@@ -11,6 +11,7 @@ import {
 import {MissingCard} from '../components/MissingCard';
 import {NoticeCard} from '../components/NoticeCard';
 import {RefusedCard} from '../components/RefusedCard';
+import {RetryAllButton} from '../components/RetryAllButton';
 import {StatusCard} from '../components/StatusCard';
 import {WaitingCard} from '../components/WaitingCard';
 import {buildSyncRows, type SyncRow} from '../syncRows';
@@ -22,6 +23,7 @@ function SyncListRow({row}: {row: SyncRow}) {
       return (
         <>
           <SectionTitle title={t(`sections.${row.section}`)} />
+          {row.section === 'attention' && <RetryAllButton />}
           {row.section === 'missing' && <MissingCard />}
         </>
       );

@@ -70,7 +70,7 @@ export function useUserActions(user: User) {
       destructive: true,
     });
     if (isConfirmed) {
-      await runAction(() => issuePassword(user));
+      await runAction(() => issuePassword(user), t('reset.offline'));
     }
   }
 

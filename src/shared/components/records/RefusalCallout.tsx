@@ -1,6 +1,6 @@
 import type {Entity} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
-import {keyOf, recordKey, selectOutboxItems, useAppSelector} from '../../../store';
+import {selectRefusedItem, useAppSelector} from '../../../store';
 import {useAppNavigation} from '../../navigation';
 import {reasonText} from '../../utils';
 import {Callout} from '../ui/Callout';
@@ -14,9 +14,7 @@ interface RefusalCalloutProps {
 export function RefusalCallout({entity, id}: RefusalCalloutProps) {
   const {t} = useTranslation('app');
   const navigation = useAppNavigation();
-  const refusal = useAppSelector(
-    state => selectOutboxItems(state).find(item => keyOf(item) === recordKey(entity, id))?.refusal,
-  );
+  const refusal = useAppSelector(state => selectRefusedItem(state, entity, id)?.refusal);
   return refusal ? (
     <Callout
       tone="refused"

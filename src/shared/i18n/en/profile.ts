@@ -1,15 +1,6 @@
 export const profile = {
   title: 'Profile',
   changePassword: 'Change password',
-  sync: {
-    title: 'Sync status',
-    lastSynced: 'Last synced {{time}}',
-    neverSynced: 'Not synced yet',
-    pending_one: '1 change not sent yet',
-    pending_other: '{{count}} changes not sent yet',
-    errors_one: '1 change to check',
-    errors_other: '{{count}} changes to check',
-  },
   deletion: {
     request: 'Request data deletion',
     title: 'Data deletion',

@@ -31,6 +31,7 @@ export const sync = {
   },
   photos_one: '{{count}} photo',
   photos_other: '{{count}} photos',
+  statusRow: {title: 'Sync status', lastSynced: 'last synced {{time}}'},
   lastSync: 'Last sync',
   neverSynced: 'Not yet',
   syncNow: 'Sync now',
@@ -85,7 +86,7 @@ export const sync = {
     photos_one: '{{uploadedCount}} of {{count}} photo sent',
     photos_other: '{{uploadedCount}} of {{count}} photos sent',
   },
-  refused: {title: 'The server refused this', fix: 'Open and fix'},
+  refused: {title: 'The server refused this', fix: 'Open and fix', retryAll: 'Retry all {{count}}'},
   discard: {
     action: 'Discard',
     title: 'Discard this change?',
@@ -133,6 +134,7 @@ export const sync = {
       kept: 'Kept version',
     },
     noDifference: 'The kept version has the same details.',
+    hidden: 'Your role or projects have changed, so the details are no longer shown.',
     uniquePhotos: '{{count}} only here',
     emptyValue: 'Left empty',
     open: 'Open the kept version',
@@ -162,11 +164,17 @@ export const sync = {
     },
     dismiss: {
       action: 'Dismiss',
-      title: 'Dismiss and delete your version?',
-      message: 'This phone holds the only copy. It cannot be brought back.',
-      signedTitle: 'Dismiss and delete the signed copy?',
-      signedMessage:
-        'This phone holds the only copy of the timesheet with these signatures. Share its PDF first if you need it.',
+      titles: {
+        own: 'Dismiss and delete your version?',
+        replaced: 'Dismiss the replaced version?',
+        signed: 'Dismiss and delete the signed copy?',
+      },
+      messages: {
+        own: 'This phone holds the only copy. It cannot be brought back.',
+        replaced: 'You cannot bring it back afterwards.',
+        signed:
+          'This phone holds the only copy of the timesheet with these signatures. Share its PDF first if you need it.',
+      },
       confirm: 'Delete it',
     },
   },

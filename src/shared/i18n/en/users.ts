@@ -26,7 +26,6 @@ export const users = {
     email: 'Email',
     emailHint: 'They sign in with this. Leadline sends no email.',
     role: 'Role',
-    state: 'Account',
     lastSynced: 'Last synced',
     password: 'Password',
     createdAt: 'Added',
@@ -99,6 +98,8 @@ export const users = {
     message:
       'Their password stops working and every phone of theirs, a lost one too, is signed out when it next connects. You get a temporary password to pass on.',
     confirm: 'Yes, reset',
+    offline:
+      'The server did not answer, and their old password may have stopped working. Reset it again when you have signal.',
     needsConnection: 'Resetting a password needs a connection.',
   },
   temporaryPassword: {
