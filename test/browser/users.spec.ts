@@ -40,7 +40,7 @@ async function completeFirstSignIn(phone: Phone, credentials: Credentials) {
 }
 
 async function addUser(admin: Phone, name: string, email: string, role: string) {
-  await clickButton(admin, 'Add a person');
+  await clickButton(admin, 'Add user');
   await fillForm(admin, {'Full name': name, Email: email});
   await admin.page.getByRole('radio', {name: role}).click();
   await clickButton(admin, 'Create account');
@@ -99,7 +99,7 @@ test('from an empty database to an engineer’s first report and deactivation', 
   await test.step('the administrator deactivates the engineer', async () => {
     await clickButton(admin, /Chen Wei.*Synced /);
     await clickButton(admin, 'Deactivate');
-    await clickButton(admin, 'Yes, deactivate');
+    await clickButton(admin, 'Deactivate account');
     await expect(admin.page.getByRole('listitem').first()).toContainText(
       /Deactivated.*Ingrid Dahl/,
     );

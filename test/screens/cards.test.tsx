@@ -41,7 +41,7 @@ describe('an applicant', () => {
   test('cannot submit a second open application of one type', async () => {
     await addApplication('amira');
     await openCountedList(firm.amira);
-    await pressText('Apply');
+    await pressText('Add');
     await pressText('Credit card');
     expect(screen.getByText(/^You already have an open application/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Submit')).toBeDisabled();
@@ -50,7 +50,7 @@ describe('an applicant', () => {
   test('gets a notice when another device applied for the same type first', async () => {
     const phone = await openCountedList(firm.amira);
     await setConnected(phone, false);
-    await pressText('Apply');
+    await pressText('Add');
     fillForm({'Requested limit': '500', Justification: 'Port fees'});
     await pressText('Submit');
     await addApplication('amira');
@@ -61,12 +61,12 @@ describe('an applicant', () => {
 
   test('keeps the form when storage is full', async () => {
     const phone = await openCountedList(firm.amira);
-    await pressText('Apply');
+    await pressText('Add');
     fillForm({'Requested limit': '500', Justification: 'Port fees'});
     jest.spyOn(console, 'error').mockImplementation(() => {});
     jest.spyOn(phone.device.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
     await pressText('Submit');
-    expect(screen.getByText(/^This phone could not store it/)).toBeOnTheScreen();
+    expect(screen.getByText(/^This device could not store it/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Justification')).toHaveDisplayValue('Port fees');
   });
 
@@ -85,7 +85,7 @@ describe('an applicant', () => {
     await openCountedList(firm.amira);
     await pressText('Credit card');
     await pressText('Cancel application');
-    await confirmDialog('Yes, cancel it');
+    await confirmDialog('Cancel application');
     expect(listApplications()).toMatchObject([{status: 'cancelled'}]);
   });
 });
@@ -97,7 +97,7 @@ describe('an administrator', () => {
     await pressText('Amira Haddad');
     await pressText('Reject');
     fillForm({'Note to the applicant (optional)': ' Use the office card '});
-    await confirmDialog('Yes, reject');
+    await confirmDialog('Reject application');
     expect(listApplications()).toMatchObject([
       {status: 'rejected', adminNote: 'Use the office card'},
     ]);

@@ -2,7 +2,7 @@ import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {fakeJpeg} from '../fakeDevice';
 import {tap} from '../setup/tap';
 import {createFirm} from '../support/firm';
-import {flushPromises, pressText} from '../support/interactions';
+import {confirmDialog, flushPromises, pressText} from '../support/interactions';
 import {launchApp} from '../support/renderApp';
 import {addExpense, launchExpenses, openExpensesTab} from './expenses.support';
 
@@ -155,7 +155,7 @@ test('deleting a draft removes the files that no other expense uses', async () =
   await pickPhotos(phone, fakeJpeg('unshared'));
 
   await pressText('Delete draft');
-  await pressText('Delete');
+  await confirmDialog('Delete draft');
   await screen.findByText('Draft deleted');
 
   expect(Object.keys(api.tables.expenses)).toEqual(['submitted']);

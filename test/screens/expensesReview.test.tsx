@@ -158,7 +158,7 @@ describe('bulk approval', () => {
 
 test('the export contains only the filtered rows', async () => {
   const {phone} = await launchWithQueue();
-  fireEvent.changeText(screen.getByLabelText('Search'), 'ferry');
+  fireEvent.changeText(screen.getByLabelText('Search expenses'), 'ferry');
   await pressText('Export CSV');
 
   const [, ...rows] = phone.shared[0].bytes.toString().split('\r\n');

@@ -5,6 +5,7 @@ import {tap} from '../setup/tap';
 import {aReport, createFirm} from '../support/firm';
 import {
   advanceTime,
+  confirmDialog,
   fillForm,
   flushPromises,
   pressText,
@@ -158,7 +159,7 @@ describe('a draft', () => {
     await addReport();
     await openSavedReport(firm.amira);
     await tap('Delete draft');
-    await pressText('Delete');
+    await confirmDialog('Delete draft');
     await screen.findByText('No reports yet');
 
     expect(await listServerReports()).toEqual([]);
@@ -219,6 +220,6 @@ describe('a submitted report', () => {
     await addReport({status: 'submitted', projectVersion: 1});
     await openSavedReport(firm.tom);
 
-    expect(screen.getByText(/saved before the phone knew/)).toBeOnTheScreen();
+    expect(screen.getByText(/saved before the device knew/)).toBeOnTheScreen();
   });
 });

@@ -114,7 +114,7 @@ describe('the banner', () => {
     await launchApp(phone);
     fillStorage();
     await setConnected(phone, true);
-    expect(screen.getByText('Sync paused – free some space on this phone')).toBeOnTheScreen();
+    expect(screen.getByText('Sync paused – free some space on this device')).toBeOnTheScreen();
   });
 });
 

@@ -1,7 +1,13 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {tap} from '../setup/tap';
 import {aReport} from '../support/firm';
-import {fillForm, flushPromises, setConnected, syncPhone} from '../support/interactions';
+import {
+  confirmDialog,
+  fillForm,
+  flushPromises,
+  setConnected,
+  syncPhone,
+} from '../support/interactions';
 import {launchApp} from '../support/renderApp';
 import {openList, openTimesheet, seedTimesheet, signTimesheet} from './timesheets.support';
 
@@ -24,7 +30,7 @@ test('the list finds a timesheet by its printed reference, in any letter case', 
   await firm.api.as('amira').put('timesheets', {...firm.api.tables.timesheets.sheet, id: 'b7f3a'});
   await openList(firm);
 
-  fillForm({'Search reference or client': ' ms-014-20250301-7f3a '});
+  fillForm({'Search by reference or client': ' ms-014-20250301-7f3a '});
 
   expect(screen.getAllByText(/^MS-014-20250301/)).toHaveLength(1);
   expect(screen.getByText(/^MS-014-20250301-7F3A/)).toBeOnTheScreen();
@@ -168,7 +174,7 @@ test('the owner deletes a never-signed draft after confirming', async () => {
   await openTimesheet(firm);
 
   await tap('Delete draft');
-  await tap('Delete');
+  await confirmDialog('Delete draft');
 
   expect(await screen.findByText('No timesheets yet')).toBeOnTheScreen();
   await waitFor(() => expect(firm.api.tables.timesheets).toEqual({}));

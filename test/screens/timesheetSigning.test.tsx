@@ -3,7 +3,13 @@ import {BackHandler} from 'react-native';
 import {fakePdf} from '../fakeDevice';
 import {tap} from '../setup/tap';
 import {aReport} from '../support/firm';
-import {fillForm, flushPromises, setConnected, syncPhone} from '../support/interactions';
+import {
+  confirmDialog,
+  fillForm,
+  flushPromises,
+  setConnected,
+  syncPhone,
+} from '../support/interactions';
 import {launchApp} from '../support/renderApp';
 import {DRAWING, openPad, openTimesheet, seedTimesheet} from './timesheets.support';
 
@@ -271,7 +277,7 @@ test('a manager voids a signed timesheet with a reason', async () => {
 
   await tap('Void timesheet');
   fillForm({Reason: 'Wrong order number'});
-  await tap('Void it');
+  await confirmDialog('Void timesheet');
 
   expect(await screen.findByText('Voided by a manager')).toBeOnTheScreen();
   await flushPromises();

@@ -1,7 +1,7 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {tap} from '../setup/tap';
 import {aReport, createFirm} from '../support/firm';
-import {fillForm, pressText, setConnected, syncPhone} from '../support/interactions';
+import {confirmDialog, fillForm, pressText, setConnected, syncPhone} from '../support/interactions';
 import {launchAppAs} from '../support/renderApp';
 
 const TEMPORARY_PASSWORD = /^temporary-/;
@@ -98,14 +98,14 @@ describe('managing a user', () => {
     await firm.api.as('helen').put('users', {id: 'joel', active: false});
     await openUser('Joel Santos');
     await pressText('Reactivate');
-    await pressText('Yes, reactivate');
+    await pressText('Reactivate account');
     await waitFor(() => expect(firm.api.tables.users.joel.active).toBe(true));
   });
 
   test('a reset password is displayed but never persisted', async () => {
     const phone = await openUser('Amira Haddad');
     await pressText('Reset password');
-    await pressText('Yes, reset');
+    await confirmDialog('Reset password');
     const password = (await screen.findByText(TEMPORARY_PASSWORD)).props.children;
     await syncPhone(phone);
     expect([...phone.stored.values()].join()).not.toContain(password);
@@ -116,7 +116,7 @@ describe('managing a user', () => {
     firm.api.fail('lost_reply', {on: 'POST /users'});
 
     await pressText('Reset password');
-    await pressText('Yes, reset');
+    await confirmDialog('Reset password');
 
     expect(await screen.findByText(/old password may have stopped working/)).toBeOnTheScreen();
   });
@@ -167,7 +167,7 @@ describe('a role change', () => {
     const phone = await openUser('Amira Haddad');
     await setConnected(phone, false);
     await pressText('Deactivate');
-    await pressText('Yes, deactivate');
+    await pressText('Deactivate account');
     await screen.findByText('Waiting to send');
     await firm.api.as('sam').put('users', {id: 'helen', role: 'engineer'});
     await setConnected(phone, true);

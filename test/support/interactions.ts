@@ -30,7 +30,9 @@ export async function pressText(text: string | RegExp) {
 /** A dialog resolves only after its opening and closing animations have finished. */
 export async function confirmDialog(label: string) {
   await advanceTime(DIALOG_ANIMATION_MS);
-  await pressText(label);
+  // The button that opened the dialog can have the same label, and precedes it in the tree.
+  fireEvent.press(screen.getAllByText(label).at(-1)!);
+  await flushPromises();
   await advanceTime(DIALOG_ANIMATION_MS);
   await flushPromises();
 }

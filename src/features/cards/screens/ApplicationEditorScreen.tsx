@@ -56,7 +56,7 @@ function ApplicationForm({application}: {application?: CardApplication}) {
         </ActionBar>
       }>
       {application && <RefusalCallout entity="card-applications" id={application.id} />}
-      {wasRestored && <Callout icon="history" text={t('form.restored')} />}
+      {wasRestored && <Callout icon="history" text={t('common:form.restored')} />}
       <Form control={control}>
         <ChoiceField
           control={control}

@@ -1,6 +1,6 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Button, Chips, List, Screen} from '../../../shared/components';
+import {AddButton, Chips, List, Screen} from '../../../shared/components';
 import {useAppNavigation, useParams} from '../../../shared/navigation';
 import {
   selectIsFirstLoad,
@@ -37,7 +37,7 @@ export function CardsScreen() {
     <Screen
       title={t(isAdmin ? 'adminTitle' : 'title')}
       body="fixed"
-      headerAction={<Button icon="plus" label={t('apply')} onPress={openForm} />}>
+      headerAction={<AddButton label={t('apply')} onPress={openForm} />}>
       <List
         items={rows}
         renderItem={application => <ApplicationRow application={application} />}
@@ -59,7 +59,7 @@ export function CardsScreen() {
           icon: 'credit-card-outline',
           title: t('list.emptyTitle'),
           text: t(isAdmin ? 'list.emptyAdminText' : 'list.emptyText'),
-          action: isAdmin ? undefined : {label: t('list.emptyAction'), onPress: openForm},
+          action: isAdmin ? undefined : {label: t('apply'), onPress: openForm},
         }}
       />
     </Screen>

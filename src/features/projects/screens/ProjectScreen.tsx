@@ -3,8 +3,8 @@ import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
-  Button,
   Column,
+  EditButton,
   OldProjectsNote,
   Screen,
   Tabs,
@@ -21,7 +21,7 @@ import {ProjectDetails} from '../components/ProjectDetails';
 import {PROJECT_TABS, type ProjectTab} from '../projectTabs';
 
 export function ProjectScreen() {
-  const {t} = useTranslation(['projects', 'common']);
+  const {t} = useTranslation('projects');
   const {id} = useParams<'Project'>();
   const navigation = useAppNavigation();
   const actor = useActor();
@@ -44,11 +44,8 @@ export function ProjectScreen() {
       body="fixed"
       headerAction={
         canEditProjects(actor) && (
-          <Button
-            variant="quiet"
-            icon="pencil-outline"
-            label={t('common:edit')}
-            aria-label={t('detail.edit')}
+          <EditButton
+            label={t('detail.edit')}
             onPress={() => navigation.navigate('ProjectEditor', {id})}
           />
         )

@@ -11,7 +11,7 @@ interface EditorNoticesProps {
 }
 
 export function EditorNotices({report, reportForm}: EditorNoticesProps) {
-  const {t} = useTranslation('reports');
+  const {t} = useTranslation(['reports', 'common']);
   const {isMerged} = useParams<'Report'>();
   const confirmDiscard = useConfirmDiscard(reportForm.discardChanges);
   return (
@@ -25,9 +25,11 @@ export function EditorNotices({report, reportForm}: EditorNoticesProps) {
           announce
           icon="history"
           text={
-            isMerged && report ? t('editor.merged', {hours: report.hours}) : t('editor.restored')
+            isMerged && report
+              ? t('editor.merged', {hours: report.hours})
+              : t('common:form.restored')
           }
-          action={{label: t('unsaved.discard'), onPress: confirmDiscard}}
+          action={{label: t('common:form.discardChanges'), onPress: confirmDiscard}}
         />
       )}
     </>

@@ -7,7 +7,6 @@ import {
   DateField,
   Form,
   HoursField,
-  IconButton,
   Screen,
   TextField,
 } from '../../../shared/components';
@@ -30,18 +29,8 @@ export function ReportEditor({report}: ReportEditorProps) {
 
   return (
     <Screen
-      title={t(report ? 'reportTitle' : 'editor.newTitle')}
+      title={t(report ? 'editor.editTitle' : 'editor.newTitle')}
       subtitle={report && t(`status.${report.status}`)}
-      headerAction={
-        isDeletable && (
-          <IconButton
-            icon="trash-can-outline"
-            tone="refused"
-            label={t('editor.delete.action')}
-            onPress={deleteDraft}
-          />
-        )
-      }
       footer={
         <ActionBar>
           <Button
@@ -90,6 +79,14 @@ export function ReportEditor({report}: ReportEditorProps) {
         />
         <TextField control={control} name="conditions" label={t('fields.conditions')} optional />
       </Form>
+      {isDeletable && (
+        <Button
+          variant="danger"
+          icon="trash-can-outline"
+          label={t('editor.delete.action')}
+          onPress={deleteDraft}
+        />
+      )}
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ interface UnsavedChangesProps {
 
 /** Text that was typed on this device into a report that another device then submitted. */
 export function UnsavedChanges({report}: UnsavedChangesProps) {
-  const {t} = useTranslation('reports');
+  const {t} = useTranslation(['reports', 'common']);
   const {dropFormDraft} = useWorkspace();
   const attempt = useAttempt();
   const values = useAppSelector(state => selectUnsavedValues(state, report.id));
@@ -31,7 +31,7 @@ export function UnsavedChanges({report}: UnsavedChangesProps) {
         icon="history"
         title={t('unsaved.title')}
         text={t('unsaved.text')}
-        action={{label: t('unsaved.discard'), onPress: confirmDiscard}}
+        action={{label: t('common:form.discardChanges'), onPress: confirmDiscard}}
       />
       <FactList>
         {changedFields.map(name => (

@@ -5,7 +5,7 @@ import {useRecord} from '../../../store';
 import {useBuilder} from './useBuilder';
 
 export function BuilderCallouts({projectId}: {projectId: string}) {
-  const {t} = useTranslation('timesheets');
+  const {t} = useTranslation(['timesheets', 'common']);
   const {id, wasRestored} = useBuilder();
   const status = useRecord('timesheets', id)?.status ?? 'draft';
   const projectIds = useMemo(() => [projectId], [projectId]);
@@ -13,7 +13,7 @@ export function BuilderCallouts({projectId}: {projectId: string}) {
   return (
     <>
       <RefusalCallout entity="timesheets" id={id} />
-      {wasRestored && <Callout icon="restore" text={t('builder.restored')} />}
+      {wasRestored && <Callout icon="history" text={t('common:form.restored')} />}
       {isSigned && <Callout tone="waiting" icon="draw-pen" text={t('builder.signedWarning')} />}
       <OldProjectsNote loadsAtOnce projectIds={projectIds} />
     </>

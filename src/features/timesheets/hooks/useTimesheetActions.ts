@@ -10,7 +10,7 @@ import {selectFirm, useAppSelector, useRecord, useWorkspace} from '../../../stor
 import {useSignatures} from './useSignatures';
 
 export function useTimesheetActions(sheet: Timesheet) {
-  const {t} = useTranslation(['timesheets', 'common']);
+  const {t} = useTranslation('timesheets');
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const dialogs = useDialogs();
@@ -59,7 +59,7 @@ export function useTimesheetActions(sheet: Timesheet) {
     const isConfirmed = await dialogs.confirm({
       title: t('actions.delete.title'),
       message: t('actions.delete.message'),
-      confirmLabel: t('common:delete'),
+      confirmLabel: t('actions.delete.label'),
       destructive: true,
     });
     if (isConfirmed && (await attempt(() => workspace.deleteDraft('timesheets', id)))) {

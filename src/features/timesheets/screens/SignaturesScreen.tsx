@@ -6,7 +6,7 @@ import {
   type Timesheet,
 } from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
-import {Button, DeliveryNote, NavRow, Screen} from '../../../shared/components';
+import {Button, DeliveryNote, EditButton, NavRow, Screen} from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/navigation';
 import {joinFacts} from '../../../shared/utils';
 import {useActor} from '../../../store';
@@ -22,7 +22,7 @@ import {useTimesheetActions} from '../hooks/useTimesheetActions';
 import {withTimesheet} from './withTimesheet';
 
 function Signatures({sheet}: {sheet: Timesheet}) {
-  const {t} = useTranslation(['timesheets', 'common']);
+  const {t} = useTranslation('timesheets');
   const navigation = useAppNavigation();
   const actor = useActor();
   const signatures = useSignatures(sheet);
@@ -34,9 +34,8 @@ function Signatures({sheet}: {sheet: Timesheet}) {
       subtitle={formatSheetLabel(sheet)}
       headerAction={
         canEditTimesheet(actor, sheet) && (
-          <Button
-            variant="quiet"
-            label={t('common:edit')}
+          <EditButton
+            label={t('builder.editTitle')}
             onPress={() => navigation.navigate('TimesheetEditor', {id})}
           />
         )
@@ -73,7 +72,12 @@ function Signatures({sheet}: {sheet: Timesheet}) {
       />
       <DeliveryNote entity="timesheets" id={id} />
       {canDelete(actor, 'timesheets', sheet) && (
-        <Button variant="danger" label={t('actions.delete.label')} onPress={deleteDraft} />
+        <Button
+          variant="danger"
+          icon="trash-can-outline"
+          label={t('actions.delete.label')}
+          onPress={deleteDraft}
+        />
       )}
       {canVoidTimesheet(actor, sheet) && (
         <Button variant="danger" label={t('actions.void.label')} onPress={voidTimesheet} />

@@ -1,6 +1,6 @@
 import {ROLES} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
-import {Chips, SearchField, Select, type Option} from '../../../shared/components';
+import {Chips, FilterRow, SearchField, Select, type Option} from '../../../shared/components';
 import {USER_STATES, type UserFilters} from '../userList';
 
 // The `awaiting` state filter covers role `none`.
@@ -24,22 +24,25 @@ export function UserFilterBar({filters, onChange}: UserFilterBarProps) {
 
   return (
     <>
-      <SearchField
-        label={t('list.search')}
-        value={filters.query}
-        onChange={query => onChange({...filters, query})}
-      />
+      <FilterRow>
+        <SearchField
+          compact
+          label={t('list.search')}
+          value={filters.query}
+          onChange={query => onChange({...filters, query})}
+        />
+        <Select
+          label={t('list.roleFilter')}
+          options={roleOptions}
+          value={filters.role}
+          onChange={role => onChange({...filters, role})}
+        />
+      </FilterRow>
       <Chips
         label={t('list.stateFilter')}
         options={stateOptions}
         value={filters.state}
         onChange={state => onChange({...filters, state})}
-      />
-      <Select
-        label={t('list.roleFilter')}
-        options={roleOptions}
-        value={filters.role}
-        onChange={role => onChange({...filters, role})}
       />
     </>
   );

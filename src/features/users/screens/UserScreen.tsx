@@ -5,7 +5,7 @@ import {
   Card,
   DeliveryNote,
   Divider,
-  IconButton,
+  EditButton,
   RefusalCallout,
   Screen,
   Text,
@@ -36,8 +36,7 @@ export function UserScreen() {
       title={t('detail.title')}
       headerAction={
         isEditable && (
-          <IconButton
-            icon="pencil-outline"
+          <EditButton
             label={t('detail.edit')}
             onPress={() => navigation.navigate('EditUser', {id})}
           />

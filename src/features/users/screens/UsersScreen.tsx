@@ -29,7 +29,7 @@ export function UsersScreen() {
       title={t('title')}
       body="fixed"
       headerAction={
-        <AddButton label={t('add.title')} onPress={() => navigation.navigate('AddUser')} />
+        <AddButton label={t('list.add')} onPress={() => navigation.navigate('AddUser')} />
       }>
       <List
         items={filteredUsers}

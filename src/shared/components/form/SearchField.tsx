@@ -7,13 +7,15 @@ import {IconButton} from '../ui/IconButton';
 import {useControlStyles} from './useControlStyles';
 
 interface SearchFieldProps {
-  /** Also the placeholder, so it says what can be searched for. */
+  /** Says what can be searched for. It is the accessible name and the placeholder. */
   label: string;
+  /** Shortens the placeholder to "Search", for a field that shares its row. */
+  compact?: boolean;
   value: string;
   onChange(text: string): void;
 }
 
-export function SearchField({label, value, onChange}: SearchFieldProps) {
+export function SearchField({label, compact, value, onChange}: SearchFieldProps) {
   const {t} = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const control = useControlStyles();
@@ -24,7 +26,7 @@ export function SearchField({label, value, onChange}: SearchFieldProps) {
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={compact ? t('list.search') : label}
         placeholderTextColor={colors.secondary}
         value={value}
         onChangeText={onChange}

@@ -16,7 +16,7 @@ export const app = {
   },
   unreadable: {
     title: 'Your saved work could not be read',
-    text: 'Nothing has been changed or deleted. Try again, and restart the phone if it keeps happening.',
+    text: 'Nothing has been changed or deleted. Try again, and restart the device if it keeps happening.',
   },
   unavailable: {
     title: 'Not available',
@@ -26,7 +26,7 @@ export const app = {
   failure: {
     title: 'That did not work',
     offline: 'This needs a connection to the server. Try again when you have signal.',
-    storage: 'This phone could not store it. Free some space and try again; nothing here is lost.',
+    storage: 'This device could not store it. Free some space and try again; nothing here is lost.',
     unexpected: 'Something went wrong. Try again.',
   },
   delivery: {
@@ -38,7 +38,7 @@ export const app = {
   },
   oldProjects: {
     loading: 'Loading the records of older projects…',
-    missing_one: 'Records of one project that closed over 90 days ago are not included.',
+    missing_one: 'Records of 1 project that closed over 90 days ago are not included.',
     missing_other: 'Records of {{count}} projects that closed over 90 days ago are not included.',
     load: 'Load them',
   },

@@ -1,5 +1,5 @@
 export const auth = {
-  tagline: 'Reports, expenses and timesheets,\nat sea or ashore',
+  tagline: 'Reports, expenses and timesheets, at\u00a0sea\u00a0or\u00a0ashore',
   signIn: 'Sign in',
   email: 'Email',
   password: 'Password',
@@ -9,20 +9,20 @@ export const auth = {
   reasons: {
     deactivated: {
       title: 'Your account was deactivated',
-      text: 'That is why you were signed out. If it is a mistake, ask an administrator. Any unsent work is kept on this phone.',
+      text: 'That is why you were signed out. If it is a mistake, ask an administrator. Any unsent work is kept on this device.',
     },
     erased: {
       title: 'Your data was deleted',
-      text: 'An administrator completed your request. Your account is closed, and your data has been removed from this phone.',
+      text: 'An administrator completed your request. Your account is closed, and your data has been removed from this device.',
     },
     ended: {
       title: 'You were signed out',
-      text: 'This happens after a password change, a server restore or 90 days without syncing. Any unsent work is kept on this phone.',
+      text: 'This happens after a password change, a server restore or 90 days without syncing. Any unsent work is kept on this device.',
     },
   },
   change: {
     title: 'Change password',
-    intro: 'This phone stays signed in. Your other devices are signed out.',
+    intro: 'This device stays signed in. Your other devices are signed out.',
     current: 'Current password',
     new: 'New password',
     hint: 'At least 12 characters. A few unrelated words work well.',
@@ -57,8 +57,8 @@ export const auth = {
     pending_one: '1 change has not been sent',
     pending_other: '{{count}} changes have not been sent',
     pendingText:
-      'Unsent work stays on this phone, hidden from anyone else. It is sent only when you sign in here again.',
-    confirm: 'Yes, sign out',
+      'Unsent work stays on this device, hidden from anyone else. It is sent only when you sign in here again.',
+    confirm: 'Sign out',
     confirmPending: 'Sign out anyway',
   },
 } as const;

@@ -14,7 +14,7 @@ export const profile = {
     states: {
       pending: {
         title: 'Request not sent yet',
-        text: 'It is saved on this phone, and goes to an administrator at the next sync.',
+        text: 'It is saved on this device, and goes to an administrator at the next sync.',
       },
       open: {
         title: 'Waiting for an administrator',

@@ -16,7 +16,7 @@ export const reports = {
   list: {
     add: 'Add report',
     write: 'Write report',
-    search: 'Search project, person or text',
+    search: 'Search by project, person or text',
     viewFilter: 'Filter by status',
     views: {
       all: 'All',
@@ -35,11 +35,11 @@ export const reports = {
   },
   editor: {
     newTitle: 'New daily report',
+    editTitle: 'Edit daily report',
     descriptionHint: 'What happened during the day',
     workSummaryHint: 'The line that goes on the client’s timesheet',
     noProjects: 'You have no open project to report on. A manager can assign you to one.',
     reopened: 'A manager reopened this report. Correct it, then submit it again.',
-    restored: 'What you typed earlier is back. It is not saved yet.',
     merged:
       'You already had a report of {{hours}} h for this day, so what you typed was added to it. Check the text and the hours, then save.',
     startFromPrevious: 'Start from the report of {{date}}',
@@ -62,19 +62,18 @@ export const reports = {
       action: 'Delete draft',
       title: 'Delete this draft?',
       message: 'Its text cannot be brought back.',
-      confirm: 'Delete',
+      confirm: 'Delete draft',
       done: 'Draft deleted',
     },
   },
   unsaved: {
     title: 'Typed but not saved',
     text: 'The report was submitted without these changes. They return to the editor if a manager reopens it.',
-    discard: 'Discard changes',
   },
   detail: {
     author: 'Written by',
     submittedAt: 'Time submitted',
-    arrivedLateText: 'It was saved before the phone knew that the project had closed.',
+    arrivedLateText: 'It was saved before the device knew that the project had closed.',
     lockedForAuthor: 'A submitted report is read-only. A manager can reopen it.',
     lockedForOthers: 'Only its author can edit this report.',
     reopen: {

@@ -7,7 +7,7 @@ export const sync = {
   status: {
     offline_one: 'Offline – {{count}} change pending',
     offline_other: 'Offline – {{count}} changes pending',
-    storageError: 'Sync paused – free some space on this phone',
+    storageError: 'Sync paused – free some space on this device',
     serverError_zero: 'Server problem – trying again',
     serverError_one: 'Server problem – {{count}} change pending',
     serverError_other: 'Server problem – {{count}} changes pending',
@@ -19,11 +19,11 @@ export const sync = {
     synced: 'Everything is synced',
   },
   explanation: {
-    offline: 'Keep working. What you save stays on this phone and is sent when there is signal.',
+    offline: 'Keep working. What you save stays on this device and is sent when there is signal.',
     storageError:
-      'This phone could not store the latest records. Nothing you saved is lost. Free some space, then sync again.',
+      'This device could not store the latest records. Nothing you saved is lost. Free some space, then sync again.',
     serverError:
-      'The server could not finish. What you saved stays on this phone, and Leadline keeps trying.',
+      'The server could not finish. What you saved stays on this device, and Leadline keeps trying.',
     firstSync: 'If the signal drops, loading carries on from where it stopped.',
     sending: 'Keep Leadline open until this has finished.',
     synced: 'All your work has reached the office.',
@@ -32,7 +32,7 @@ export const sync = {
   photos_one: '{{count}} photo',
   photos_other: '{{count}} photos',
   statusRow: {title: 'Sync status', lastSynced: 'last synced {{time}}'},
-  lastSync: 'Last sync',
+  lastSync: 'Last synced',
   neverSynced: 'Not yet',
   syncNow: 'Sync now',
   noConnection: 'No connection to the server',
@@ -109,9 +109,9 @@ export const sync = {
   },
   missing: {
     text_one:
-      'The server was restored from a backup that lacks {{count}} of your records. This phone still has it.',
+      'The server was restored from a backup that lacks {{count}} of your records. This device still has it.',
     text_other:
-      'The server was restored from a backup that lacks {{count}} of your records. This phone still has them.',
+      'The server was restored from a backup that lacks {{count}} of your records. This device still has them.',
     resend_one: 'Send it again',
     resend_other: 'Send all {{count}} again',
     note: 'Approvals given after the backup must be given again.',
@@ -130,7 +130,7 @@ export const sync = {
     versions: {
       lost: 'Your version',
       replaced: 'Replaced version',
-      missing: 'On this phone',
+      missing: 'On this device',
       kept: 'Kept version',
     },
     noDifference: 'The kept version has the same details.',
@@ -140,7 +140,7 @@ export const sync = {
     open: 'Open the kept version',
     receipts: 'View the receipts',
     signedCopy: 'View the signed copy',
-    signedCopyHint: 'The timesheet as it was signed on this phone',
+    signedCopyHint: 'The timesheet as it was signed on this device',
     reapply: {
       lost: 'Use my version',
       replaced: 'Bring it back',
@@ -170,12 +170,12 @@ export const sync = {
         signed: 'Dismiss and delete the signed copy?',
       },
       messages: {
-        own: 'This phone holds the only copy. It cannot be brought back.',
+        own: 'This device holds the only copy. It cannot be brought back.',
         replaced: 'You cannot bring it back afterwards.',
         signed:
-          'This phone holds the only copy of the timesheet with these signatures. Share its PDF first if you need it.',
+          'This device holds the only copy of the timesheet with these signatures. Share its PDF first if you need it.',
       },
-      confirm: 'Delete it',
+      confirm: 'Dismiss and delete',
     },
   },
   fields: {
@@ -189,7 +189,7 @@ export const sync = {
   },
   crash: {
     title: 'Leadline ran into a problem',
-    text: 'Everything you saved is safe on this phone, including work that has not been sent yet.',
+    text: 'Everything you saved is safe on this device, including work that has not been sent yet.',
     restart: 'Restart',
   },
 } as const;

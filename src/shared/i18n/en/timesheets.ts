@@ -30,13 +30,13 @@ export const timesheets = {
     },
   },
   list: {
-    search: 'Search reference or client',
-    filter: 'Status',
+    search: 'Search by reference or client',
+    filter: 'Filter by status',
     filters: {all: 'All', mine: 'Waiting for me', awaiting: 'Awaiting signature'},
     add: 'Add timesheet',
     emptyTitle: 'No timesheets yet',
     emptyText: 'A timesheet turns submitted daily reports into a signed PDF for the client.',
-    waitingTitle: 'Timesheets to sign',
+    waitingTitle: 'Open timesheets',
     seeAll: 'See all',
   },
   flags: {
@@ -56,7 +56,6 @@ export const timesheets = {
   builder: {
     newTitle: 'New timesheet',
     editTitle: 'Edit timesheet',
-    restored: 'Your unsaved changes were put back.',
     unsavedNew: 'You started a timesheet and did not save it.',
     unsavedEdit: 'You changed this timesheet and did not save. It is shown without those changes.',
     resume: 'Continue editing',
@@ -71,7 +70,7 @@ export const timesheets = {
     project: 'Project',
     shortcutsLabel: 'Period',
     shortcuts: {
-      sinceLast: 'Since the last timesheet',
+      sinceLast: 'Since last timesheet',
       thisMonth: 'This month',
       lastMonth: 'Last month',
     },
@@ -185,7 +184,7 @@ export const timesheets = {
       title: 'Void this timesheet?',
       message:
         'This cannot be undone. Its signatures are removed, and its reports can go on another timesheet.',
-      confirm: 'Void it',
+      confirm: 'Void timesheet',
       done: 'Timesheet voided',
     },
     delete: {

@@ -14,11 +14,12 @@ export const users = {
     awaitingHint: 'Give a role to let them in',
   },
   list: {
+    add: 'Add user',
     search: 'Search by name or email',
     stateFilter: 'Account state',
     roleFilter: 'Filter by role',
     allRoles: 'All roles',
-    empty: 'No people yet',
+    empty: 'No users yet',
     lastSynced: 'Synced {{time}}',
   },
   fields: {
@@ -44,7 +45,7 @@ export const users = {
     erased: 'This person’s data was erased at their request. The account cannot be used again.',
   },
   add: {
-    title: 'Add a person',
+    title: 'New user',
     submit: 'Create account',
     note: 'You will get a temporary password to pass on.',
     needsConnection: 'Adding a person needs a connection.',
@@ -63,7 +64,7 @@ export const users = {
     grant: 'Give a role',
     title: 'Role for {{name}}',
     save: 'Save role',
-    takesEffect: 'It takes effect when their phone next syncs.',
+    takesEffect: 'It takes effect when their device next syncs.',
     ownTitle: 'Stop being an administrator?',
     ownConfirm: 'Change my role',
     ownMessage:
@@ -80,24 +81,24 @@ export const users = {
     label: 'Deactivate',
     title: 'Deactivate {{name}}?',
     message:
-      'They are signed out at their next sync and cannot sign in. Their records stay. Work that their phone has not sent yet arrives only if you reactivate them.',
+      'They are signed out at their next sync and cannot sign in. Their records stay. Work that their device has not sent yet arrives only if you reactivate them.',
     ownMessage: 'You will be signed out. Only another administrator can let you back in.',
-    confirm: 'Yes, deactivate',
+    confirm: 'Deactivate account',
     done: 'Account deactivated',
   },
   reactivate: {
     label: 'Reactivate',
     title: 'Reactivate {{name}}?',
     message: 'They can sign in again with their password. Role: {{role}}.',
-    confirm: 'Yes, reactivate',
+    confirm: 'Reactivate account',
     done: 'Account reactivated',
   },
   reset: {
     label: 'Reset password',
     title: 'Reset the password of {{name}}?',
     message:
-      'Their password stops working and every phone of theirs, a lost one too, is signed out when it next connects. You get a temporary password to pass on.',
-    confirm: 'Yes, reset',
+      'Their password stops working and every device of theirs, a lost one too, is signed out when it next connects. You get a temporary password to pass on.',
+    confirm: 'Reset password',
     offline:
       'The server did not answer, and their old password may have stopped working. Reset it again when you have signal.',
     needsConnection: 'Resetting a password needs a connection.',
@@ -162,7 +163,7 @@ export const users = {
       account: 'Name, email, password and sign-ins. The account closes for good.',
       cards: 'Card applications and vehicle registrations',
       drafts: 'Drafts and rejected expenses, with their receipts and history',
-      unsent: 'Any work that is still waiting on a phone to be sent',
+      unsent: 'Any work that is still waiting on a device to be sent',
     },
     retainedTitle: 'What stays',
     retained: {

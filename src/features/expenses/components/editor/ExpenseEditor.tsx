@@ -17,7 +17,7 @@ interface ExpenseEditorProps {
 }
 
 export function ExpenseEditor({expense, projectId}: ExpenseEditorProps) {
-  const {t} = useTranslation('expenses');
+  const {t} = useTranslation(['expenses', 'common']);
   const actor = useActor();
   const hasOpenProject = useWorkProjects().projects.length > 0;
   const editor = useExpenseEditor(expense, projectId);
@@ -55,9 +55,9 @@ export function ExpenseEditor({expense, projectId}: ExpenseEditorProps) {
       {expense && <RejectionCallout expense={expense} />}
       {editor.wasRestored && (
         <Callout
-          icon="restore"
-          text={t('editor.restored')}
-          action={{label: t('editor.discardRestored'), onPress: editor.discardChanges}}
+          icon="history"
+          text={t('common:form.restored')}
+          action={{label: t('common:form.discardChanges'), onPress: editor.discardChanges}}
         />
       )}
       <ExpenseFields form={form} expense={expense} receipts={receipts} camera={camera} />
