@@ -1,8 +1,9 @@
-import {useColorScheme} from 'react-native';
+import {useContext} from 'react';
 import {Palettes, type Colors, type Tone} from './colors';
+import {SchemeContext} from './SchemeProvider';
 
 export function useScheme(): keyof typeof Palettes {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
+  return useContext(SchemeContext);
 }
 
 export function useColors(): Colors {

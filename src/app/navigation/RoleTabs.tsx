@@ -7,6 +7,7 @@ import {useIsWide} from '../../shared/hooks/useIsWide';
 import {useAccount} from '../../store';
 import {Fonts, Spacing, Typography, useColors} from '../../theme';
 import {SCREENS, TAB_ICONS, getRoleTabs} from './screens';
+import {renderScreenLayout} from './ScreenStoreProvider';
 import {TabBar} from './TabBar';
 
 const BAR_HEIGHT = 60;
@@ -30,6 +31,7 @@ export function RoleTabs() {
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         tabBarPosition: isWide ? 'left' : 'bottom',

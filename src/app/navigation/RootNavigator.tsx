@@ -10,6 +10,7 @@ import {useColors, useScheme} from '../../theme';
 import {RoleTabs} from './RoleTabs';
 import {canOpenRoute, type RouteName} from './routeAccess';
 import {SCREENS} from './screens';
+import {renderScreenLayout} from './ScreenStoreProvider';
 
 const Stack = createNativeStackNavigator();
 
@@ -46,6 +47,7 @@ export function RootNavigator() {
                 key={name}
                 name={name}
                 component={isAllowed ? component : UnavailableScreen}
+                layout={renderScreenLayout}
                 // A changed `navigationKey` closes this route and leaves the others open.
                 navigationKey={isAllowed ? 'allowed' : 'denied'}
               />

@@ -4,6 +4,7 @@ import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-con
 import type {Device} from '../../services/device';
 import {DeviceContext} from '../../shared/hooks/useDevice';
 import {i18n} from '../../shared/i18n';
+import {SchemeProvider} from '../../theme';
 
 interface DeviceProvidersProps {
   device: Device;
@@ -14,7 +15,9 @@ export function DeviceProviders({device, children}: DeviceProvidersProps) {
   return (
     <DeviceContext value={device}>
       <I18nextProvider i18n={i18n}>
-        <SafeAreaProvider initialMetrics={initialWindowMetrics}>{children}</SafeAreaProvider>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <SchemeProvider>{children}</SchemeProvider>
+        </SafeAreaProvider>
       </I18nextProvider>
     </DeviceContext>
   );

@@ -3,7 +3,8 @@ import {eachMonthOfInterval} from 'date-fns/eachMonthOfInterval';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 import sortBy from 'lodash/sortBy';
-import {useMemo} from 'react';
+import {useDeferredValue, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
 import type {Option} from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
 import {compareText, formatMonth, joinFacts} from '../../../shared/utils';
@@ -18,8 +19,10 @@ function listProjectMonths({startDate, closedAt}: Project): string[] {
 
 /** The projects, users and months that have expenses, on the device or in the server's archive. */
 export function useFilterOptions(): Record<'projects' | 'users' | 'months', Option[]> {
-  const expenses = useAppSelector(selectExpenses);
-  const unloadedProjects = useAppSelector(selectUnloadedProjects);
+  const {t} = useTranslation('expenses');
+  // A closed picker shows only its selection, so the options need not delay the screen's paint.
+  const expenses = useDeferredValue(useAppSelector(selectExpenses), []);
+  const unloadedProjects = useDeferredValue(useAppSelector(selectUnloadedProjects), []);
   const projectsById = useTable('projects');
   const getUserName = useNames();
 
@@ -30,26 +33,28 @@ export function useFilterOptions(): Record<'projects' | 'users' | 'months', Opti
       const code = projectsById[id]?.code ?? storedCode;
       return {value: id, label: joinFacts(code, projectsById[id]?.name), shortLabel: code};
     });
-    return sortBy(options, 'label');
-  }, [expenses, unloadedProjects, projectsById]);
+    return [{value: '', label: t('list.allProjects')}, ...sortBy(options, 'label')];
+  }, [expenses, unloadedProjects, projectsById, t]);
 
   const users = useMemo(() => {
     const userIds = new Set(expenses.map(({userId}) => userId));
-    return [...userIds]
+    const options = [...userIds]
       .map(id => ({value: id, label: getUserName(id)}))
       .sort((first, second) => compareText(first.label, second.label));
-  }, [expenses, getUserName]);
+    return [{value: '', label: t('list.allPeople')}, ...options];
+  }, [expenses, getUserName, t]);
 
   const months = useMemo(() => {
     const uniqueMonths = new Set([
       ...expenses.map(({date}) => getMonth(date)),
       ...unloadedProjects.flatMap(listProjectMonths),
     ]);
-    return [...uniqueMonths]
+    const options = [...uniqueMonths]
       .sort()
       .reverse()
       .map(month => ({value: month, label: formatMonth(month)}));
-  }, [expenses, unloadedProjects]);
+    return [{value: '', label: t('list.allMonths')}, ...options];
+  }, [expenses, unloadedProjects, t]);
 
   return {projects, users, months};
 }

@@ -1,4 +1,5 @@
 import type {Project} from '@leadline/domain';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, DeliveryNote, Note, Row, Stack, Text} from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/navigation';
@@ -9,7 +10,7 @@ interface ProjectRowProps {
   project: Project;
 }
 
-export function ProjectRow({project}: ProjectRowProps) {
+export const ProjectRow = memo(({project}: ProjectRowProps) => {
   const {t} = useTranslation('projects');
   const navigation = useAppNavigation();
   const period = project.endDate
@@ -36,4 +37,4 @@ export function ProjectRow({project}: ProjectRowProps) {
       <DeliveryNote entity="projects" id={project.id} />
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 import type {Report} from '@leadline/domain';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, DeliveryNote, ItemRow, Note, Text} from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
@@ -11,7 +12,7 @@ interface ReportRowProps {
   report: Report;
 }
 
-export function ReportRow({report}: ReportRowProps) {
+export const ReportRow = memo(({report}: ReportRowProps) => {
   const {t} = useTranslation('reports');
   const navigation = useAppNavigation();
   const getUserName = useNames();
@@ -37,4 +38,4 @@ export function ReportRow({report}: ReportRowProps) {
       <DeliveryNote entity="reports" id={report.id} />
     </Card>
   );
-}
+});

@@ -1,4 +1,5 @@
 import {sumHours} from '@leadline/domain';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, Screen, SectionTitle, TextField} from '../../../shared/components';
 import {useIsJustMounted} from '../../../shared/hooks/useIsJustMounted';
@@ -23,6 +24,10 @@ export function EntriesStep({period}: {period: PeriodValues}) {
   const {id, initialSheet, control, entries, source, saveAndContinue} = useBuilder();
   const flagContext = useFlagContext(id, period.projectId, source);
   const project = useRecord('projects', period.projectId);
+  const editEntry = useCallback(
+    (index: number) => navigation.navigate('Entry', {index}),
+    [navigation],
+  );
   return (
     <Screen
       title={t(initialSheet ? 'builder.editTitle' : 'builder.newTitle')}
@@ -40,7 +45,7 @@ export function EntriesStep({period}: {period: PeriodValues}) {
       <EntryList
         entries={entries}
         flagContext={flagContext}
-        onEdit={index => navigation.navigate('Entry', {index})}
+        onEdit={editEntry}
         header={
           <>
             <TimesheetSteps current="entries" />

@@ -1,21 +1,21 @@
 import type {TimesheetEntry} from '@leadline/domain';
-import {useMemo, type ReactNode} from 'react';
+import {memo, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Icon, List, Note, Row, Stack, Text} from '../../../shared/components';
 import {formatWeekday, joinFacts} from '../../../shared/utils';
 import {getEntryFlags, type FlagContext} from '../entryFlags';
 import {formatHours} from '../format';
 
-interface EntryCardProps {
+interface EntryCardProps extends Pick<EntryListProps, 'flagContext' | 'onEdit'> {
   entry: TimesheetEntry;
-  flags: string[];
-  onEdit?(): void;
+  index: number;
 }
 
-function EntryCard({entry, flags, onEdit}: EntryCardProps) {
+const EntryCard = memo(({entry, index, flagContext, onEdit}: EntryCardProps) => {
   const {t} = useTranslation('document');
+  const flags = flagContext ? getEntryFlags(entry, flagContext) : [];
   return (
-    <Card gap="sm" onPress={onEdit}>
+    <Card gap="sm" onPress={onEdit && (() => onEdit(index))}>
       <Row gap="sm">
         <Stack fill gap="none">
           <Text variant="strong">{formatWeekday(entry.date)}</Text>
@@ -30,7 +30,7 @@ function EntryCard({entry, flags, onEdit}: EntryCardProps) {
       ))}
     </Card>
   );
-}
+});
 
 interface EntryListProps {
   entries: readonly TimesheetEntry[];
@@ -56,11 +56,7 @@ export function EntryList({entries, header, flagContext, onEdit}: EntryListProps
         text: onEdit && t('entries.emptyText'),
       }}
       renderItem={({entry, index}) => (
-        <EntryCard
-          entry={entry}
-          flags={flagContext ? getEntryFlags(entry, flagContext) : []}
-          onEdit={onEdit && (() => onEdit(index))}
-        />
+        <EntryCard entry={entry} index={index} flagContext={flagContext} onEdit={onEdit} />
       )}
     />
   );

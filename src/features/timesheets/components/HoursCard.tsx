@@ -1,21 +1,14 @@
 import {datesBetween, sumHours, type Timesheet} from '@leadline/domain';
 import groupBy from 'lodash/groupBy';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {BarChart, Card, Row, Stat, Text} from '../../../shared/components';
 import {joinFacts} from '../../../shared/utils';
 
-interface HoursCardProps {
-  content: Pick<Timesheet, 'periodStart' | 'periodEnd' | 'entries'>;
-  /** Shown beside the total. */
-  trailing?: ReactNode;
-  /** Appended to the entry count. */
-  caption?: string;
-}
+type HoursContent = Pick<Timesheet, 'periodStart' | 'periodEnd' | 'entries'>;
 
-export function HoursCard({content, trailing, caption}: HoursCardProps) {
+const DailyHoursChart = memo(({periodStart, periodEnd, entries}: HoursContent) => {
   const {t} = useTranslation('timesheets');
-  const {periodStart, periodEnd, entries} = content;
   const entriesByDate = groupBy(entries, 'date');
   const dates = datesBetween(periodStart, periodEnd);
   const dayNumbers = dates.map(date => String(Number(date.slice(-2))));
@@ -25,13 +18,27 @@ export function HoursCard({content, trailing, caption}: HoursCardProps) {
     dayCount: dailyHours.length,
     maxHours: Math.max(...dailyHours),
   });
+  return <BarChart label={chartLabel} values={dailyHours} tickLabels={dayNumbers} />;
+});
+
+interface HoursCardProps {
+  content: HoursContent;
+  /** Shown beside the total. */
+  trailing?: ReactNode;
+  /** Appended to the entry count. */
+  caption?: string;
+}
+
+export function HoursCard({content, trailing, caption}: HoursCardProps) {
+  const {t} = useTranslation('timesheets');
+  const {periodStart, periodEnd, entries} = content;
   return (
     <Card gap="sm">
       <Row wrap justify="space-between">
         <Stat large label={t('totalHours')} value={String(sumHours(entries))} />
         {trailing}
       </Row>
-      <BarChart label={chartLabel} values={dailyHours} tickLabels={dayNumbers} />
+      <DailyHoursChart periodStart={periodStart} periodEnd={periodEnd} entries={entries} />
       <Text variant="caption">{joinFacts(t('entryCount', {count: entries.length}), caption)}</Text>
     </Card>
   );

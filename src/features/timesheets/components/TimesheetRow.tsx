@@ -1,4 +1,5 @@
 import {nextSignatureRole, timesheetReference, type Timesheet} from '@leadline/domain';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, DeliveryNote, Note, Row, Stack, Text} from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
@@ -25,7 +26,7 @@ function TurnNote({sheet}: {sheet: Timesheet}) {
   return <Note icon="clock-outline" text={t(`turn.other.${role}`, {owner})} />;
 }
 
-export function TimesheetRow({sheet}: {sheet: Timesheet}) {
+export const TimesheetRow = memo(({sheet}: {sheet: Timesheet}) => {
   const navigation = useAppNavigation();
   const unsentSignature = useUnsentSignature(sheet.id);
   return (
@@ -55,4 +56,4 @@ export function TimesheetRow({sheet}: {sheet: Timesheet}) {
       )}
     </Card>
   );
-}
+});

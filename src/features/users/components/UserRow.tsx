@@ -1,4 +1,5 @@
 import type {User} from '@leadline/domain';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Avatar, Card, DeliveryNote, Row, Stack, Text} from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/navigation';
@@ -11,7 +12,7 @@ interface UserRowProps {
   lastSyncedAt?: string;
 }
 
-export function UserRow({user, lastSyncedAt}: UserRowProps) {
+export const UserRow = memo(({user, lastSyncedAt}: UserRowProps) => {
   const {t} = useTranslation('users');
   const navigation = useAppNavigation();
   const isOwnAccount = useAccount().id === user.id;
@@ -43,4 +44,4 @@ export function UserRow({user, lastSyncedAt}: UserRowProps) {
       </Row>
     </Card>
   );
-}
+});

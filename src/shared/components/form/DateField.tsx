@@ -8,7 +8,7 @@ import {IconButton} from '../ui/IconButton';
 import {FieldFrame, fullLabel, type FieldWords} from './FieldFrame';
 import {PickerButton} from './PickerFace';
 import {useControlStyles} from './useControlStyles';
-import {useField, type Binding} from './useField';
+import {memoizeField, useField, type Binding} from './useField';
 
 interface DateFieldProps extends FieldWords {
   min?: string;
@@ -23,7 +23,7 @@ function nearestAllowed(date: string, min?: string, max?: string): string {
 }
 
 /** Holds a `YYYY-MM-DD` date, or '' for none. An optional one can be cleared. */
-export function DateField<Values extends FieldValues, Output>({
+function DateFieldBase<Values extends FieldValues, Output>({
   control,
   name,
   min,
@@ -78,3 +78,5 @@ export function DateField<Values extends FieldValues, Output>({
     </View>
   );
 }
+
+export const DateField = memoizeField(DateFieldBase);

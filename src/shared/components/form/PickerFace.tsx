@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, Pressable, StyleSheet} from 'react-native';
 import {Icon, type IconName} from '../ui/Icon';
@@ -12,7 +13,7 @@ interface PickerFaceProps {
 }
 
 /** What a closed picker shows. The control around or over it speaks for it. */
-export function PickerFace({chosen, placeholder, icon}: PickerFaceProps) {
+export const PickerFace = memo(({chosen, placeholder, icon}: PickerFaceProps) => {
   const control = useControlStyles();
   return (
     <Row aria-hidden gap="sm" justify="space-between" style={control.content}>
@@ -22,7 +23,7 @@ export function PickerFace({chosen, placeholder, icon}: PickerFaceProps) {
       <Icon name={icon} tone="secondary" />
     </Row>
   );
-}
+});
 
 interface PickerButtonProps extends PickerFaceProps {
   label: string;

@@ -1,11 +1,11 @@
 import {Picker} from '@react-native-picker/picker';
-import {useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Fonts, themedStyles} from '../../../theme';
 import {Button} from '../ui/Button';
 import {Dialog} from '../ui/Dialog';
-import type {ChoiceProps} from '../ui/types';
+import type {ChoiceProps, Option} from '../ui/types';
 import {PickerButton, PickerFace} from './PickerFace';
 import {useControlStyles} from './useControlStyles';
 
@@ -13,6 +13,11 @@ interface SelectProps<Value extends string> extends ChoiceProps<Value> {
   /** Shown while the value is none of the options. */
   placeholder?: string;
   invalid?: boolean;
+}
+
+function renderItems(options: readonly Option[], emptyLabel: string | undefined) {
+  const items = emptyLabel === undefined ? options : [{value: '', label: emptyLabel}, ...options];
+  return items.map(({value, label}) => <Picker.Item key={value} value={value} label={label} />);
 }
 
 /** The platform's own picker behind a box like the other fields'. It belongs to no form. */
@@ -37,9 +42,10 @@ export function Select<Value extends string>({
     icon: 'chevron-down',
   } as const;
   // A picker always rests on an item, so "nothing yet" needs one of its own.
-  const items = (chosen ? options : [{value: '', label: face.placeholder}, ...options]).map(
-    item => <Picker.Item key={item.value} value={item.value} label={item.label} />,
-  );
+  const emptyLabel = chosen ? undefined : face.placeholder;
+  const items = useMemo(() => renderItems(options, emptyLabel), [options, emptyLabel]);
+  // The overlay is transparent and can have thousands of items, so it mounts after the first paint.
+  const isOverlayMounted = useDeferredValue(true, false);
 
   function choose(picked: string) {
     const option = options.find(candidate => candidate.value === picked);
@@ -81,17 +87,19 @@ export function Select<Value extends string>({
       ) : (
         <>
           <PickerFace {...face} />
-          <Picker<string>
-            accessibilityLabel={label}
-            aria-invalid={invalid}
-            prompt={label}
-            selectedValue={chosen?.value ?? ''}
-            onValueChange={choose}
-            onFocus={() => setIsActive(true)}
-            onBlur={() => setIsActive(false)}
-            style={styles.overlay}>
-            {items}
-          </Picker>
+          {isOverlayMounted && (
+            <Picker<string>
+              accessibilityLabel={label}
+              aria-invalid={invalid}
+              prompt={label}
+              selectedValue={chosen?.value ?? ''}
+              onValueChange={choose}
+              onFocus={() => setIsActive(true)}
+              onBlur={() => setIsActive(false)}
+              style={styles.overlay}>
+              {items}
+            </Picker>
+          )}
         </>
       )}
     </View>

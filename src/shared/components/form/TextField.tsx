@@ -1,10 +1,10 @@
 import type {FieldValues} from 'react-hook-form';
 import {TextBox, type TextBoxProps} from './TextBox';
-import {useField, type Binding} from './useField';
+import {memoizeField, useField, type Binding} from './useField';
 
 type TextFieldProps = Omit<TextBoxProps, 'value' | 'onChangeText' | 'error' | 'ref' | 'inputRef'>;
 
-export function TextField<Values extends FieldValues, Output>({
+function TextFieldBase<Values extends FieldValues, Output>({
   control,
   name,
   onBlur,
@@ -25,3 +25,5 @@ export function TextField<Values extends FieldValues, Output>({
     />
   );
 }
+
+export const TextField = memoizeField(TextFieldBase);

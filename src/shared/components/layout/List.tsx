@@ -7,6 +7,9 @@ import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {EmptyState, LoadingState, type EmptyStateProps} from '../ui/EmptyState';
 import {Column} from './Column';
 
+/** How far beyond the viewport rows are mounted, in points. */
+const DRAW_DISTANCE = 250;
+
 interface NoRowsProps {
   /** Shown when there is nothing at all. */
   empty: EmptyStateProps;
@@ -57,6 +60,7 @@ export function List<Item extends {id: string}>({
   return (
     <FlashList
       data={items}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={item => item.id}
       renderItem={({item}) => <Column style={styles.row}>{renderItem(item)}</Column>}
       ListHeaderComponent={header ? <Column style={styles.row}>{header}</Column> : null}

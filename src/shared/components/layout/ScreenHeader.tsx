@@ -1,5 +1,5 @@
 import {NavigationContext} from '@react-navigation/native';
-import {useContext, type ReactNode} from 'react';
+import {memo, useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Spacing} from '../../../theme';
@@ -21,46 +21,42 @@ export interface ScreenHeaderProps {
   onBack?(): unknown;
 }
 
-export function ScreenHeader({
-  title,
-  subtitle,
-  variant: chosenVariant,
-  headerAction,
-  onBack,
-}: ScreenHeaderProps) {
-  const {t} = useTranslation();
-  const navigation = useContext(NavigationContext);
-  const isTab = useIsTab();
-  const variant = chosenVariant ?? (isTab ? 'root' : 'pushed');
-  return (
-    <Row gap="xs" style={styles.header}>
-      {variant !== 'root' && (
-        <View style={styles.back}>
-          <IconButton
-            icon={variant === 'modal' ? 'close' : 'arrow-left'}
-            label={t(variant === 'modal' ? 'close' : 'back')}
-            onPress={onBack ?? (() => navigation?.goBack())}
-          />
-        </View>
-      )}
-      <Stack fill gap="none">
-        <Text
-          variant={variant === 'root' ? 'title' : 'heading'}
-          level={1}
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {subtitle}
-          </Text>
+export const ScreenHeader = memo(
+  ({title, subtitle, variant: chosenVariant, headerAction, onBack}: ScreenHeaderProps) => {
+    const {t} = useTranslation();
+    const navigation = useContext(NavigationContext);
+    const isTab = useIsTab();
+    const variant = chosenVariant ?? (isTab ? 'root' : 'pushed');
+    return (
+      <Row gap="xs" style={styles.header}>
+        {variant !== 'root' && (
+          <View style={styles.back}>
+            <IconButton
+              icon={variant === 'modal' ? 'close' : 'arrow-left'}
+              label={t(variant === 'modal' ? 'close' : 'back')}
+              onPress={onBack ?? (() => navigation?.goBack())}
+            />
+          </View>
         )}
-      </Stack>
-      {headerAction}
-    </Row>
-  );
-}
+        <Stack fill gap="none">
+          <Text
+            variant={variant === 'root' ? 'title' : 'heading'}
+            level={1}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {headerAction}
+      </Row>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   header: {minHeight: 72, paddingVertical: Spacing.sm},

@@ -1,6 +1,7 @@
 import type {ReactNode} from 'react';
 import {Pressable, StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {Radius, Shadows, Spacing, themedStyles} from '../../../theme';
+import {gapStyles} from './Stack';
 
 interface CardProps {
   children: ReactNode;
@@ -13,7 +14,7 @@ interface CardProps {
 
 export function Card({gap = 'md', onPress, style, ...props}: CardProps) {
   const styles = useStyles();
-  const card = [styles.card, {gap: Spacing[gap]}, style];
+  const card = [styles.card, gapStyles[gap], style];
   if (!onPress) {
     return <View style={card} {...props} />;
   }

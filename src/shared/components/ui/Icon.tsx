@@ -2,6 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
+import {memo} from 'react';
 import {useColors, type TextTone} from '../../../theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -13,7 +14,7 @@ interface IconProps {
 }
 
 /** Decoration only: the words beside it, or its button's label, carry the meaning. */
-export function Icon({name, size = 22, tone = 'text'}: IconProps) {
+export const Icon = memo(({name, size = 22, tone = 'text'}: IconProps) => {
   const colors = useColors();
   return <MaterialDesignIcons aria-hidden name={name} size={size} color={colors[tone]} />;
-}
+});

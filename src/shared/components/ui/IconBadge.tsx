@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {Radius, useTint, type Tone} from '../../../theme';
 import {Icon, type IconName} from './Icon';
 import {Stack} from './Stack';
@@ -8,7 +9,7 @@ interface IconBadgeProps {
   size?: number;
 }
 
-export function IconBadge({icon, tone = 'action', size = 44}: IconBadgeProps) {
+export const IconBadge = memo(({icon, tone = 'action', size = 44}: IconBadgeProps) => {
   const tint = useTint(tone);
   return (
     <Stack
@@ -18,4 +19,4 @@ export function IconBadge({icon, tone = 'action', size = 44}: IconBadgeProps) {
       <Icon name={icon} tone={tone} size={size / 2} />
     </Stack>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {TextTone} from '../../../theme';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {Icon, type IconName} from './Icon';
@@ -14,7 +15,7 @@ interface NoteProps {
 }
 
 /** A line of small print, such as "Waiting to send". */
-export function Note({id, text, icon, tone = 'secondary', announce}: NoteProps) {
+export const Note = memo(({id, text, icon, tone = 'secondary', announce}: NoteProps) => {
   useAnnouncement(announce ? text : undefined);
   return (
     <Row gap="sm" align="flex-start">
@@ -24,4 +25,4 @@ export function Note({id, text, icon, tone = 'secondary', announce}: NoteProps) 
       </Text>
     </Row>
   );
-}
+});

@@ -1,17 +1,18 @@
-import {StyleSheet, View, type ViewProps, type ViewStyle} from 'react-native';
+import mapValues from 'lodash/mapValues';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {Spacing} from '../../../theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof Spacing;
-  align?: ViewStyle['alignItems'];
-  justify?: ViewStyle['justifyContent'];
+  align?: keyof typeof alignStyles;
+  justify?: keyof typeof justifyStyles;
   wrap?: boolean;
   /** Takes the room that its siblings leave. */
   fill?: boolean;
 }
 
 export function Stack({gap = 'md', align, justify, wrap, fill, style, ...props}: StackProps) {
-  const layout = {gap: Spacing[gap], alignItems: align, justifyContent: justify};
+  const layout = [gapStyles[gap], align && alignStyles[align], justify && justifyStyles[justify]];
   return <View style={[layout, wrap && styles.wrap, fill && styles.fill, style]} {...props} />;
 }
 
@@ -23,4 +24,18 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   wrap: {flexWrap: 'wrap'},
   fill: {flex: 1},
+});
+
+export const gapStyles = StyleSheet.create(mapValues(Spacing, gap => ({gap})));
+
+const alignStyles = StyleSheet.create({
+  'flex-start': {alignItems: 'flex-start'},
+  center: {alignItems: 'center'},
+  'flex-end': {alignItems: 'flex-end'},
+  stretch: {alignItems: 'stretch'},
+});
+
+const justifyStyles = StyleSheet.create({
+  center: {justifyContent: 'center'},
+  'space-between': {justifyContent: 'space-between'},
 });

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Text} from './Text';
 
@@ -8,11 +9,11 @@ interface StatProps {
 }
 
 /** A figure under its name, such as a total. */
-export function Stat({label, value, large}: StatProps) {
+export const Stat = memo(({label, value, large}: StatProps) => {
   return (
     <View accessible>
       <Text variant="caption">{label}</Text>
       <Text variant={large ? 'title' : 'heading'}>{value}</Text>
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Radius, Spacing, useColors, useTint, type Tone} from '../../../theme';
 import {Row} from './Stack';
@@ -8,7 +9,7 @@ interface StatusTagProps {
   label: string;
 }
 
-export function StatusTag({tone, label}: StatusTagProps) {
+export const StatusTag = memo(({tone, label}: StatusTagProps) => {
   const colors = useColors();
   const tint = useTint(tone);
   // The outer row keeps the tag from stretching across a column.
@@ -22,7 +23,7 @@ export function StatusTag({tone, label}: StatusTagProps) {
       </Row>
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

@@ -1,5 +1,7 @@
+import mapValues from 'lodash/mapValues';
+import {memo} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps as NativeTextProps} from 'react-native';
-import {Typography, useColors, type TextTone} from '../../../theme';
+import {themedStyles, Typography, type TextTone} from '../../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof Typography;
@@ -9,26 +11,42 @@ interface TextProps extends NativeTextProps {
   level?: 1 | 2;
 }
 
-export function Text({
-  variant = 'body',
-  tone = variant === 'caption' ? 'secondary' : 'text',
-  align,
-  level,
-  style,
-  ...props
-}: TextProps) {
-  const colors = useColors();
-  return (
-    <NativeText
-      role={level && 'heading'}
-      aria-level={level}
-      style={[styles.text, Typography[variant], {color: colors[tone], textAlign: align}, style]}
-      {...props}
-    />
-  );
-}
+export const Text = memo(
+  ({
+    variant = 'body',
+    tone = variant === 'caption' ? 'secondary' : 'text',
+    align,
+    level,
+    style,
+    ...props
+  }: TextProps) => {
+    const toneStyles = useToneStyles();
+    return (
+      <NativeText
+        role={level && 'heading'}
+        aria-level={level}
+        style={[
+          styles.text,
+          variantStyles[variant],
+          toneStyles[tone],
+          align && styles[align],
+          style,
+        ]}
+        {...props}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   // Wraps in a row instead of pushing its neighbours out.
   text: {flexShrink: 1, minWidth: 0, maxWidth: '100%'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
 });
+
+const variantStyles = StyleSheet.create(Typography);
+
+const useToneStyles = themedStyles(colors =>
+  StyleSheet.create(mapValues(colors, color => ({color}))),
+);

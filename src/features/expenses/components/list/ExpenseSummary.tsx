@@ -1,5 +1,5 @@
 import {formatMoney, type Expense} from '@leadline/domain';
-import type {ReactNode} from 'react';
+import {memo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Callout, DeliveryNote, ItemRow, Note, Text} from '../../../../shared/components';
 import {useNames} from '../../../../shared/hooks/useNames';
@@ -21,7 +21,7 @@ interface ExpenseSummaryProps {
 }
 
 /** The content of an expense's card in a list. */
-export function ExpenseSummary({expense, leading, hideStatus}: ExpenseSummaryProps) {
+export const ExpenseSummary = memo(({expense, leading, hideStatus}: ExpenseSummaryProps) => {
   const {t} = useTranslation('expenses');
   const actor = useActor();
   const getUserName = useNames();
@@ -54,4 +54,4 @@ export function ExpenseSummary({expense, leading, hideStatus}: ExpenseSummaryPro
       <DeliveryNote entity="expenses" id={expense.id} />
     </>
   );
-}
+});

@@ -29,14 +29,14 @@ export function FilterBar({filters, onChange}: FilterBarProps) {
         />
         <Select
           label={t('field.projectId')}
-          options={[{value: '', label: t('list.allProjects')}, ...projects]}
+          options={projects}
           value={filters.projectId}
           onChange={projectId => onChange({...filters, projectId})}
         />
         {isReviewer && (
           <Select
             label={t('list.person')}
-            options={[{value: '', label: t('list.allPeople')}, ...users]}
+            options={users}
             value={filters.userId}
             onChange={userId => onChange({...filters, userId})}
           />
@@ -44,7 +44,7 @@ export function FilterBar({filters, onChange}: FilterBarProps) {
         {isReviewer && (
           <Select
             label={t('list.month')}
-            options={[{value: '', label: t('list.allMonths')}, ...months]}
+            options={months}
             value={filters.month}
             onChange={month => onChange({...filters, month})}
           />
