@@ -1,23 +1,11 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import webpack from 'webpack';
+import {bundleApp} from '../../../dev/bundledApp';
 import {createThrowawayDatabase, type ThrowawayDatabase} from '../../../dev/localDatabase';
 import {prepareDatabase, type StartingData} from '../../../dev/prepareDatabase';
 import {SAMPLE_FIRM} from '../../../dev/sample/firm';
-import {webpackConfig} from '../../../dev/webpackConfig';
 import {sharePrepared} from './prepared';
-
-function bundleApp(folder: string): Promise<void> {
-  const config = webpackConfig('production');
-  return new Promise((resolve, reject) => {
-    webpack({...config, output: {...config.output, path: folder}}, (error, stats) =>
-      error || stats?.hasErrors()
-        ? reject(error ?? new Error(stats?.toString('errors-only')))
-        : resolve(),
-    );
-  });
-}
 
 /** Bundles the app and fills the databases that each test copies. Returns the teardown. */
 export default async function globalSetup() {

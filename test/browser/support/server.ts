@@ -1,15 +1,9 @@
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import type {AddressInfo} from 'node:net';
 import type {Credentials} from '@leadline/domain';
 import type {Browser} from '@playwright/test';
-import sirv from 'sirv';
-import {mountApi} from '../../../dev/api';
+import {serveBundledApp} from '../../../dev/bundledApp';
 import {createThrowawayDatabase, type ThrowawayDatabase} from '../../../dev/localDatabase';
 import {LOGINS, type Person} from '../../../dev/logins';
-import {pdfRoute} from '../../../dev/pdfRoute';
 import type {StartingData} from '../../../dev/prepareDatabase';
-import {SAMPLE_FIRM} from '../../../dev/sample/firm';
 import {Api} from './api';
 import {readPrepared} from './prepared';
 
@@ -41,18 +35,14 @@ export class TestServer {
 
   /** After `stop`, starts a new server at the same address, on the same database. */
   async start() {
-    const api = await mountApi(this.database.url, SAMPLE_FIRM);
-    const bundle = sirv(readPrepared().bundleFolder);
-    const pdf = pdfRoute(() => this.browser);
-    const listener = createServer((request, response) =>
-      bundle(request, response, () => pdf(request, response, () => api.handle(request, response))),
-    );
-    await once(listener.listen(this.port, '127.0.0.1'), 'listening');
-    this.port = (listener.address() as AddressInfo).port;
-    this.shutDown = () => {
-      listener.close().closeAllConnections();
-      return api.close();
-    };
+    const {port, close} = await serveBundledApp({
+      bundleDirectory: readPrepared().bundleFolder,
+      databaseUrl: this.database.url,
+      browser: this.browser,
+      port: this.port,
+    });
+    this.port = port;
+    this.shutDown = close;
   }
 
   async stop() {
