@@ -202,7 +202,7 @@ test('cancelling a card application that the server refused discards it', async 
   await pressText('Open and fix');
 
   await pressText('Cancel application');
-  await confirmDialog('Yes, cancel it');
+  await confirmDialog('Cancel application');
 
   expect(screen.getByText('Nothing is waiting')).toBeOnTheScreen();
 });
