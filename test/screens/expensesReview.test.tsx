@@ -165,6 +165,15 @@ test('the export contains only the filtered rows', async () => {
   expect(rows).toEqual([expect.stringContaining('Ferry')]);
 });
 
+test('the export has the current code of a renamed project', async () => {
+  const {api, phone} = await launchWithQueue();
+  await api.as('priya').put('projects', {id: 'harbour', code: 'MS-041'});
+  await syncPhone(phone);
+  await pressText('Export CSV');
+
+  expect(phone.shared[0].bytes.toString().match(/MS-\d+/g)).toEqual(['MS-041', 'MS-041']);
+});
+
 describe('the export, with an archived project', () => {
   async function launchWithArchive() {
     let serverTime = Date.parse('2025-03-02T00:00:00.000Z');

@@ -54,6 +54,17 @@ test.each(['=2+3', '+971 4 555', '-5 discount', '@SUM(A1)', '=2+3\nsecond line',
   },
 );
 
+test.each(['007', '1-2', '2027/01', '1E5', 'MAR-01', '3 March'])(
+  'the project code %j is escaped, so that Excel does not convert it',
+  projectCode => {
+    expect(parseFirstRow(buildCsv({projectCode})).Project).toBe(`'${projectCode}`);
+  },
+);
+
+test.each(['2 taxis', 'Marina 7', 'May'])('the description %j is not escaped', description => {
+  expect(parseFirstRow(buildCsv({description})).Description).toBe(description);
+});
+
 test('commas, quotes and line breaks stay in one cell', () => {
   const description = 'Rope, 2" thick\nand shackles';
 

@@ -17,6 +17,11 @@ const BYTE_ORDER_MARK = '\ufeff';
 // Papa Parse's default pattern misses multi-line cells and full-width operators.
 const FORMULA_PREFIX = /^\s*[=+\-@＝＋－＠]/;
 
+// Excel converts text such as 007, 1-2, 1E5 or MAR-01 to a number or a date, even inside quotes.
+const MONTH_NAME =
+  /jan(uary)?|feb(ruary)?|mar(ch)?|apr(il)?|may|june?|july?|aug(ust)?|sept?(ember)?|oct(ober)?|(nov|dec)(ember)?/i;
+const NUMERIC_TEXT = /^[\d\s.,:/%()$€£e+-]+$/i;
+
 const t = i18n.getFixedT(null, 'expenses');
 
 function formatNotes(expense: Expense, context: CsvContext): string {
@@ -27,22 +32,28 @@ function formatNotes(expense: Expense, context: CsvContext): string {
   return notes.join(', ');
 }
 
+/** Prefixes text that Excel would convert with an apostrophe, as `escapeFormulae` does. */
+function escapeNumericText(text: string): string {
+  const isConvertible = /\d/.test(text) && NUMERIC_TEXT.test(text.replace(MONTH_NAME, ''));
+  return isConvertible ? `'${text}` : text;
+}
+
 type Column = [heading: string, getValue: (expense: Expense) => string | number | null];
 
 function getColumns(context: CsvContext): Column[] {
   return [
     [t('field.date'), ({date}) => date],
     [t('field.userId'), ({userId}) => context.getUserName(userId)],
-    [t('field.projectId'), ({projectCode}) => projectCode],
-    [t('csv.projectName'), ({projectId}) => context.getProjectName(projectId)],
+    [t('field.projectId'), ({projectCode}) => escapeNumericText(projectCode)],
+    [t('csv.projectName'), ({projectId}) => escapeNumericText(context.getProjectName(projectId))],
     [t('field.category'), ({category}) => t(`category.${category}`)],
-    [t('field.description'), ({description}) => description],
+    [t('field.description'), ({description}) => escapeNumericText(description)],
     [t('field.amount'), ({amount, currency}) => amount.toFixed(decimalsOf(currency))],
     [t('field.currency'), ({currency}) => currency],
     [t('field.paidWith'), ({paidWith}) => t(`payer.${paidWith}`)],
     [t('field.status'), ({status}) => t(`status.${status}`)],
     [t('field.reviewerId'), ({reviewerId}) => reviewerId && context.getUserName(reviewerId)],
-    [t('field.rejectReason'), ({rejectReason}) => rejectReason],
+    [t('field.rejectReason'), ({rejectReason}) => escapeNumericText(rejectReason ?? '')],
     [t('field.receiptKeys'), ({receiptKeys}) => receiptKeys.length],
     [t('csv.notes'), expense => formatNotes(expense, context)],
     [t('csv.reference'), ({id}) => id],

@@ -1,4 +1,4 @@
-import {canReviewExpense} from '@leadline/domain';
+import {canReviewExpense, type Expense, type Project} from '@leadline/domain';
 import {createSelector} from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy';
 import {
@@ -12,12 +12,18 @@ import {
 } from '../../store';
 import {buildDuplicateIndex} from './duplicates';
 
-/** Every visible expense, newest first. */
+/** The stored `projectCode` is a copy, which a later change of the project's code does not update. */
+function applyProjectCode(expense: Expense, project: Project | undefined): Expense {
+  const isOutdated = project && project.code !== expense.projectCode;
+  return isOutdated ? {...expense, projectCode: project.code} : expense;
+}
+
+/** Every visible expense with its project's current code, newest first. */
 export const selectExpenses = createStableSelector(
-  [state => selectRecords(state, 'expenses')],
-  expenses =>
+  [state => selectRecords(state, 'expenses'), state => selectTable(state, 'projects')],
+  (expenses, projectsById) =>
     orderBy(
-      expenses,
+      expenses.map(expense => applyProjectCode(expense, projectsById[expense.projectId])),
       ['date', expense => expense.submittedAt ?? expense.updatedAt],
       ['desc', 'desc'],
     ),

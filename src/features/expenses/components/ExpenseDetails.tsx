@@ -15,6 +15,7 @@ import {
 import {useIsWide} from '../../../shared/hooks/useIsWide';
 import {useNames} from '../../../shared/hooks/useNames';
 import {formatDate} from '../../../shared/utils';
+import {useRecord} from '../../../store';
 import {FLAG_ICONS} from '../labels';
 import {DuplicateCallouts} from './DuplicateCallouts';
 import {ExpenseHistory} from './ExpenseHistory';
@@ -28,6 +29,7 @@ const RECEIPT_HEIGHT_RATIO = {narrow: 0.4, wide: 0.62};
 function ExpenseFacts({expense}: {expense: Expense}) {
   const {t} = useTranslation('expenses');
   const getUserName = useNames();
+  const project = useRecord('projects', expense.projectId);
   return (
     <Card>
       <FactList>
@@ -40,7 +42,7 @@ function ExpenseFacts({expense}: {expense: Expense}) {
           <DeliveryNote entity="expenses" id={expense.id} />
         </Stack>
         <FactRow label={t('field.userId')} value={getUserName(expense.userId)} />
-        <FactRow label={t('field.projectId')} value={expense.projectCode} />
+        <FactRow label={t('field.projectId')} value={project?.code ?? expense.projectCode} />
         <FactRow label={t('field.date')} value={formatDate(expense.date)} />
         <FactRow label={t('field.category')} value={t(`category.${expense.category}`)} />
         <FactRow label={t('field.paidWith')} value={t(`payer.${expense.paidWith}`)} />
