@@ -206,6 +206,7 @@ describe('a customer signature that the server does not accept', () => {
     await setConnected(phone, true);
     await tap(/needs attention/);
 
+    expect(screen.getByText(/^Ask a manager to assign you/)).toBeOnTheScreen();
     expect(await shareSignedCopy(phone)).toContain('Chen Wei');
   });
 });

@@ -1,5 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {Button, ButtonRow, Callout, Card, useDialogs, useToast} from '../../../shared/components';
+import {
+  Button,
+  ButtonRow,
+  Callout,
+  Card,
+  Note,
+  useDialogs,
+  useToast,
+} from '../../../shared/components';
 import {useAttempt} from '../../../shared/hooks/useAttempt';
 import {useAppNavigation} from '../../../shared/navigation';
 import {reasonText} from '../../../shared/utils';
@@ -34,6 +42,10 @@ export function RefusedCard({change, refusedItem}: RefusedCardProps) {
   const signedCopy = useAppSelector(state => findSignedCopy(selectOutboxItems(state), refusedItem));
   const {refusal} = refusedItem;
   const needsNewCode = latestItem.entity === 'projects' && refusal?.code === 'code_taken';
+  // The server answers 404 for a timesheet whose project the user has been removed from.
+  const isTimesheetWrite = latestItem.entity === 'timesheets' || latestItem.entity === 'signatures';
+  const needsAssignment =
+    refusal?.code === 'not_assigned' || (isTimesheetWrite && refusal?.code === 'not_found');
 
   async function discardChange() {
     const isConfirmed = await dialogs.confirm({
@@ -60,6 +72,7 @@ export function RefusedCard({change, refusedItem}: RefusedCardProps) {
           text={reasonText(refusal)}
         />
       )}
+      {needsAssignment && <Note icon="information-outline" text={t('refused.needsAssignment')} />}
       {signedCopy && (
         <Button
           variant="outline"

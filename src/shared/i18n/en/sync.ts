@@ -86,7 +86,12 @@ export const sync = {
     photos_one: '{{uploadedCount}} of {{count}} photo sent',
     photos_other: '{{uploadedCount}} of {{count}} photos sent',
   },
-  refused: {title: 'The server refused this', fix: 'Open and fix', retryAll: 'Retry all {{count}}'},
+  refused: {
+    title: 'The server refused this',
+    fix: 'Open and fix',
+    needsAssignment: 'Ask a manager to assign you to the project, then tap Retry.',
+    retryAll: 'Retry all {{count}}',
+  },
   discard: {
     action: 'Discard',
     title: 'Discard this change?',
