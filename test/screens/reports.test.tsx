@@ -1,6 +1,6 @@
 import {shiftDate} from '@leadline/domain';
 import {screen} from '@testing-library/react-native';
-import {today} from '../../src/shared/utils';
+import {formatDate, today} from '../../src/shared/utils';
 import {tap} from '../setup/tap';
 import {aReport, createFirm} from '../support/firm';
 import {
@@ -100,6 +100,34 @@ describe('a new report', () => {
     await pressText('Continue report');
 
     expect(screen.getByLabelText('Description')).toHaveDisplayValue(TYPED_VALUES.Description);
+  });
+
+  test('stores text that was typed while storage was full once there is space', async () => {
+    const phone = await typeNewReport();
+    const setItem = jest
+      .spyOn(phone.device.storage, 'setItem')
+      .mockRejectedValue(new Error('ENOSPC'));
+    await advanceTime(1000);
+    setItem.mockRestore();
+    await advanceTime(2000);
+
+    await killAndRelaunch(phone);
+
+    expect(screen.getByText('Continue report')).toBeOnTheScreen();
+  });
+
+  test('does not restore a date without any text', async () => {
+    const phone = await launchAppAs(firm.api, firm.amira);
+    await pressText('Write report');
+    phone.pickedDate = '2025-03-01';
+    await tap(/^Date: /);
+
+    await killAndRelaunch(phone);
+    await pressText('Write report');
+
+    expect(screen.getByLabelText(/^Date: /)).toHaveAccessibleName(formatDate(today()), {
+      exact: false,
+    });
   });
 
   test('returns to the editor with the reason when the server refuses it', async () => {

@@ -16,3 +16,7 @@ export function buildFormValues(expense: Expense): ExpenseFormValues {
 }
 
 export const getReceiptKeys = (values: ExpenseFormValues) => values.receiptKeys;
+
+export function hasContent({amount, description, receiptKeys}: ExpenseFormValues): boolean {
+  return amount !== '' || description !== '' || receiptKeys.length > 0;
+}

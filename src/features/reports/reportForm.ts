@@ -3,7 +3,7 @@ import type {Resolver} from 'react-hook-form';
 import {ruleResolver} from '../../shared/utils';
 
 /** The fields that the user types, in the order of the form. */
-export const TYPED_FIELDS = [
+const TYPED_FIELDS = [
   'hours',
   'description',
   'workSummary',

@@ -6,22 +6,30 @@ import {AppState} from 'react-native';
 import {useWorkspace} from '../../store';
 
 const WRITE_INTERVAL_MS = 400;
+const RETRY_INTERVAL_MS = 2000;
 
 const getNoMediaKeys = () => [];
 
+/** Each function must be referentially stable. */
+interface FormDraftOptions<Values> {
+  getMediaKeys?(values: Values): string[];
+  /** Values without content are not stored, because they would restore only an outdated date. */
+  hasContent?(values: Values): boolean;
+}
+
 /**
  * Persists a form's unsaved values under `key`, and restores them if the app is killed before a
- * save. Call `drop` once they are saved or discarded. `getMediaKeys` lists the media keys among the
- * values, and must be referentially stable.
+ * save. Call `drop` once they are saved or discarded.
  */
 export function useFormDraft<Values extends FieldValues>(
   key: string,
   {reset, subscribe, getValues}: Pick<UseFormReturn<Values>, 'reset' | 'subscribe' | 'getValues'>,
-  getMediaKeys: (values: Values) => string[] = getNoMediaKeys,
+  {getMediaKeys = getNoMediaKeys, hasContent}: FormDraftOptions<Values> = {},
 ) {
   const {store, keepFormDraft, dropFormDraft} = useWorkspace();
   const [wasRestored, setWasRestored] = useState(false);
   const writeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const shouldRetry = useRef(false);
 
   function cancelPendingWrite() {
     clearTimeout(writeTimer.current);
@@ -36,6 +44,13 @@ export function useFormDraft<Values extends FieldValues>(
     }
     let currentDefaults: unknown;
 
+    // A storage failure is reported only when the user saves.
+    function scheduleRetry() {
+      if (shouldRetry.current) {
+        writeTimer.current ??= setTimeout(flushPendingWrite, RETRY_INTERVAL_MS);
+      }
+    }
+
     function flushPendingWrite() {
       if (writeTimer.current === undefined) {
         return;
@@ -43,12 +58,13 @@ export function useFormDraft<Values extends FieldValues>(
       cancelPendingWrite();
       // The form mutates its values, and the store freezes what it is given.
       const values = cloneDeep(getValues());
+      const isBlank = hasContent !== undefined && !hasContent(values);
       // An unchanged form closes without a prompt, so a draft of it would restore stale defaults.
-      const write = isEqual(values, currentDefaults)
-        ? dropFormDraft(key)
-        : keepFormDraft(key, {values, mediaKeys: getMediaKeys(values)});
-      // A storage failure is reported when the user saves.
-      write.catch(() => {});
+      const write =
+        isBlank || isEqual(values, currentDefaults)
+          ? dropFormDraft(key)
+          : keepFormDraft(key, {values, mediaKeys: getMediaKeys(values)});
+      write.catch(scheduleRetry);
     }
 
     const unsubscribe = subscribe({
@@ -56,19 +72,32 @@ export function useFormDraft<Values extends FieldValues>(
       callback({name, defaultValues}) {
         currentDefaults = defaultValues;
         if (name) {
+          shouldRetry.current = true;
           writeTimer.current ??= setTimeout(flushPendingWrite, WRITE_INTERVAL_MS);
         }
       },
     });
     const appStateSubscription = AppState.addEventListener('change', flushPendingWrite);
     return () => {
+      shouldRetry.current = false;
       flushPendingWrite();
       unsubscribe();
       appStateSubscription.remove();
     };
-  }, [key, store, keepFormDraft, dropFormDraft, reset, subscribe, getValues, getMediaKeys]);
+  }, [
+    key,
+    store,
+    keepFormDraft,
+    dropFormDraft,
+    reset,
+    subscribe,
+    getValues,
+    getMediaKeys,
+    hasContent,
+  ]);
 
   async function dropDraft() {
+    shouldRetry.current = false;
     cancelPendingWrite();
     setWasRestored(false);
     // If this fails, the values are restored once more.

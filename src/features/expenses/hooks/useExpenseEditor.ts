@@ -4,6 +4,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useLeaveGuard, useToast} from '../../../shared/components';
 import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useConfirmDiscard} from '../../../shared/hooks/useConfirmDiscard';
 import {useFormDraft} from '../../../shared/hooks/useFormDraft';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useRefusalErrors} from '../../../shared/hooks/useRefusalErrors';
@@ -11,7 +12,7 @@ import {useAppNavigation} from '../../../shared/navigation';
 import {ruleResolver, showFailure} from '../../../shared/utils';
 import {useWorkspace} from '../../../store';
 import {findDuplicates, type DuplicateCandidate} from '../duplicates';
-import {getReceiptKeys, type ExpenseForm, type ExpenseFormValues} from '../formValues';
+import {getReceiptKeys, hasContent, type ExpenseForm, type ExpenseFormValues} from '../formValues';
 import {describeDuplicate} from '../labels';
 import {getFormDraftKey, selectDuplicateIndex} from '../selectors';
 import {useInitialValues} from './useInitialValues';
@@ -44,7 +45,10 @@ export function useExpenseEditor(expense?: Expense, requestedProjectId?: string)
       return validateValues(valuesWithStatus, context, options);
     },
   });
-  const formDraft = useFormDraft(getFormDraftKey(expense?.id), form, getReceiptKeys);
+  const formDraft = useFormDraft(getFormDraftKey(expense?.id), form, {
+    getMediaKeys: getReceiptKeys,
+    hasContent,
+  });
   useRefusalErrors(form, 'expenses', initialValues.id);
   const receipts = useReceipts(form);
   const camera = useReceiptCamera();
@@ -106,18 +110,10 @@ export function useExpenseEditor(expense?: Expense, requestedProjectId?: string)
     }
   }
 
-  async function discardChanges() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('common:leave.title'),
-      message: t('common:leave.message'),
-      confirmLabel: t('common:leave.discard'),
-      destructive: true,
-    });
-    if (isConfirmed) {
-      form.reset(initialValues);
-      await clearFormDraft();
-    }
-  }
+  const discardChanges = useConfirmDiscard(() => {
+    form.reset(initialValues);
+    return clearFormDraft();
+  });
 
   return {
     form,

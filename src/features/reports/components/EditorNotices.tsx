@@ -1,8 +1,8 @@
 import type {Report} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {Callout, RefusalCallout} from '../../../shared/components';
+import {useConfirmDiscard} from '../../../shared/hooks/useConfirmDiscard';
 import {useParams} from '../../../shared/navigation';
-import {useConfirmDiscard} from '../hooks/useConfirmDiscard';
 import type {ReportForm} from '../hooks/useReportForm';
 
 interface EditorNoticesProps {

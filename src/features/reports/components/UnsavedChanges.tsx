@@ -2,8 +2,8 @@ import type {Report} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {Callout, Card, FactList, FactRow} from '../../../shared/components';
 import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useConfirmDiscard} from '../../../shared/hooks/useConfirmDiscard';
 import {useAppSelector, useWorkspace} from '../../../store';
-import {useConfirmDiscard} from '../hooks/useConfirmDiscard';
 import {listChangedFields} from '../reportForm';
 import {getFormDraftKey, selectUnsavedValues} from '../selectors';
 

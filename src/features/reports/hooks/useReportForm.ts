@@ -4,6 +4,7 @@ import {useLeaveGuard} from '../../../shared/components';
 import {useFormDraft} from '../../../shared/hooks/useFormDraft';
 import {
   createReportResolver,
+  hasTypedText,
   type ReportFormValues,
   type ReportInput,
   type SaveStatus,
@@ -18,7 +19,7 @@ export function useReportForm(reportId: string | undefined, defaultValues: Repor
     defaultValues,
     resolver: (...args) => createReportResolver(saveStatus.current)(...args),
   });
-  const formDraft = useFormDraft(getFormDraftKey(reportId), form);
+  const formDraft = useFormDraft(getFormDraftKey(reportId), form, {hasContent: hasTypedText});
   const leave = useLeaveGuard(form.formState.isDirty, formDraft.drop);
 
   function submitForm(status: SaveStatus, onValid: SubmitHandler<ReportInput>) {

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {useDialogs} from '../../../shared/components';
+import {useDialogs} from '../components';
 
 /** Returns a handler that calls `onDiscard` once the user agrees to lose unsaved changes. */
 export function useConfirmDiscard(onDiscard: () => Promise<unknown>) {
