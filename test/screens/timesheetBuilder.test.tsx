@@ -36,6 +36,30 @@ test('the list finds a timesheet by its printed reference, in any letter case', 
   expect(screen.getByText(/^MS-014-20250301-7F3A/)).toBeOnTheScreen();
 });
 
+test('a new timesheet defaults to a completed project when none is open', async () => {
+  const firm = await seedTimesheet(0);
+  await firm.api.as('tom').put('projects', {id: 'harbour', status: 'completed'});
+  await openList(firm);
+
+  await tap('Add timesheet');
+  await tap('Continue to entries');
+
+  expect(screen.getByText('MS-014 · 8 Mar – 7 Apr 2025 · 0 h')).toBeOnTheScreen();
+});
+
+test('leaving a new timesheet with edits on both steps asks once', async () => {
+  await openList(await seedTimesheet(0));
+  await tap('Add timesheet');
+  await tap('Continue to entries');
+  await tap('Change period');
+  fillForm({'Client reference (optional)': 'PO 1'});
+
+  await tap('Back');
+  await confirmDialog('Discard');
+
+  expect(screen.queryByText('New timesheet', {includeHiddenElements: true})).toBeNull();
+});
+
 test('a period of 32 days is refused at its field', async () => {
   const phone = await openEditor(await seedTimesheet(0));
   await tap('Change period');

@@ -1,4 +1,5 @@
 import {timesheetInput, type TimesheetEntry} from '@leadline/domain';
+import maxBy from 'lodash/maxBy';
 import {useEffect, useMemo, useState} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -6,8 +7,9 @@ import {z} from 'zod';
 import {useDialogs, useLeaveGuard} from '../../../shared/components';
 import {useWorkProjects} from '../../../shared/hooks/useWorkProjects';
 import {ruleResolver, today} from '../../../shared/utils';
-import {useRecords} from '../../../store';
+import {selectLastProjectId, useAppSelector, useRecords} from '../../../store';
 import {formatDateRanges} from '../format';
+import {useBillableProjects} from '../hooks/useBillableProjects';
 import {applyScope} from './entries';
 import {findLastTimesheet, getPeriodShortcuts} from './periodShortcuts';
 import {useBuilderNavigation} from './routes';
@@ -18,12 +20,21 @@ const resolver = ruleResolver<PeriodValues, object>(
   z.preprocess((values: PeriodValues) => ({...values, entries: []}), timesheetInput),
 );
 
+/** Can be a closed project, because billing follows completion. */
+function useDefaultProject() {
+  const projects = useBillableProjects();
+  const lastProjectId = useAppSelector(selectLastProjectId);
+  const {likeliest: openProject} = useWorkProjects();
+  const lastUsedProject = projects.find(project => project.id === lastProjectId);
+  return lastUsedProject ?? openProject ?? maxBy(projects, 'startDate');
+}
+
 function useDefaultPeriod(): PeriodValues {
   const {initialProjectId} = useBuilder();
-  const {likeliest} = useWorkProjects();
+  const defaultProject = useDefaultProject();
   const sheets = useRecords('timesheets');
   const [defaultPeriod] = useState(() => {
-    const selection = {projectId: initialProjectId ?? likeliest?.id ?? '', personId: ''};
+    const selection = {projectId: initialProjectId ?? defaultProject?.id ?? '', personId: ''};
     const lastSheet = findLastTimesheet(sheets, selection);
     const [{periodStart, periodEnd}] = getPeriodShortcuts(today(), lastSheet?.periodEnd);
     return {...selection, periodStart, periodEnd, clientReference: ''};
@@ -40,7 +51,9 @@ export function usePeriodForm() {
   const defaultPeriod = useDefaultPeriod();
   const form = useForm({values: builder.period ?? defaultPeriod, resolver});
   const {control, trigger} = form;
-  const leave = useLeaveGuard(form.formState.isDirty);
+  // Leaving the first step of a new timesheet closes the builder, which prompts once it has a period.
+  const isGuardedByBuilder = !builder.initialSheet && builder.period !== null;
+  const leave = useLeaveGuard(form.formState.isDirty && !isGuardedByBuilder);
   const [projectId, personId, periodStart, periodEnd] = useWatch({
     control,
     name: ['projectId', 'personId', 'periodStart', 'periodEnd'],
