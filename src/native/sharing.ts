@@ -1,4 +1,5 @@
 import {CachesDirectoryPath, copyFile, mkdir} from '@dr.pogodin/react-native-fs';
+import {Share as TextShare} from 'react-native';
 import Share from 'react-native-share';
 import type {Sharing} from '../services/device';
 import {toPath, toUri} from './support/fileUri';
@@ -17,6 +18,7 @@ export const sharing: Sharing = {
   },
 
   async shareText(text) {
-    await Share.open({message: text, failOnCancel: false});
+    // On iOS, react-native-share can also dismiss the dialog that the text is shared from.
+    await TextShare.share({message: text});
   },
 };

@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import {fileURLToPath, pathToFileURL} from 'node:url';
-import {NativeModules} from 'react-native';
+import {NativeModules, Share} from 'react-native';
 import {files} from '../../src/native/files';
 import {sharing} from '../../src/native/sharing';
 import {CACHE, disk} from './support/disk';
@@ -81,4 +81,10 @@ test('sharing offers a named copy in the cache, and cancelling is no error', asy
   const {url, urls = [url], type} = open.mock.lastCall[0];
   expect(fileURLToPath(urls[0])).toBe(`${CACHE}/shared/MS-001 #2.pdf`);
   expect([read(urls[0]), type]).toEqual(['signed', 'application/pdf']);
+});
+
+test("text is shared through React Native's own share sheet", async () => {
+  jest.spyOn(Share, 'share').mockResolvedValue({action: Share.dismissedAction});
+  await sharing.shareText('Temporary password');
+  expect(Share.share).toHaveBeenCalledWith({message: 'Temporary password'});
 });

@@ -1,5 +1,5 @@
 import {act, fireEvent, render, renderHook, screen, waitFor} from '@testing-library/react-native';
-import {Modal} from 'react-native';
+import {AccessibilityInfo, Modal} from 'react-native';
 import {tap} from '../../../../test/setup/tap';
 import {Dialog} from './Dialog';
 import {DialogProvider, useDialogs} from './DialogProvider';
@@ -49,6 +49,17 @@ test('a reason is checked and trimmed', async () => {
   await tap('Reject');
   await finishFading();
   expect(answered).toHaveBeenCalledWith('No receipt');
+});
+
+test('on iOS, an error is announced without interrupting VoiceOver', async () => {
+  const validate = () => 'Give a code.';
+  await open(({askText}) => askText({label: 'Code', confirmLabel: 'Save', validate}));
+  await tap('Save');
+
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Give a code.',
+    {queue: true},
+  );
 });
 
 test("VoiceOver's escape gesture cancels a dialog", async () => {
