@@ -1,0 +1,57 @@
+import type {Person} from '../../../dev/logins';
+import {expect, LOGINS, type Phone, type TestServer} from '../support';
+import {getButton, getVisibleText} from '../support/timesheetSteps';
+
+export interface TourContext {
+  phone: Phone;
+  server: TestServer;
+}
+
+export type TourAction = (context: TourContext) => Promise<unknown>;
+
+export interface TourStep {
+  /** A route name or the name of a screen without a route, optionally followed by `: state`. */
+  screen: string;
+  /** Lead from the previous step's screen to this one. */
+  actions: TourAction[];
+  /** Visible once the screen has loaded. */
+  expectedText: string | RegExp;
+}
+
+export async function openScreen({actions, expectedText}: TourStep, context: TourContext) {
+  for (const runAction of actions) {
+    await runAction(context);
+  }
+  await expect(getVisibleText(context.phone, expectedText).first()).toBeVisible();
+}
+
+export function signIn(person: Person): TourAction {
+  return ({phone}) => phone.signIn(LOGINS[person]);
+}
+
+/** Taps the first match, so that a pattern can select a list's first matching row. */
+export function tap(name: string | RegExp): TourAction {
+  return ({phone}) => getButton(phone, name).first().click();
+}
+
+export function confirmDialog(name: string): TourAction {
+  return ({phone}) => phone.page.getByRole('dialog').getByRole('button', {name}).click();
+}
+
+/** A tab of the tab bar or of the project screen. */
+export function tapTab(name: string): TourAction {
+  return ({phone}) => phone.page.getByRole('tab', {name}).click();
+}
+
+export function tapChip(name: string): TourAction {
+  return ({phone}) => phone.page.getByRole('radio', {name, exact: true}).click();
+}
+
+export function fillField(name: string, text: string): TourAction {
+  return ({phone}) => phone.page.getByRole('textbox', {name}).fill(text);
+}
+
+export const goBack = tap('Back');
+export const goOffline: TourAction = ({phone}) => phone.goOffline();
+export const goOnline: TourAction = ({phone}) => phone.goOnline();
+export const drawSignature: TourAction = ({phone}) => phone.drawSignature();
