@@ -60,8 +60,8 @@ function curveThrough(points: Point[]): string {
   return segments.join('');
 }
 
-/** The name in a hurried hand, as a transparent PNG trimmed to the ink. */
-export function drawSignature(name: string): Promise<Buffer> {
+/** Returns the pen strokes of `name` in screen coordinates, with the origin on the baseline. */
+export function traceSignature(name: string): Point[][] {
   let left = 0;
   const strokes = name.split(' ').map(word => {
     const stroke = trace(word, left);
@@ -73,9 +73,18 @@ export function drawSignature(name: string): Promise<Buffer> {
     {x: left * 0.6, y: -13},
     {x: left + 20, y: -16},
   ];
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${2 * left + 200}" height="340">
-    <path d="${[...strokes, flourish].map(curveThrough).join('')}"
-      transform="scale(2) matrix(1 ${-RISE} ${SLANT} -1 30 120)" fill="none" stroke="#0b2f4a"
+  return [...strokes, flourish].map(stroke =>
+    stroke.map(({x, y}) => ({x: x + SLANT * y, y: -y - RISE * x})),
+  );
+}
+
+/** Returns the signature of `name` as a transparent PNG, trimmed to the strokes. */
+export function drawSignature(name: string): Promise<Buffer> {
+  const strokes = traceSignature(name);
+  const maxX = Math.max(...strokes.flat().map(({x}) => x));
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${2 * maxX + 200}" height="340">
+    <path d="${strokes.map(curveThrough).join('')}"
+      transform="scale(2) translate(30 120)" fill="none" stroke="#0b2f4a"
       stroke-width="2.4" stroke-linecap="round" stroke-linejoin="round"/>
   </svg>`;
   return sharp(Buffer.from(svg)).trim().png().toBuffer();
