@@ -11,9 +11,6 @@ export const credentialsSchema = z.object({
   password: z.string().min(1).max(1024),
 });
 
-/** A temporary password has no capital letter or space, but retyping or pasting it can add them. */
-export const normalizeTemporaryPassword = (text: string) => text.trim().toLowerCase();
-
 export const passwordChangeSchema = z.object({
   currentPassword: credentialsSchema.shape.password,
   newPassword: field.password,

@@ -6,6 +6,7 @@ import {
   forbidden,
   invalidField,
   isErased,
+  isSamePassword,
   normalizeTemporaryPassword,
   notFound,
   parseOrRefuse,
@@ -99,7 +100,7 @@ export function changePassword(db: Database, {userId, signInId}: Token, body: un
   if (!isCorrectPassword(db, userId, currentPassword)) {
     throw invalidField('currentPassword', 'wrong_password');
   }
-  if (newPassword === currentPassword) {
+  if (isSamePassword(db.account(userId), currentPassword, newPassword)) {
     throw invalidField('newPassword', 'password_unchanged');
   }
   db.contents.passwords[userId] = {text: newPassword};

@@ -148,6 +148,15 @@ describe('session', () => {
     expect(await screen.findByLabelText('Email')).toBeOnTheScreen();
   });
 
+  test('sign-out warns of work that only a conflict notice holds', async () => {
+    const phone = await createPhoneWithPendingReport();
+    await firm.api.as('amira').put('reports', aReport({id: 'kept'}));
+    await setConnected(await launchApp(phone), true);
+    await pressText('Profile');
+    await pressText('Sign out');
+    expect(screen.getByText('1 change has not been sent')).toBeOnTheScreen();
+  });
+
   test('a deactivated user is signed out with the reason at the next sync', async () => {
     const phone = await launchAppAs(firm.api, firm.amira);
     await firm.api.as('helen').put('users', {id: 'amira', active: false});

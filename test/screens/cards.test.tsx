@@ -112,7 +112,7 @@ describe('an administrator', () => {
     await confirmDialog('Mark as issued');
     expect(screen.getByText('Enter exactly the last four digits.')).toBeOnTheScreen();
 
-    fillForm({'Last four digits': '0932 '});
+    fillForm({'Last four digits': '09 32 '});
     await confirmDialog('Mark as issued');
     expect(listApplications()).toMatchObject([{status: 'issued', last4: '0932'}]);
   });

@@ -163,6 +163,10 @@ describe('a refused change', () => {
     expect(screen.getByText('You are not assigned to this project.')).toBeOnTheScreen();
   });
 
+  test('names a project that the user can no longer see', () => {
+    expect(screen.getByText('New · MS-014 · 1 Mar 2025')).toBeOnTheScreen();
+  });
+
   test('is sent by Retry once its cause is removed', async () => {
     await setAssignees(['amira']);
     await pressText('Retry');

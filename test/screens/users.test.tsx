@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {tap} from '../setup/tap';
-import {aReport, createFirm} from '../support/firm';
+import {anExpense, aReport, createFirm} from '../support/firm';
 import {confirmDialog, fillForm, pressText, setConnected, syncPhone} from '../support/interactions';
 import {launchAppAs} from '../support/renderApp';
 
@@ -94,6 +94,20 @@ describe('managing a user', () => {
     expect(firm.api.tables.users.amira).toMatchObject({name: 'Amira Lind', role: 'manager'});
   });
 
+  test('a refused edit reopens with the typed values', async () => {
+    const phone = await openUser('Amira Haddad');
+    await setConnected(phone, false);
+    await tap('Edit name and email');
+    fillForm({'Full name': 'Amira Lind', Email: 'lind@leadline.test'});
+    await pressText('Save');
+    firm.api.addUser({role: 'engineer', email: 'lind@leadline.test'});
+    await setConnected(phone, true);
+
+    await tap('Edit name and email');
+
+    expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Amira Lind');
+  });
+
   test('a deactivated account can be reactivated', async () => {
     await firm.api.as('helen').put('users', {id: 'joel', active: false});
     await openUser('Joel Santos');
@@ -155,6 +169,18 @@ describe('a role change', () => {
     const storedText = [...phone.stored.values()].join();
     expect(storedText).toContain(firm.amira.name);
     expect(storedText).not.toContain(firm.amira.email);
+  });
+
+  test('closes the review of an expense that the new role cannot see', async () => {
+    await firm.api.as('amira').put('expenses', anExpense({status: 'submitted'}));
+    const phone = await launchAppAs(firm.api, firm.tom);
+    await pressText('Expenses');
+    await pressText('Review 1');
+
+    await firm.api.as('helen').put('users', {id: 'tom', role: 'engineer'});
+    await syncPhone(phone);
+
+    expect(screen.queryByText(anExpense().description)).toBeNull();
   });
 
   test('to none shows Awaiting access', async () => {
@@ -220,6 +246,10 @@ describe('a deletion request', () => {
 
   test('counts only the records that the erasure removes', () => {
     expect(screen.getByLabelText('Draft reports: 1')).toBeOnTheScreen();
+  });
+
+  test('shows when the user last synced, because unsent work is deleted', () => {
+    expect(screen.getByText('Last synced')).toBeOnTheScreen();
   });
 
   test('warns of an issued card', () => {

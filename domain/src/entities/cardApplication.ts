@@ -48,7 +48,7 @@ export const cardApplicationInput = cardApplicationSchema
     last4: field.orNull(
       z
         .string()
-        .overwrite(plainDigits)
+        .overwrite(text => plainDigits(text).replace(/\s/g, ''))
         .regex(/^\d{4}$/, Problem.last4_invalid),
     ),
     adminNote: field.orNull(note),

@@ -41,6 +41,15 @@ export type User = z.infer<typeof userSchema>;
 
 export const isErased = (user: User) => user.email === null;
 
+/** A temporary password has no capital letter or space, but retyping or pasting it can add them. */
+export const normalizeTemporaryPassword = (text: string) => text.trim().toLowerCase();
+
+export function isSamePassword(account: Account, currentPassword: string, newPassword: string) {
+  return account.mustChangePassword
+    ? normalizeTemporaryPassword(currentPassword) === normalizeTemporaryPassword(newPassword)
+    : currentPassword === newPassword;
+}
+
 const isActiveAdmin = (user: Pick<User, 'role' | 'active'>) => user.role === 'admin' && user.active;
 
 /** True when no user other than `userId` is an active administrator. */

@@ -3,6 +3,7 @@ import {
   conflict,
   invalidField,
   isErased,
+  isSamePassword,
   notFound,
   put,
   type PasswordChange,
@@ -86,7 +87,7 @@ export async function changePassword(
   if (!checked || checked.hasExpired) {
     throw invalidField('currentPassword', checked ? 'password_expired' : 'wrong_password');
   }
-  if (newPassword === currentPassword) {
+  if (isSamePassword(account, currentPassword, newPassword)) {
     throw invalidField('newPassword', 'password_unchanged');
   }
   const password = {userId: account.id, hash: await hashPassword(newPassword), isTemporary: false};

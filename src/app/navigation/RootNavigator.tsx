@@ -8,7 +8,7 @@ import {UnavailableScreen} from '../../shared/components';
 import {useAccount} from '../../store';
 import {useColors, useScheme} from '../../theme';
 import {RoleTabs} from './RoleTabs';
-import {canOpenRoute, type RouteName} from './routeAccess';
+import {canOpenRoute, getNavigationKey, type RouteName} from './routeAccess';
 import {SCREENS} from './screens';
 import {renderScreenLayout} from './ScreenStoreProvider';
 
@@ -48,8 +48,7 @@ export function RootNavigator() {
                 name={name}
                 component={isAllowed ? component : UnavailableScreen}
                 layout={renderScreenLayout}
-                // A changed `navigationKey` closes this route and leaves the others open.
-                navigationKey={isAllowed ? 'allowed' : 'denied'}
+                navigationKey={getNavigationKey(account, name as RouteName)}
               />
             );
           })}

@@ -1,4 +1,4 @@
-import {formatMoney, type Tables} from '@leadline/domain';
+import {formatMoney, type Expense, type Report, type Tables} from '@leadline/domain';
 import {i18n} from '../../shared/i18n';
 import {formatDay, formatPeriod, joinFacts} from '../../shared/utils';
 import type {Subject} from '../../store';
@@ -25,19 +25,22 @@ export function describeRecord(
   const getOwnerName = (ownerId: string) =>
     ownerId === currentUserId ? undefined : getName(ownerId);
 
+  const getProjectCode = ({projectId, projectCode}: Report | Expense) =>
+    projects[projectId]?.code ?? projectCode;
+
   switch (entity) {
     case 'projects':
       return {title: t('records.projects', {code: record.code}), subtitle: record.name};
     case 'reports':
       return {
         title: t('records.reports', {date: formatDay(record.date)}),
-        subtitle: joinFacts(projects[record.projectId]?.code, getOwnerName(record.authorId)),
+        subtitle: joinFacts(getProjectCode(record), getOwnerName(record.authorId)),
       };
     case 'expenses':
       return {
         title: t('records.expenses', {money: formatMoney(record)}),
         subtitle: joinFacts(
-          projects[record.projectId]?.code,
+          getProjectCode(record),
           formatDay(record.date),
           getOwnerName(record.userId),
         ),

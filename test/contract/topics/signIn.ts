@@ -125,6 +125,15 @@ describe('passwords', () => {
     expect((await login(user.email, ` ${password.toUpperCase()}\n`)).status).toBe(200);
   });
 
+  test('a temporary password typed with a space cannot become the new password', async () => {
+    const user = await admin.save(newUser());
+    const password = await resetPassword(user);
+    const client = await new Person().signIn(user.email, password);
+    const change = {currentPassword: `${password} `, newPassword: password};
+
+    expect(await client.post('/auth/password', change)).toMatchObject(errorAt('newPassword'));
+  });
+
   test('a chosen password is case-sensitive', async () => {
     expect((await login(owner.email, owner.password.toUpperCase())).status).toBe(401);
   });

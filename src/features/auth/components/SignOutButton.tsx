@@ -1,7 +1,20 @@
 import {useTranslation} from 'react-i18next';
 import {Button, Callout, useDialogs} from '../../../shared/components';
 import {useAttempt} from '../../../shared/hooks/useAttempt';
-import {selectChangeCounts, selectIsOnline, useAppSelector, useLauncher} from '../../../store';
+import {
+  selectChangeCounts,
+  selectIsOnline,
+  selectNotices,
+  useAppSelector,
+  useLauncher,
+  type RootState,
+} from '../../../store';
+
+/** Includes notices whose version the server lacks, such as a signed copy that lost a conflict. */
+function selectUnsentCount(state: RootState): number {
+  const unsentNotices = selectNotices(state).filter(notice => notice.kind !== 'replaced');
+  return selectChangeCounts(state).pending + unsentNotices.length;
+}
 
 /** Always confirms, because signing in again requires a connection. */
 export function SignOutButton() {
@@ -10,7 +23,7 @@ export function SignOutButton() {
   const runAction = useAttempt();
   const {signOut} = useLauncher();
   const isOnline = useAppSelector(selectIsOnline);
-  const pendingCount = useAppSelector(selectChangeCounts).pending;
+  const pendingCount = useAppSelector(selectUnsentCount);
   const hasPendingChanges = pendingCount > 0;
 
   async function confirmSignOut() {

@@ -55,7 +55,7 @@ function formatProject(project: Project, {getName}: RecordLookups): FieldTexts {
 
 function formatReport(report: Report, {projects}: RecordLookups): FieldTexts {
   return {
-    [t('fields.project')]: projects[report.projectId]?.code,
+    [t('fields.project')]: projects[report.projectId]?.code ?? report.projectCode,
     [t('reports:fields.date')]: formatDate(report.date),
     [t('reports:fields.description')]: report.description,
     [t('reports:fields.workSummary')]: report.workSummary,
@@ -68,7 +68,7 @@ function formatReport(report: Report, {projects}: RecordLookups): FieldTexts {
 
 function formatExpense(expense: Expense, {projects, getName}: RecordLookups): FieldTexts {
   return {
-    [t('fields.project')]: projects[expense.projectId]?.code,
+    [t('fields.project')]: projects[expense.projectId]?.code ?? expense.projectCode,
     [t('expenses:field.date')]: formatDate(expense.date),
     [t('expenses:field.category')]: t(`expenses:category.${expense.category}`),
     [t('expenses:field.amount')]: formatMoney(expense),

@@ -7,6 +7,7 @@ import {useRecord} from '../../../store';
 import {DeletionRequestSummary} from '../components/DeletionRequestSummary';
 import {EraseActionBar} from '../components/EraseActionBar';
 import {ErasurePreview} from '../components/ErasurePreview';
+import {LastSyncedRow} from '../components/LastSyncedRow';
 
 export function DeletionRequestScreen() {
   const {t} = useTranslation('users');
@@ -25,6 +26,7 @@ export function DeletionRequestScreen() {
       <RefusalCallout entity="deletion-requests" id={id} />
       <Card>
         <DeletionRequestSummary request={request} />
+        {!isErased(user) && <LastSyncedRow userId={user.id} />}
       </Card>
       {isErased(user) ? (
         <Callout

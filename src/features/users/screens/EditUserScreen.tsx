@@ -11,9 +11,10 @@ import {
   useLeaveGuard,
   useToast,
 } from '../../../shared/components';
+import {useRefusalErrors} from '../../../shared/hooks/useRefusalErrors';
 import {useAppNavigation, useParams} from '../../../shared/navigation';
 import {showFailure} from '../../../shared/utils';
-import {useRecord, useWorkspace} from '../../../store';
+import {selectRefusedItem, useAppSelector, useRecord, useWorkspace} from '../../../store';
 import {IdentityFields} from '../components/IdentityFields';
 import {userResolver} from '../userForm';
 
@@ -27,11 +28,15 @@ function EditUserForm({user}: EditUserFormProps) {
   const showToast = useToast();
   const workspace = useWorkspace();
   const [baseVersion] = useState(user.version);
+  // The overlay hides a refused account edit, so the form takes its values from the outbox.
+  const refusedItem = useAppSelector(state => selectRefusedItem(state, 'users', user.id));
+  const latestUser = refusedItem?.entity === 'users' ? refusedItem.record : user;
   const form = useForm({
-    defaultValues: {name: user.name, email: user.email ?? '', role: user.role},
+    defaultValues: {name: latestUser.name, email: latestUser.email ?? '', role: user.role},
     resolver: userResolver,
   });
   const leaveScreen = useLeaveGuard(form.formState.isDirty);
+  useRefusalErrors(form, 'users', user.id);
 
   const handleSubmit = form.handleSubmit(async ({name, email}) => {
     try {

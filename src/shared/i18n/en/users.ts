@@ -148,7 +148,7 @@ export const users = {
       'card-applications': 'Card applications',
     },
     issuedCard:
-      'They hold a card ending {{last4}}. Cancel it first: Leadline will keep no record of it.',
+      'They hold a card ending {{last4}}. Cancel it with the card issuer first: Leadline will keep no record of it.',
     lastAdmin: 'This is the only administrator. Make someone else one first.',
     erase: 'Erase personal data',
     confirmTitle: 'Erase the data of {{name}}?',
