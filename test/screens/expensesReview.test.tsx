@@ -36,6 +36,17 @@ describe('the review queue', () => {
     expect(screen.getByText('2 of 2 waiting')).toBeOnTheScreen();
   });
 
+  test('stops confirming a decision that the server did not apply', async () => {
+    const {api} = await launchWithQueue();
+    await pressText('Review 2');
+    await api.as('priya').put('expenses', {id: 'ferry', status: 'rejected', rejectReason: 'No'});
+
+    await pressText('Approve');
+
+    expect(await screen.findByText('Your decision was not applied')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Approved EUR/)).toBeNull();
+  });
+
   test('ignores the second half of a double tap on Approve', async () => {
     const {api} = await launchWithQueue();
     await pressText('Review 2');

@@ -53,6 +53,7 @@ test('leaving a new timesheet with edits on both steps asks once', async () => {
   await tap('Continue to entries');
   await tap('Change period');
   fillForm({'Client reference (optional)': 'PO 1'});
+  await flushPromises();
 
   await tap('Back');
   await confirmDialog('Discard');

@@ -7,7 +7,7 @@ import {useAppNavigation} from '../../../shared/navigation';
 import {validateReason} from '../../../shared/utils';
 import {useAppSelector, useWorkspace, type RootState} from '../../../store';
 import {describeDecisionError} from '../labels';
-import {selectReviewQueueById} from '../selectors';
+import {selectDecisionConflicts, selectReviewQueueById} from '../selectors';
 
 interface Decision {
   status: 'approved' | 'rejected';
@@ -39,7 +39,10 @@ export function useReviewQueue(ids: string[], initialId?: string) {
   const [expense, setExpense] = useState(() =>
     findFirstReviewable(store.getState(), initialId ? [initialId] : ids),
   );
-  const [lastResultText, setLastResultText] = useState<string>();
+  const [lastResult, setLastResult] = useState<{expenseId: string; text: string}>();
+  const hasLastResultConflict = useAppSelector(state =>
+    selectDecisionConflicts(state).some(({record}) => record.id === lastResult?.expenseId),
+  );
   const followingIds = expense ? getFollowingIds(ids, expense.id) : [];
   const nextExpense = useAppSelector(state => findFirstReviewable(state, followingIds));
   const nextReceiptKey = nextExpense?.receiptKeys[0];
@@ -76,7 +79,7 @@ export function useReviewQueue(ids: string[], initialId?: string) {
     const resultText = t(`review.${decision.status}`, {money, name: getUserName(userId)});
     // A toast would cover the next expense's details, so only the last decision gets one.
     if (nextExpense) {
-      setLastResultText(resultText);
+      setLastResult({expenseId: id, text: resultText});
     } else {
       showToast(resultText);
     }
@@ -99,7 +102,7 @@ export function useReviewQueue(ids: string[], initialId?: string) {
 
   return {
     expense,
-    lastResultText,
+    lastResultText: hasLastResultConflict ? undefined : lastResult?.text,
     canSkip: nextExpense !== undefined,
     skipExpense: () => showFirstReviewable(followingIds),
     approveExpense: (reviewed: Expense) => saveDecision(reviewed, {status: 'approved'}),
