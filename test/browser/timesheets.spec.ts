@@ -81,7 +81,7 @@ test('acceptance check 10: a confirmed edit clears all signatures and returns to
   const amira = await phone('amira');
   await openTimesheet(amira);
 
-  await getButton(amira, 'Edit').click();
+  await getButton(amira, 'Edit timesheet').click();
   await getButton(amira, /7\.5 h/).click();
   await amira.page.getByRole('textbox', {name: 'Hours'}).fill('9');
   await getButton(amira, 'Done').click();
@@ -164,7 +164,7 @@ test('a returned timesheet is signed again, approved, and signed by the customer
   await test.step('the engineer corrects it and signs again', async () => {
     await openTimesheet(amira);
     await expect(getVisibleText(amira, 'The last day was standby.')).toBeVisible();
-    await getButton(amira, 'Edit').click();
+    await getButton(amira, 'Edit timesheet').click();
     await getButton(amira, /Work 6 h/).click();
     await amira.page.getByRole('radio', {name: 'Standby'}).click();
     await getButton(amira, 'Done').click();
