@@ -48,8 +48,8 @@ export const batchSchema = z.object({
     .boolean()
     .optional()
     .describe(
-      'A write reply omits its `unchangedFields`, and a page replaces a record that equals an ' +
-        "earlier write reply with that reply's index.",
+      "A write reply omits its `unchangedFields`. Each item of a page's `records` is either the " +
+        'index of an earlier write reply, or consecutive records as one array for each field.',
     ),
 });
 

@@ -1,5 +1,5 @@
 import {gunzipSync} from 'node:zlib';
-import {expandReplies} from '@leadline/domain';
+import {createReplyCompactor, expandReplies} from '@leadline/domain';
 import type {Transport} from './backends/types';
 import type {Environment} from './environment';
 
@@ -110,7 +110,8 @@ export class FaultyNetwork implements Transport {
         logEvent(`response/${outcome}`, `${this.deviceName} ${call.method} ${call.path}`);
       }
     });
-    return {status: 200, content: JSON.stringify({replies})};
+    const compactReplies = replies.map(createReplyCompactor(calls));
+    return {status: 200, content: JSON.stringify({replies: compactReplies})};
   }
 
   private sendRequest(signal: AbortSignal, deliverRequest: (fault?) => Promise<RawResponse>) {

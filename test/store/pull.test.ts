@@ -54,6 +54,36 @@ test('an interrupted first sync resumes from its last page after a relaunch', as
   expect(selectIsFirstLoad(app.state)).toBe(false);
 });
 
+describe('a first sync of four pages', () => {
+  /** Returns the number of stored reports at the start of each batch. */
+  async function signInWithLatency(latencyMs: number) {
+    app = await createFixture('amira', {pageSize: 2});
+    await app.launcher.signOut();
+    await addSubmittedReports(8);
+    const {network} = app.phone.device;
+    const {fetch} = network;
+    const reportCounts = [];
+    jest.spyOn(network, 'fetch').mockImplementation(async (url, init) => {
+      if (url.endsWith('/batch')) {
+        reportCounts.push(listIds('reports').length);
+        jest.setSystemTime(Date.now() + latencyMs);
+      }
+      return fetch(url, init);
+    });
+    await app.signIn();
+    return reportCounts.slice(0, 4);
+  }
+
+  test('stores each page before the next request on a slow link', async () => {
+    expect(await signInWithLatency(5000)).toEqual([0, 2, 4, 6]);
+  });
+
+  test('stores the pages after the first together on a fast link', async () => {
+    expect(await signInWithLatency(10)).toEqual([0, 2, 2, 2]);
+    expect(listIds('reports')).toHaveLength(8);
+  });
+});
+
 test('returning a sheet whose signatures have not been pulled is refused', async () => {
   app = await createFixture('tom');
   await app.api.as('amira').put('timesheets', aTimesheet());

@@ -1,4 +1,4 @@
-import {Limits, Refusal, type BatchCall, type BatchReply, type Me} from '@leadline/domain';
+import {Limits, Refusal, type BatchCall, type BatchReply} from '@leadline/domain';
 import {TIMEOUT_MS} from '../../services/api';
 import {serverNow, type Context} from '../context';
 import {itemsToSend} from '../outbox/order';
@@ -7,7 +7,8 @@ import type {OutboxItem} from '../outbox/types';
 import {linkChanged} from '../slices/link';
 import {writesRetried, writesSent} from '../slices/outbox';
 import {dismissErasedNotices} from './erasure';
-import {bodyOf, MAX_PULL_CALLS, planPull, readPull, type Pull, type PullProgress} from './pull';
+import {bufferAndStorePages} from './pageBuffer';
+import {MAX_PULL_CALLS, parsePullReplies, planPull, type PullProgress} from './pull';
 import {
   buildAcceptanceActions,
   fitInBatch,
@@ -16,7 +17,7 @@ import {
   sortReplies,
   writeCalls,
 } from './push';
-import {noticeMissing, setAsideIfRestored} from './recovery';
+import {noticeMissing} from './recovery';
 
 export const LONGEST_TIMEOUT_MS = 16 * TIMEOUT_MS;
 
@@ -60,20 +61,6 @@ export function createExchange(context: Context, ownVersions: OwnVersions) {
     return failed;
   }
 
-  async function receive(pull: Pull, [meReply, ...pages]: BatchReply[]): Promise<PullProgress> {
-    const me = bodyOf<Me>(meReply);
-    let progress: PullProgress = 'failed';
-    if (me) {
-      await ledger.transact(state => setAsideIfRestored(state, me.epoch));
-      await ledger.transact(state => {
-        const result = readPull(state, pull, me, pages, now());
-        progress = result.progress;
-        return result.actions;
-      });
-    }
-    return progress;
-  }
-
   return async function exchange(): Promise<void> {
     // A small call first, so that a dead link does not mark writes as sent and stop them merging.
     if (!ledger.store.getState().link.isOnline) {
@@ -94,6 +81,7 @@ export function createExchange(context: Context, ownVersions: OwnVersions) {
         return [writesSent(items.map(item => item.id))];
       });
       const pull = planPull(ledger.stored(), serverNow(context));
+      const requestTime = now();
       let replies: BatchReply[];
       try {
         replies = await send([...writeCalls(items), ...pull.calls]);
@@ -107,11 +95,14 @@ export function createExchange(context: Context, ownVersions: OwnVersions) {
         await ledger.commit(...(second ? [] : refusalActions(first, error)));
         continue;
       }
+      const response = parsePullReplies(pull, replies.slice(items.length), now());
       ledger.store.dispatch(linkChanged({isOnline: true}));
       if (items.length > 0) {
         (await settle(items, replies)).forEach(item => failedIds.add(item.id));
       }
-      progress = await receive(pull, replies.slice(items.length));
+      progress = response
+        ? await bufferAndStorePages(context, response, requestTime, send)
+        : 'failed';
     }
 
     if (progress === 'failed' || failedIds.size > 0) {

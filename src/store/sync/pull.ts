@@ -31,70 +31,104 @@ export interface Pull {
   horizon: string;
 }
 
-export function planPull({session, cache}: StoredState, now: number): Pull {
+interface EntityPage {
+  entity: Entity;
+  page: Page;
+}
+
+export type PullProgress = 'complete' | 'more' | 'failed';
+
+export interface PullResponse {
+  me: Me;
+  clockOffsetMs: number;
+  horizon: string;
+  /** In the order received. */
+  pages: EntityPage[];
+  progress: PullProgress;
+}
+
+/** Continues after `bufferedPages`, which have been received but not stored. */
+export function planPull(
+  {session, cache}: StoredState,
+  now: number,
+  bufferedPages: EntityPage[] = [],
+): Pull {
   const {role, mustChangePassword} = session.user;
   const entities = ENTITIES.filter(entity => !mustChangePassword && reaches(role, entity));
   const horizon = cache.horizon ?? horizonAt(new Date(now).toISOString());
-  const pages = entities.map(entity =>
-    pageCall(entity, {
-      since: cache.cursors[entity],
-      horizon: hasArchive(entity) ? horizon : undefined,
-    }),
+  const cursors = {...cache.cursors};
+  for (const {entity, page} of bufferedPages) {
+    cursors[entity] = page.cursor;
+  }
+  const pageCalls = entities.map(entity =>
+    pageCall(entity, {since: cursors[entity], horizon: hasArchive(entity) ? horizon : undefined}),
   );
-  return {calls: [{method: 'GET', path: '/me'}, ...pages], entities, horizon};
+  return {calls: [{method: 'GET', path: '/me'}, ...pageCalls], entities, horizon};
 }
 
 export function bodyOf<T>(reply: BatchReply | undefined): T | undefined {
   return reply && isSuccess(reply.status) ? (reply.body as T) : undefined;
 }
 
-export type PullProgress = 'complete' | 'more' | 'failed';
+function getProgress({entities}: Pull, pages: EntityPage[]): PullProgress {
+  if (pages.length < entities.length) {
+    return 'failed';
+  }
+  return pages.some(({page}) => page.more) ? 'more' : 'complete';
+}
 
-export function readPull(
-  state: RootState,
-  {entities, horizon}: Pull,
-  me: Me,
-  pageReplies: BatchReply[],
+/** Undefined if the `/me` call failed, because the scope of the pages is then unknown. */
+export function parsePullReplies(
+  pull: Pull,
+  [meReply, ...pageReplies]: BatchReply[],
   deviceNow: number,
-): {actions: UnknownAction[]; progress: PullProgress} {
-  const {cache, session} = state.stored;
-  const {user, firm, scope, epoch, serverTime} = me;
-  const actions: UnknownAction[] = [
-    serverHeard({user, firm, clockOffsetMs: Date.parse(serverTime) - deviceNow}),
-  ];
-  const trueHorizon = horizonAt(serverTime);
-  const horizonLagMs = Date.parse(trueHorizon) - Date.parse(horizon);
-  const isAsAsked =
-    user.role === session.user.role && user.mustChangePassword === session.user.mustChangePassword;
-
-  if (scope !== cache.scope) {
-    // A very first pull asked for everything already, unless a wrong clock misplaced its horizon.
-    const arePagesGood = cache.scope === null && isAsAsked && Math.abs(horizonLagMs) < DAY_MS;
-    const actor = {...selectActor(state), role: user.role};
-    actions.push(
-      freshPullStarted({actor, scope, epoch, horizon: arePagesGood ? horizon : trueHorizon}),
-    );
-    if (!arePagesGood) {
-      return {actions, progress: 'more'};
-    }
+): PullResponse | undefined {
+  const me = bodyOf<Me>(meReply);
+  if (!me) {
+    return undefined;
   }
-  if (!isAsAsked) {
-    return {actions, progress: 'more'};
-  }
-
-  const pages = entities.flatMap((entity, index) => {
+  const pages = pull.entities.flatMap((entity, index) => {
     const page = bodyOf<Page>(pageReplies[index]);
     return page ? {entity, page} : [];
   });
-  actions.push(...pages.map(page => pageReceived(page)));
-  if (pages.length < entities.length) {
-    return {actions, progress: 'failed'};
+  const clockOffsetMs = Date.parse(me.serverTime) - deviceNow;
+  return {me, clockOffsetMs, horizon: pull.horizon, pages, progress: getProgress(pull, pages)};
+}
+
+export function buildPullActions(
+  state: RootState,
+  {me, clockOffsetMs, horizon, pages, progress}: PullResponse,
+): {actions: UnknownAction[]; progress: PullProgress} {
+  const {cache, session} = state.stored;
+  const {user, firm, scope, epoch, serverTime} = me;
+  const actions: UnknownAction[] = [serverHeard({user, firm, clockOffsetMs})];
+  const serverHorizon = horizonAt(serverTime);
+  const horizonLagMs = Date.parse(serverHorizon) - Date.parse(horizon);
+  const isAccessUnchanged =
+    user.role === session.user.role && user.mustChangePassword === session.user.mustChangePassword;
+
+  if (scope !== cache.scope) {
+    // The first pull has no cursors, so its pages are valid unless the device clock is wrong.
+    const arePagesValid =
+      cache.scope === null && isAccessUnchanged && Math.abs(horizonLagMs) < DAY_MS;
+    const actor = {...selectActor(state), role: user.role};
+    actions.push(
+      freshPullStarted({actor, scope, epoch, horizon: arePagesValid ? horizon : serverHorizon}),
+    );
+    if (!arePagesValid) {
+      return {actions, progress: 'more'};
+    }
   }
-  if (pages.some(({page}) => page.more)) {
+  if (!isAccessUnchanged) {
     return {actions, progress: 'more'};
   }
+
+  actions.push(...pages.map(page => pageReceived(page)));
+  if (progress !== 'complete') {
+    return {actions, progress};
+  }
   if (horizonLagMs > HORIZON_STEP_MS) {
-    actions.push(horizonMoved(trueHorizon));
+    actions.push(horizonMoved(serverHorizon));
   }
   if (!user.mustChangePassword) {
     actions.push(syncCompleted(serverTime));
