@@ -1,7 +1,7 @@
 import {Limits, type Firm} from '@leadline/domain';
 import fastify from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
-import {authenticate, requireOwnPassword} from './accounts/caller';
+import {createAuthenticator, requireOwnPassword} from './accounts/caller';
 import type {Database} from './database/connect';
 import type {Api} from './http/api';
 import {loggingOptions} from './http/logging';
@@ -32,19 +32,20 @@ export function createApp({logLevel, trustProxy}: Pick<Settings, 'logLevel' | 't
 export async function addRoutes(app: Api, db: Database, firm: Firm): Promise<void> {
   await setUpWire(app);
 
+  const authenticate = createAuthenticator(db);
   app.decorateRequest('caller');
   app.addHook('onRequest', async request => {
     const {openTo} = request.routeOptions.config;
     if (openTo === 'anyone' || request.is404) {
       return;
     }
-    request.caller = await authenticate(db, request.headers.authorization);
+    request.caller = await authenticate(request.headers.authorization);
     if (!openTo) {
       requireOwnPassword(request.caller.account);
     }
   });
 
-  const services = {db, firm, writes: new WriteQueue(db, firm)};
+  const services = {db, firm, authenticate, writes: new WriteQueue(db, firm)};
   addHealthRoute(app, services);
   addAccountRoutes(app, services);
   addCallRoutes(app, services);

@@ -9,6 +9,7 @@ import {removeExpiredTerms} from './writing/erasedTerms';
 import {withLedger} from './writing/ledger';
 
 const CLEANUP_INTERVAL_MS = 6 * 3_600_000;
+const DATABASE_TIMEOUT_MS = 20_000;
 
 export interface RunningServer {
   url: string;
@@ -26,6 +27,16 @@ async function removeExpiredData(app: Api, db: Database): Promise<void> {
   }
 }
 
+/** Building an index, or waiting for another process to, can exceed `DATABASE_TIMEOUT_MS`. */
+async function migrateWithoutTimeout(databaseUrl: string): Promise<void> {
+  const db = connect(databaseUrl);
+  try {
+    await migrate(db);
+  } finally {
+    await db.destroy();
+  }
+}
+
 function throwListenError(error: Error): never {
   throw new Error(`The server cannot listen (${error.message}). Check HOST and PORT.`);
 }
@@ -33,7 +44,7 @@ function throwListenError(error: Error): never {
 /** Migrates the database and serves the API. */
 export async function startServer(settings: Settings): Promise<RunningServer> {
   const {databaseUrl, firm, host, port} = settings;
-  const db = connect(databaseUrl);
+  const db = connect(databaseUrl, DATABASE_TIMEOUT_MS);
   const app = createApp(settings);
   const cleanupTimer = setInterval(removeExpiredData, CLEANUP_INTERVAL_MS, app, db);
 
@@ -47,7 +58,7 @@ export async function startServer(settings: Settings): Promise<RunningServer> {
   }
 
   try {
-    await migrate(db);
+    await migrateWithoutTimeout(databaseUrl);
     await removeExpiredData(app, db);
     await addRoutes(app, db, firm);
     if (!firm.name) {

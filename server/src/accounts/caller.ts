@@ -1,6 +1,8 @@
 import {accountSchema, forbidden, Refusal, type Account, type Actor} from '@leadline/domain';
+import DataLoader from 'dataloader';
 import {sql} from 'kysely';
 import type {Database} from '../database/connect';
+import {isAnyOf} from '../database/fragments';
 import type {Clock} from '../database/schema';
 import {sha256} from '../hashing';
 
@@ -35,18 +37,14 @@ export function requireAdmin({role}: Actor): void {
   }
 }
 
-/** One query, which is all that a sync with nothing new needs. */
-export async function authenticate(db: Database, authorization = ''): Promise<Caller> {
-  const [, token] = /^Bearer +(\S+)$/i.exec(authorization) ?? [];
-  if (!token) {
-    throw signedOut();
-  }
-  const found = await db
+function selectSignIns(db: Database, tokenHashes: readonly string[]) {
+  return db
     .selectFrom('tokens')
     .innerJoin('signIns', 'signIns.id', 'tokens.signInId')
     .innerJoin('users', 'users.id', 'signIns.userId')
     .select([
       ...accountColumns,
+      'hash',
       'signInId',
       sql<boolean>`expires_at > now()`.as('isFresh'),
       sql<Clock>`(select to_json(clock) from clock)`.as('clock'),
@@ -57,14 +55,34 @@ export async function authenticate(db: Database, authorization = ''): Promise<Ca
         'projectIds',
       ),
     ])
-    .where('hash', '=', sha256(token))
+    .where(isAnyOf('hash', tokenHashes))
     .where('kind', '=', 'access')
-    .executeTakeFirstOrThrow(signedOut);
-  const {signInId, isFresh, clock, lastSyncedAt, projectIds, ...account} = found;
-  requireActive(account);
-  if (!isFresh) {
-    throw signedOut();
+    .execute();
+}
+
+export type Authenticate = (authorization?: string) => Promise<Caller>;
+
+/** Requests that arrive in the same event loop iteration share one query. Nothing is cached. */
+export function createAuthenticator(db: Database): Authenticate {
+  async function loadSignIns(tokenHashes: readonly string[]) {
+    const rows = await selectSignIns(db, tokenHashes);
+    const rowsByHash = new Map(rows.map(({hash, ...row}) => [hash, row]));
+    return tokenHashes.map(hash => rowsByHash.get(hash));
   }
-  const actor = {id: account.id, role: account.role, projectIds};
-  return {signInId, account, actor, clock, lastSyncedAt};
+  const loader = new DataLoader(loadSignIns, {cache: false, batchScheduleFn: setImmediate});
+
+  return async (authorization = '') => {
+    const [, token] = /^Bearer +(\S+)$/i.exec(authorization) ?? [];
+    const row = token && (await loader.load(sha256(token)));
+    if (!row) {
+      throw signedOut();
+    }
+    const {signInId, isFresh, clock, lastSyncedAt, projectIds, ...account} = row;
+    requireActive(account);
+    if (!isFresh) {
+      throw signedOut();
+    }
+    const actor = {id: account.id, role: account.role, projectIds};
+    return {signInId, account, actor, clock, lastSyncedAt};
+  };
 }

@@ -5,6 +5,7 @@ import {sync} from './migrations/0002_sync';
 import {signIns} from './migrations/0003_sign_ins';
 import {media} from './migrations/0004_media';
 import {erasedTerms} from './migrations/0005_erased_terms';
+import {scaleIndexes} from './migrations/0006_scale_indexes';
 
 /** A released migration never changes: add another. */
 const MIGRATIONS = {
@@ -13,6 +14,7 @@ const MIGRATIONS = {
   '0003_sign_ins': signIns,
   '0004_media': media,
   '0005_erased_terms': erasedTerms,
+  '0006_scale_indexes': scaleIndexes,
 };
 
 const migrations = Object.fromEntries(

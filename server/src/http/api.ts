@@ -3,7 +3,7 @@ import type {Firm} from '@leadline/domain';
 import type {FastifyBaseLogger, FastifyInstance} from 'fastify';
 import type {ZodTypeProvider} from 'fastify-type-provider-zod';
 import {z} from 'zod';
-import type {Caller} from '../accounts/caller';
+import type {Authenticate, Caller} from '../accounts/caller';
 import type {Database} from '../database/connect';
 import type {WriteQueue} from '../writing/queue';
 
@@ -18,6 +18,7 @@ export type Api = FastifyInstance<
 export interface Services {
   db: Database;
   firm: Firm;
+  authenticate: Authenticate;
   writes: WriteQueue;
 }
 

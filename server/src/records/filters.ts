@@ -30,10 +30,11 @@ function onProject(entity: Entity, projectId: string): Condition {
   return entity === 'projects' ? sql`id = ${projectId}` : sql`project_id = ${projectId}`;
 }
 
-function outsideArchive(entity: Entity, horizon: string): Condition {
-  const isRecent: Condition = sql`(stamp >= ${Date.parse(horizon)} or project_id in (
+function buildHorizonFilter(entity: Entity, horizon: string): Condition {
+  // Each alternative has an index. PostgreSQL can combine them for `any(array())`, but not for `in`.
+  const isRecent: Condition = sql`(stamp >= ${Date.parse(horizon)} or project_id = any(array(
     select id from projects where closed_at is null or closed_at >= ${horizon}
-  ))`;
+  )))`;
   switch (entity) {
     case 'status-changes':
       return isRecent;
@@ -43,7 +44,7 @@ function outsideArchive(entity: Entity, horizon: string): Condition {
       return sql`(status <> all(${SETTLED_STATUSES[entity]}) or ${isRecent})`;
     case 'signatures':
       return sql`timesheet_id in (
-        select id from timesheets where ${outsideArchive('timesheets', horizon)}
+        select id from timesheets where ${buildHorizonFilter('timesheets', horizon)}
       )`;
     default:
       return ALL;
@@ -53,7 +54,7 @@ function outsideArchive(entity: Entity, horizon: string): Condition {
 export function recordFilter(actor: Actor, entity: Entity, query: PageQuery): Condition {
   return sql`${seesAll(actor.role, entity) ? ALL : audiences[entity](actor)}
     and ${query.projectId ? onProject(entity, query.projectId) : ALL}
-    and ${query.horizon ? outsideArchive(entity, query.horizon) : ALL}`;
+    and ${query.horizon ? buildHorizonFilter(entity, query.horizon) : ALL}`;
 }
 
 export function tombstoneFilter(actor: Actor, entity: Entity, query: PageQuery): Condition {

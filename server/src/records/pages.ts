@@ -32,15 +32,20 @@ interface Pull {
 
 type Tombstone = Pick<Schema['tombstones'], 'stamp' | 'recordId'>;
 
-/** One row more than a page holds, which tells whether another follows. */
-const oldestFirst = ({after, until}: Pull) =>
-  sql`stamp > ${after} and stamp <= ${until} order by stamp limit ${Limits.pageRecords + 1}`;
+/** Selects one row more than a page holds, which tells whether another page follows. */
+function buildPageRange({after, until, query}: Pull) {
+  // Before the horizon, a scan in stamp order would read the whole archive to skip it. Ordering by
+  // an expression makes PostgreSQL use the horizon filter's indexes and sort the result.
+  const crossesArchive = query.horizon && after < Date.parse(query.horizon);
+  const order = crossesArchive ? sql`stamp + 0` : sql`stamp`;
+  return sql`stamp > ${after} and stamp <= ${until} order by ${order} limit ${Limits.pageRecords + 1}`;
+}
 
 async function changedRecords(pull: Pull) {
   const {db, actor, entity, query} = pull;
   const {rows} = await sql<AnyRecord & {stamp: Stamp}>`
     select stamp, ${recordsFrom(entity)}
-    where ${recordFilter(actor, entity, query)} and ${oldestFirst(pull)}`.execute(db);
+    where ${recordFilter(actor, entity, query)} and ${buildPageRange(pull)}`.execute(db);
   return rows;
 }
 
@@ -48,7 +53,7 @@ async function newTombstones(pull: Pull) {
   const {db, actor, entity, query} = pull;
   const {rows} = await sql<Tombstone>`
     select stamp, record_id from tombstones
-    where ${tombstoneFilter(actor, entity, query)} and ${oldestFirst(pull)}`.execute(db);
+    where ${tombstoneFilter(actor, entity, query)} and ${buildPageRange(pull)}`.execute(db);
   return rows;
 }
 
@@ -56,7 +61,7 @@ async function cutToLength(pull: Pull): Promise<Pull> {
   const {db, actor, query} = pull;
   const {rows} = await sql<{stamp: Stamp; jsonLength: number}>`
     select stamp, json_length from timesheets
-    where ${recordFilter(actor, 'timesheets', query)} and ${oldestFirst(pull)}`.execute(db);
+    where ${recordFilter(actor, 'timesheets', query)} and ${buildPageRange(pull)}`.execute(db);
   let length = 0;
   const last = rows.find(row => (length += row.jsonLength) > TIMESHEET_PAGE_LENGTH);
   return {...pull, until: last?.stamp ?? pull.until};

@@ -10,7 +10,7 @@ import {
 } from '@leadline/domain';
 import type {FastifyReply, FastifyRequest} from 'fastify';
 import {z} from 'zod';
-import {authenticate, requireOwnPassword, type Caller} from '../accounts/caller';
+import {requireOwnPassword, type Caller} from '../accounts/caller';
 import type {Api, Services} from '../http/api';
 import {refusalFor} from '../http/refusals';
 import {requireClearWay, type Step} from '../writing/queue';
@@ -51,7 +51,7 @@ function batchRunner(services: Services) {
       try {
         const asker =
           call.method === 'GET'
-            ? (caller ??= await authenticate(services.db, request.headers.authorization))
+            ? (caller ??= await services.authenticate(request.headers.authorization))
             : request.caller;
         const body = await answer(call, asker, step);
         return {status: statusOf(body), body};

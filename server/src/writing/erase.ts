@@ -1,4 +1,4 @@
-import {planErasure, type Entity, type Erasure, type RecordOf} from '@leadline/domain';
+import type {Erasure} from '@leadline/domain';
 import {sql} from 'kysely';
 import type {Database} from '../database/connect';
 import {insertAll, isAnyOf, together} from '../database/fragments';
@@ -7,61 +7,14 @@ import {removeUnusedFiles} from '../media/attachments';
 import {selectRecords} from '../records/tables';
 import type {Author} from './entry';
 import {storeErasedTerms} from './erasedTerms';
+import {
+  buildScrubbedHistory,
+  loadErasure,
+  searchHistory,
+  splitIntoBatches,
+  type ErasureSearch,
+} from './erasureSearch';
 import type {Ledger} from './ledger';
-
-const BATCH_SIZE = 50;
-
-const historyOf = (db: Database, entity: Entity, ids: string[]) =>
-  db
-    .selectFrom('history')
-    .selectAll()
-    .where('entity', '=', entity)
-    .where(isAnyOf('recordId', ids))
-    .execute();
-
-async function everyVersion<E extends Entity>(db: Database, entity: E, ids: string[]) {
-  return (await historyOf(db, entity, ids)).map(row => row.record as RecordOf<E>);
-}
-
-async function plan({db, facts}: Ledger, userId: string, now: string): Promise<Erasure> {
-  const applicationIds = (await facts.find('card-applications', {userId})).map(({id}) => id);
-  return planErasure({
-    userId,
-    accounts: await everyVersion(db, 'users', [userId]),
-    applications: await everyVersion(db, 'card-applications', applicationIds),
-    users: await selectRecords(db, 'users', sql`true`),
-    now,
-    sha256,
-  });
-}
-
-/** Finds a term in JSON text by its letters and digits, in either case whatever the locale. */
-function loosePattern(term: string): string {
-  const letters = term.match(/[\p{L}\p{N}]/gu) ?? [];
-  const casesOf = (letter: string) => new Set([letter, letter.toLowerCase(), letter.toUpperCase()]);
-  return letters.map(letter => `[${[...casesOf(letter)].join('')}]`).join('(\\\\.|[^0-9A-Za-z])*');
-}
-
-/** The records that may mention the person in any version. The domain decides which do. */
-function candidates(db: Database, userId: string, {identity}: Erasure) {
-  const terms = [userId, ...identity.names, ...identity.emails, ...identity.registrations];
-  return db
-    .selectFrom('history')
-    .select(['entity', sql<string[]>`array_agg(distinct record_id::text)`.as('ids')])
-    .where(sql<boolean>`record::text ~ ${terms.map(loosePattern).join('|')}`)
-    .groupBy('entity')
-    .execute();
-}
-
-async function scrubHistory(db: Database, erasure: Erasure, entity: Entity, ids: string[]) {
-  const rows = (await historyOf(db, entity, ids)).flatMap(row => {
-    const record = erasure.scrub(entity, row.record);
-    return JSON.stringify(record) === JSON.stringify(row.record) ? [] : {...row, record};
-  });
-  if (rows.length > 0) {
-    await together(insertAll('history', rows, ['recordId', 'entity', 'stamp'])).execute(db);
-  }
-}
 
 async function eraseAccess(db: Database, userId: string, {identity}: Erasure) {
   for (const table of ['passwords', 'activity'] as const) {
@@ -78,22 +31,32 @@ async function eraseAccess(db: Database, userId: string, {identity}: Erasure) {
   await db.deleteFrom('passwordTries').where(isAnyOf('emailHash', emailHashes)).execute();
 }
 
-export async function eraseUser(ledger: Ledger, userId: string, author: Author): Promise<void> {
+/** Without a `previousSearch`, the whole history is searched under the write lock. */
+export async function eraseUser(
+  ledger: Ledger,
+  userId: string,
+  author: Author,
+  previousSearch?: ErasureSearch,
+): Promise<void> {
   const {db} = ledger;
   await ledger.flush();
-  const erasure = await plan(ledger, userId, author.at);
+  const users = await selectRecords(db, 'users', sql`true`);
+  const erasure = await loadErasure(db, userId, users, author.at);
+  const {matches} = await searchHistory(db, userId, previousSearch);
   await eraseAccess(db, userId, erasure);
   await storeErasedTerms(db, erasure);
 
-  for (const {entity, ids} of await candidates(db, userId, erasure)) {
-    while (ids.length > 0) {
-      const batchIds = ids.splice(0, BATCH_SIZE);
-      await scrubHistory(db, erasure, entity, batchIds);
-      const records = await ledger.facts.getMany(entity, batchIds);
-      const changes = records.flatMap(record => erasure.changeTo(entity, record) ?? []);
-      await ledger.add(changes, author);
-      await ledger.flush();
+  for (const batch of splitIntoBatches(matches)) {
+    const historyRows = await buildScrubbedHistory(db, erasure, batch);
+    if (historyRows.length > 0) {
+      await together(insertAll('history', historyRows, ['recordId', 'entity', 'stamp'])).execute(
+        db,
+      );
     }
+    const records = await ledger.facts.getMany(batch.entity, batch.ids);
+    const changes = records.flatMap(record => erasure.changeTo(batch.entity, record) ?? []);
+    await ledger.add(changes, author);
+    await ledger.flush();
   }
 
   const uploads = await db

@@ -1,6 +1,7 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {Limits, Refusal, type Firm, type WriteReply} from '@leadline/domain';
 import type {Database} from '../database/connect';
+import {searchForRequest} from './erasureSearch';
 import {withLedger, type Ledger} from './ledger';
 import {applyWrite, decide, type Write} from './write';
 
@@ -30,18 +31,37 @@ export function requireClearWay(step: Step): void {
 export class WriteQueue {
   private waiting: Job[] = [];
   private isRunning = false;
+  private readonly searchesByUser = new Map<string, Promise<void>>();
 
   constructor(
     private readonly db: Database,
     private readonly firm: Firm,
   ) {}
 
-  push(write: Write, step: Step = {after: [], failed: false}): Promise<WriteReply | undefined> {
+  async push(
+    write: Write,
+    step: Step = {after: [], failed: false},
+  ): Promise<WriteReply | undefined> {
+    if (write.method === 'PUT' && write.entity === 'deletion-requests') {
+      const previousSearch = this.searchesByUser.get(write.userId);
+      this.searchesByUser.set(write.userId, this.attachErasureSearch(write, previousSearch));
+    }
+    // This user's later writes also wait for the search, so that they keep their order.
+    await this.searchesByUser.get(write.userId);
     if (!this.isRunning) {
       this.isRunning = true;
       setImmediate(() => this.drain());
     }
     return new Promise((resolve, reject) => this.waiting.push({write, step, resolve, reject}));
+  }
+
+  /** Searches the history before the write takes the lock, so that other users can keep writing. */
+  private async attachErasureSearch(write: Write, previousSearch?: Promise<void>): Promise<void> {
+    await previousSearch;
+    // After an error the transaction validates the write and searches again, and reports its own.
+    write.erasureSearch = await searchForRequest(this.db, write.userId, write.id).catch(
+      () => undefined,
+    );
   }
 
   private async drain(): Promise<void> {

@@ -20,6 +20,7 @@ import {requireActive, requireOwnPassword} from '../accounts/caller';
 import {sha256} from '../hashing';
 import {versionsOf} from '../records/history';
 import {eraseUser} from './erase';
+import type {ErasureSearch} from './erasureSearch';
 import type {Ledger} from './ledger';
 
 export interface Write {
@@ -29,6 +30,8 @@ export interface Write {
   id: string;
   body?: unknown;
   idempotencyKey?: string;
+  /** For a write that completes a deletion request: the search made before it was queued. */
+  erasureSearch?: ErasureSearch;
 }
 
 export type Occasion = {firm: Firm; now: string};
@@ -115,7 +118,7 @@ export async function applyWrite(ledger: Ledger, write: Write, occasion: Occasio
   }
   for (const change of changes) {
     if (change.op === 'put' && change.event === 'erased' && 'requestedAt' in change.record) {
-      await eraseUser(ledger, change.record.userId, author);
+      await eraseUser(ledger, change.record.userId, author, write.erasureSearch);
     }
   }
   return reply;

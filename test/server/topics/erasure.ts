@@ -1,3 +1,5 @@
+import {connect} from '../../../server/src/database/connect';
+import {searchHistory} from '../../../server/src/writing/erasureSearch';
 import {admin, changeAccount, colleague, hire, manager, owner} from '../../contract/support/firm';
 import {writeOf} from '../../contract/support/person';
 import {
@@ -10,7 +12,7 @@ import {
   newTimesheet,
 } from '../../contract/support/records';
 import {activeProject, sign, timesheetAt} from '../../contract/support/work';
-import {queryDatabase} from '../support/cluster';
+import {cluster, queryDatabase} from '../support/cluster';
 
 const SIGNED_STATUSES = ['prepared', 'approved', 'customer_signed'];
 
@@ -142,5 +144,42 @@ describe('an erased name', () => {
     const project = await manager.save(await activeProject(), {site});
 
     expect(await owner.save(newTimesheet(project))).toMatchObject({heading: {site}});
+  });
+});
+
+describe('a search that resumes the one made before the write lock', () => {
+  let db, user, project;
+
+  beforeAll(() => {
+    db = connect(cluster.server.databaseUrl);
+  });
+
+  afterAll(() => db.destroy());
+
+  beforeEach(async () => {
+    user = await hire('engineer');
+    project = await activeProject();
+  });
+
+  test('finds a record that was written between the two', async () => {
+    const previousSearch = await searchHistory(db, user.id);
+    const report = await owner.save(newReport(project, {description: user.name}));
+
+    const {matches} = await searchHistory(db, user.id, previousSearch);
+
+    expect(matches).toEqual([
+      {entity: 'users', recordId: user.id},
+      {entity: 'reports', recordId: report.id},
+    ]);
+  });
+
+  test('finds older records with a name that the person was given between the two', async () => {
+    const report = await owner.save(newReport(project, {description: 'Met Ines Varga'}));
+    const previousSearch = await searchHistory(db, user.id);
+    await changeAccount(user, {name: 'Ines Varga'});
+
+    const {matches} = await searchHistory(db, user.id, previousSearch);
+
+    expect(matches).toContainEqual({entity: 'reports', recordId: report.id});
   });
 });
