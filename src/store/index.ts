@@ -4,6 +4,7 @@ export {findSignedCopy, withFollowers} from './outbox/enqueue';
 export type {Edit} from './outbox/judging';
 export * from './outbox/types';
 export * from './selectors';
+export type {FormDraft} from './slices/forms';
 export type {RootState} from './state';
 export * from './sync/status';
 export type {Workspace} from './workspace';

@@ -116,6 +116,20 @@ describe('a new report', () => {
     expect(screen.getByText('Continue report')).toBeOnTheScreen();
   });
 
+  test('saving restored text reports a conflict with an edit made on another device', async () => {
+    await addReport({});
+    const phone = await openSavedReport(firm.amira);
+    fillForm(TYPED_VALUES);
+    await firm.api.as('amira').put('reports', {id: 'report', workSummary: 'Edited on the tablet'});
+    await killAndRelaunch(phone);
+
+    await pressText('Draft reports');
+    await pressText('Edited on the tablet');
+    await pressText('Save draft');
+
+    expect(screen.getByText('1 change needs attention')).toBeOnTheScreen();
+  });
+
   test('does not restore a date without any text', async () => {
     const phone = await launchAppAs(firm.api, firm.amira);
     await pressText('Write report');

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import {useEffect, useRef, useState} from 'react';
 import type {FieldValues, UseFormReturn} from 'react-hook-form';
 import {AppState} from 'react-native';
-import {useWorkspace} from '../../store';
+import {useWorkspace, type FormDraft} from '../../store';
 
 const WRITE_INTERVAL_MS = 400;
 const RETRY_INTERVAL_MS = 2000;
@@ -15,6 +15,8 @@ interface FormDraftOptions<Values> {
   getMediaKeys?(values: Values): string[];
   /** Values without content are not stored, because they would restore only an outdated date. */
   hasContent?(values: Values): boolean;
+  /** The version of the record that the form's default values come from. Read on mount. */
+  version?: number;
 }
 
 /**
@@ -24,12 +26,16 @@ interface FormDraftOptions<Values> {
 export function useFormDraft<Values extends FieldValues>(
   key: string,
   {reset, subscribe, getValues}: Pick<UseFormReturn<Values>, 'reset' | 'subscribe' | 'getValues'>,
-  {getMediaKeys = getNoMediaKeys, hasContent}: FormDraftOptions<Values> = {},
+  {getMediaKeys = getNoMediaKeys, hasContent, version}: FormDraftOptions<Values> = {},
 ) {
   const {store, keepFormDraft, dropFormDraft} = useWorkspace();
   const [wasRestored, setWasRestored] = useState(false);
   const writeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
   const shouldRetry = useRef(false);
+  const [initialBase] = useState<FormDraft['base']>(() =>
+    version === undefined ? undefined : {version, values: cloneDeep(getValues())},
+  );
+  const base = useRef(initialBase);
 
   function cancelPendingWrite() {
     clearTimeout(writeTimer.current);
@@ -41,6 +47,10 @@ export function useFormDraft<Values extends FieldValues>(
     if (storedDraft) {
       reset({...getValues(), ...(storedDraft.values as Values)}, {keepDefaultValues: true});
       setWasRestored(true);
+    }
+    // The record was edited elsewhere after the draft was typed, so saving the draft is a conflict.
+    if (storedDraft?.base && !isEqual(storedDraft.base.values, base.current?.values)) {
+      base.current = storedDraft.base;
     }
     let currentDefaults: unknown;
 
@@ -63,7 +73,7 @@ export function useFormDraft<Values extends FieldValues>(
       const write =
         isBlank || isEqual(values, currentDefaults)
           ? dropFormDraft(key)
-          : keepFormDraft(key, {values, mediaKeys: getMediaKeys(values)});
+          : keepFormDraft(key, {values, mediaKeys: getMediaKeys(values), base: base.current});
       write.catch(scheduleRetry);
     }
 
@@ -100,9 +110,10 @@ export function useFormDraft<Values extends FieldValues>(
     shouldRetry.current = false;
     cancelPendingWrite();
     setWasRestored(false);
+    base.current = initialBase;
     // If this fails, the values are restored once more.
     await dropFormDraft(key).catch(() => {});
   }
 
-  return {wasRestored, drop: dropDraft};
+  return {wasRestored, drop: dropDraft, getBaseVersion: () => base.current?.version};
 }

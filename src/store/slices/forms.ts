@@ -6,6 +6,8 @@ export interface FormDraft {
   values: unknown;
   /** Files that only this form refers to so far. */
   mediaKeys: string[];
+  /** The record version that the user started editing, and the form's values for it. */
+  base?: {version: number; values: unknown};
 }
 
 /** What forms remember: text that is typed but not saved, and the last choices made. */

@@ -69,7 +69,9 @@ export function useApplicationForm(application?: CardApplication) {
     resolver,
   });
   const selectedType = useWatch({control: form.control, name: 'type'});
-  const draft = useFormDraft(`card-applications/${application?.id ?? 'new'}`, form);
+  const draft = useFormDraft(`card-applications/${application?.id ?? 'new'}`, form, {
+    version: application?.version,
+  });
   const leave = useLeaveGuard(form.formState.isDirty, draft.drop);
   useRefusalErrors(form, 'card-applications', id);
 
@@ -79,7 +81,7 @@ export function useApplicationForm(application?: CardApplication) {
         ...fields,
         id,
         userId: account.id,
-        version: application?.version,
+        version: draft.getBaseVersion(),
       });
     } catch (error) {
       showFailure(form, error);

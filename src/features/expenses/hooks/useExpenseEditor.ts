@@ -46,6 +46,7 @@ export function useExpenseEditor(expense?: Expense, requestedProjectId?: string)
     },
   });
   const formDraft = useFormDraft(getFormDraftKey(expense?.id), form, {
+    version: expense?.version,
     getMediaKeys: getReceiptKeys,
     hasContent,
   });
@@ -79,7 +80,7 @@ export function useExpenseEditor(expense?: Expense, requestedProjectId?: string)
   }
 
   async function saveInput({userId, ...input}: InputOf<'expenses'>) {
-    const edit = {...input, id: form.getValues('id'), version: expense?.version};
+    const edit = {...input, id: form.getValues('id'), version: formDraft.getBaseVersion()};
     const isSubmission = input.status === 'submitted';
     if (isSubmission && !(await confirmIfDuplicate(edit))) {
       return;

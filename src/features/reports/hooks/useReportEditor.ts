@@ -27,14 +27,13 @@ export function useReportEditor(report: Report | undefined) {
   const {likeliest: defaultProject} = useWorkProjects();
 
   const [newId] = useState(() => crypto.randomId());
-  const [initialVersion] = useState(report?.version);
   const [defaultValues] = useState(() => {
     const projectId = params.projectId ?? defaultProject?.id ?? '';
     const date = params.date ?? today();
     return report ? buildFormValues(report) : buildEmptyValues({projectId, date});
   });
   const id = report?.id ?? newId;
-  const reportForm = useReportForm(params.id, defaultValues);
+  const reportForm = useReportForm(params.id, defaultValues, report?.version);
   const duplicate = useDuplicateReport(reportForm, id, !report);
   useRefusalErrors(reportForm.form, 'reports', id);
 
@@ -44,8 +43,9 @@ export function useReportEditor(report: Report | undefined) {
   }
 
   async function storeReport(input: ReportInput, status: SaveStatus) {
+    const version = reportForm.getBaseVersion();
     try {
-      await workspace.save('reports', {...input, id, authorId: actor.id, version: initialVersion});
+      await workspace.save('reports', {...input, id, authorId: actor.id, version});
     } catch (error) {
       showFailure(reportForm.form, error);
       return;

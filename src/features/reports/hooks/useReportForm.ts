@@ -12,14 +12,21 @@ import {
 import {getFormDraftKey} from '../selectors';
 
 /** The report form's state: validation, persistence of unsaved values and the leave guard. */
-export function useReportForm(reportId: string | undefined, defaultValues: ReportFormValues) {
+export function useReportForm(
+  reportId: string | undefined,
+  defaultValues: ReportFormValues,
+  version: number | undefined,
+) {
   // Revalidation after a failed save must use the rules of the button that was pressed.
   const saveStatus = useRef<SaveStatus>('draft');
   const form = useForm<ReportFormValues, unknown, ReportInput>({
     defaultValues,
     resolver: (...args) => createReportResolver(saveStatus.current)(...args),
   });
-  const formDraft = useFormDraft(getFormDraftKey(reportId), form, {hasContent: hasTypedText});
+  const formDraft = useFormDraft(getFormDraftKey(reportId), form, {
+    version,
+    hasContent: hasTypedText,
+  });
   const leave = useLeaveGuard(form.formState.isDirty, formDraft.drop);
 
   function submitForm(status: SaveStatus, onValid: SubmitHandler<ReportInput>) {
@@ -38,7 +45,8 @@ export function useReportForm(reportId: string | undefined, defaultValues: Repor
     leave(navigate);
   }
 
-  return {form, wasRestored: formDraft.wasRestored, submitForm, discardChanges, closeForm};
+  const {wasRestored, getBaseVersion} = formDraft;
+  return {form, wasRestored, getBaseVersion, submitForm, discardChanges, closeForm};
 }
 
 export type ReportForm = ReturnType<typeof useReportForm>;
