@@ -183,6 +183,18 @@ describe('a role change', () => {
     expect(screen.queryByText(anExpense().description)).toBeNull();
   });
 
+  test('removes a colleague’s expense from a covered screen', async () => {
+    await firm.api.as('amira').put('expenses', anExpense());
+    const phone = await launchAppAs(firm.api, firm.tom);
+    await pressText('Expenses');
+    await pressText(anExpense().description);
+
+    await firm.api.as('helen').put('users', {id: 'tom', role: 'engineer'});
+    await syncPhone(phone);
+
+    expect(screen.queryByText(anExpense().description, {includeHiddenElements: true})).toBeNull();
+  });
+
   test('to none shows Awaiting access', async () => {
     await demoteCurrentAdmin('none');
     expect(screen.getByText('Awaiting access')).toBeOnTheScreen();

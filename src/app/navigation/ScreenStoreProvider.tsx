@@ -13,10 +13,15 @@ function ScreenStoreProvider({children}: PropsWithChildren) {
   const navigation = useNavigation();
 
   const screenStore = useMemo(() => {
+    const getScope = () => store.getState().stored.cache.scope;
+
     function subscribe(listener: () => void) {
       const removeFocusListener = navigation.addListener('focus', listener);
+      let previousScope = getScope();
       const removeStoreListener = store.subscribe(() => {
-        if (navigation.isFocused()) {
+        // A swipe-back reveals a covered screen, which must not show records outside a new `scope`.
+        if (navigation.isFocused() || getScope() !== previousScope) {
+          previousScope = getScope();
           listener();
         }
       });
