@@ -1,4 +1,5 @@
 import type {Expense} from '@leadline/domain';
+import {sortExpenses} from './sorting';
 
 export type DuplicateCandidate = Pick<
   Expense,
@@ -36,7 +37,7 @@ export function findDuplicates(index: DuplicateIndex, candidate: DuplicateCandid
   const duplicatesById = new Map<string, Duplicate>();
   for (const key of getIndexKeys(candidate)) {
     const match = candidate.receiptKeys.includes(key) ? 'receipt' : 'amount';
-    for (const expense of index.get(key) ?? []) {
+    for (const expense of sortExpenses(index.get(key) ?? [])) {
       if (expense.id !== candidate.id && !duplicatesById.has(expense.id)) {
         duplicatesById.set(expense.id, {expense, match});
       }

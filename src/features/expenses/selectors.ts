@@ -11,6 +11,7 @@ import {
   type RootState,
 } from '../../store';
 import {buildDuplicateIndex} from './duplicates';
+import {sortExpenses} from './sorting';
 
 /** The stored `projectCode` is a copy, which a later change of the project's code does not update. */
 function applyProjectCode(expense: Expense, project: Project | undefined): Expense {
@@ -18,18 +19,17 @@ function applyProjectCode(expense: Expense, project: Project | undefined): Expen
   return isOutdated ? {...expense, projectCode: project.code} : expense;
 }
 
-/** Every visible expense with its project's current code, newest first. */
-export const selectExpenses = createStableSelector(
+/** Every visible expense with its project's current code. */
+const selectUnsortedExpenses = createStableSelector(
   [state => selectRecords(state, 'expenses'), state => selectTable(state, 'projects')],
   (expenses, projectsById) =>
-    orderBy(
-      expenses.map(expense => applyProjectCode(expense, projectsById[expense.projectId])),
-      ['date', expense => expense.submittedAt ?? expense.updatedAt],
-      ['desc', 'desc'],
-    ),
+    expenses.map(expense => applyProjectCode(expense, projectsById[expense.projectId])),
 );
 
-export const selectPendingExpenses = createStableSelector([selectExpenses], expenses =>
+/** The same expenses, newest first. */
+export const selectExpenses = createStableSelector([selectUnsortedExpenses], sortExpenses);
+
+export const selectPendingExpenses = createStableSelector([selectUnsortedExpenses], expenses =>
   expenses.filter(expense => expense.status === 'submitted'),
 );
 
@@ -59,15 +59,15 @@ export const selectDecisionConflicts = createStableSelector([selectNotices], not
   ),
 );
 
-export const selectDuplicateIndex = createSelector([selectExpenses], buildDuplicateIndex);
+export const selectDuplicateIndex = createSelector([selectUnsortedExpenses], buildDuplicateIndex);
 
 const MAX_PREFERRED_CURRENCIES = 5;
 
 /** The currencies last used on this device, then those of the user's latest expenses. */
 export const selectPreferredCurrencies = createStableSelector(
-  [selectRecentCurrencies, selectExpenses, selectActor],
+  [selectRecentCurrencies, selectUnsortedExpenses, selectActor],
   (recentCurrencies, expenses, actor) => {
-    const ownExpenses = expenses.filter(expense => expense.userId === actor.id);
+    const ownExpenses = sortExpenses(expenses.filter(expense => expense.userId === actor.id));
     const codes = new Set([...recentCurrencies, ...ownExpenses.map(({currency}) => currency)]);
     return [...codes].slice(0, MAX_PREFERRED_CURRENCIES);
   },

@@ -1,4 +1,5 @@
 import {emptyTables, ENTITIES, type AnyRecord, type Entity} from '@leadline/domain';
+import groupBy from 'lodash/groupBy';
 import {finishAll} from '../../services/concurrency';
 import type {Device} from '../../services/device';
 import {isPartKey, orStorageFailure, storedValue} from '../../services/storage';
@@ -16,6 +17,17 @@ const SHARD_COUNTS: Partial<Record<Entity, number>> = {reports: 13, expenses: 13
 const shardOf = (entity: Entity, id: string) =>
   (id.charCodeAt(0) * 31 + id.charCodeAt(id.length - 1)) % (SHARD_COUNTS[entity] ?? 1);
 
+/** The ids of the records that were added, replaced or removed. */
+function listChangedIds(previous: Record<string, AnyRecord>, current: Record<string, AnyRecord>) {
+  if (previous === current) {
+    return [];
+  }
+  return [
+    ...Object.keys(current).filter(id => current[id] !== previous[id]),
+    ...Object.keys(previous).filter(id => !current[id]),
+  ];
+}
+
 export function cacheStorage(device: Device, userId: string) {
   const prefix = `${cacheKey(userId)}/`;
   const progress = storedValue<Omit<Cache, 'tables'>>(device, cacheKey(userId));
@@ -24,20 +36,26 @@ export function cacheStorage(device: Device, userId: string) {
   // Kept across a failed write, which may have left some of these ahead of what is in memory.
   const unsettled = new Map(ENTITIES.map(entity => [entity, new Set<number>()]));
 
-  function writeShards(entity: Entity, numbers: Set<number>, before: Cache, after: Cache) {
-    const [old, table] = [before.tables[entity], after.tables[entity]];
-    for (const id of old === table ? [] : [...Object.keys(old), ...Object.keys(table)]) {
-      if (old[id] !== table[id]) {
-        numbers.add(shardOf(entity, id));
-      }
+  /** Rewrites `dirtyShards` of `entity`, after adding the shards whose records have changed. */
+  async function writeShards(
+    entity: Entity,
+    dirtyShards: Set<number>,
+    before: Cache,
+    after: Cache,
+  ) {
+    const table = after.tables[entity];
+    for (const id of listChangedIds(before.tables[entity], table)) {
+      dirtyShards.add(shardOf(entity, id));
     }
-    const contents = new Map([...numbers].map(number => [number, [] as AnyRecord[]]));
-    for (const record of numbers.size > 0 ? Object.values<AnyRecord>(table) : []) {
-      contents.get(shardOf(entity, record.id))?.push(record);
+    if (dirtyShards.size === 0) {
+      return;
     }
-    return [...contents].map(([number, records]) =>
-      shardAt(`${prefix}${entity}/${number}`).write({entity, records}),
-    );
+    const recordsByShard = groupBy<AnyRecord>(Object.values(table), ({id}) => shardOf(entity, id));
+    // One at a time, so that input is handled between the shards instead of after all of them.
+    for (const shardIndex of dirtyShards) {
+      const records = recordsByShard[shardIndex] ?? [];
+      await shardAt(`${prefix}${entity}/${shardIndex}`).write({entity, records});
+    }
   }
 
   return {
@@ -62,7 +80,9 @@ export function cacheStorage(device: Device, userId: string) {
         await progress.write({...metadata, scope: null, cursors: {}});
       }
       await finishAll(
-        [...unsettled].flatMap(([entity, numbers]) => writeShards(entity, numbers, before, after)),
+        [...unsettled].map(([entity, dirtyShards]) =>
+          writeShards(entity, dirtyShards, before, after),
+        ),
       );
       await progress.write(metadata);
     },

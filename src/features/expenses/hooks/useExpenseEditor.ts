@@ -62,8 +62,8 @@ export function useExpenseEditor(expense?: Expense, requestedProjectId?: string)
   }
 
   async function closeEditor(toastText: string) {
-    await clearFormDraft();
     showToast(toastText);
+    await clearFormDraft();
     leave(() => navigation.goBack());
   }
 

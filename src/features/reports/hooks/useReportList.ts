@@ -25,13 +25,11 @@ export function useReportList(isCounted: boolean) {
   const deferredQuery = useDeferredValue(query);
 
   const searchReports = useMemo(
-    () => createReportSearch(sortReports(allReports), {projects, users}),
-    [allReports, projects, users],
+    () =>
+      createReportSearch(sortReports(filterReports(allReports, view, actor)), {projects, users}),
+    [allReports, view, actor, projects, users],
   );
-  const reports = useMemo(
-    () => filterReports(searchReports(deferredQuery), view, actor),
-    [searchReports, deferredQuery, view, actor],
-  );
+  const reports = useMemo(() => searchReports(deferredQuery), [searchReports, deferredQuery]);
   const unloadedProjectIds = useMemo(() => {
     // Only submitted reports stay on the server, so these two views are always complete.
     const isViewComplete = view === 'ownDrafts' || view === 'reopened';
