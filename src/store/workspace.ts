@@ -8,6 +8,7 @@ import {openLedger} from './persistence/ledger';
 import {draftDropped, draftKept, type FormDraft} from './slices/forms';
 import type {Session} from './slices/session';
 import {startSync} from './sync';
+import {fetchOldExpenses} from './sync/oldProjects';
 import {setAsideIfRestored} from './sync/recovery';
 
 interface WorkspaceOptions {
@@ -38,6 +39,7 @@ export async function openWorkspace({device, session, now, onSignInEnded}: Works
     api,
     syncNow,
     loadOldProjects,
+    fetchOldExpenses: (projectIds: string[]) => fetchOldExpenses(context, projectIds),
     suspend,
     ...outboxActions(context, media, ownVersions, syncNow),
     keepFile: media.keep,

@@ -206,6 +206,14 @@ describe('the export, with an archived project', () => {
     expect(phone.shared[0].bytes.toString()).toContain('Archived ferry');
   });
 
+  test('does not add its expenses to the device', async () => {
+    await launchWithArchive();
+
+    await pressText('Export CSV');
+
+    expect(screen.queryByText('Archived ferry')).not.toBeOnTheScreen();
+  });
+
   test('asks before sharing an incomplete file offline', async () => {
     const phone = await launchWithArchive();
     await act(async () => phone.setConnected(false));

@@ -41,17 +41,21 @@ function escapeNumericText(text: string): string {
 type Column = [heading: string, getValue: (expense: Expense) => string | number | null];
 
 function getColumns(context: CsvContext): Column[] {
+  // Translated once for the file instead of once for each row.
+  const categoryLabels = t('category', {returnObjects: true});
+  const payerLabels = t('payer', {returnObjects: true});
+  const statusLabels = t('status', {returnObjects: true});
   return [
     [t('field.date'), ({date}) => date],
     [t('field.userId'), ({userId}) => context.getUserName(userId)],
     [t('field.projectId'), ({projectCode}) => escapeNumericText(projectCode)],
     [t('csv.projectName'), ({projectId}) => escapeNumericText(context.getProjectName(projectId))],
-    [t('field.category'), ({category}) => t(`category.${category}`)],
+    [t('field.category'), ({category}) => categoryLabels[category]],
     [t('field.description'), ({description}) => escapeNumericText(description)],
     [t('field.amount'), ({amount, currency}) => amount.toFixed(decimalsOf(currency))],
     [t('field.currency'), ({currency}) => currency],
-    [t('field.paidWith'), ({paidWith}) => t(`payer.${paidWith}`)],
-    [t('field.status'), ({status}) => t(`status.${status}`)],
+    [t('field.paidWith'), ({paidWith}) => payerLabels[paidWith]],
+    [t('field.status'), ({status}) => statusLabels[status]],
     [t('field.reviewerId'), ({reviewerId}) => reviewerId && context.getUserName(reviewerId)],
     [t('field.rejectReason'), ({rejectReason}) => escapeNumericText(rejectReason ?? '')],
     [t('field.receiptKeys'), ({receiptKeys}) => receiptKeys.length],

@@ -14,7 +14,7 @@ import {buildDuplicateIndex} from './duplicates';
 import {sortExpenses} from './sorting';
 
 /** The stored `projectCode` is a copy, which a later change of the project's code does not update. */
-function applyProjectCode(expense: Expense, project: Project | undefined): Expense {
+export function applyProjectCode(expense: Expense, project: Project | undefined): Expense {
   const isOutdated = project && project.code !== expense.projectCode;
   return isOutdated ? {...expense, projectCode: project.code} : expense;
 }

@@ -6,7 +6,7 @@ import type {OwnVersions} from '../outbox/ownVersions';
 import {selectUnloadedProjects} from '../selectors';
 import {deleteErasedUsersData} from './erasure';
 import {createExchange, PartlyFailed} from './exchange';
-import {fetchOldProjects, PROJECTS_PER_BATCH} from './oldProjects';
+import {cacheOldProjects} from './oldProjects';
 import {startScheduler} from './scheduler';
 import {uploadFiles} from './uploads';
 
@@ -28,12 +28,13 @@ export function startSync(context: Context, media: Media, ownVersions: OwnVersio
   });
 
   async function loadOldProjects(projectIds: readonly string[]): Promise<void> {
-    const unloaded = () =>
-      selectUnloadedProjects(context.ledger.store.getState()).flatMap(({id}) =>
-        projectIds.includes(id) ? id : [],
-      );
-    while (unloaded().length > 0) {
-      await inRecordLane(() => fetchOldProjects(context, unloaded().slice(0, PROJECTS_PER_BATCH)));
+    const requestedIds = new Set(projectIds);
+    const listUnloadedIds = () =>
+      selectUnloadedProjects(context.ledger.store.getState())
+        .map(({id}) => id)
+        .filter(id => requestedIds.has(id));
+    while (listUnloadedIds().length > 0) {
+      await inRecordLane(() => cacheOldProjects(context, listUnloadedIds()));
     }
   }
 

@@ -1,37 +1,77 @@
-import {ARCHIVED_ENTITIES, type Entity, type Page} from '@leadline/domain';
-import {pageCall, Unreachable} from '../../services/api';
+import {ARCHIVED_ENTITIES, type Entity, type Expense, type Page} from '@leadline/domain';
+import chunk from 'lodash/chunk';
+import {pageCall, Unreachable, type Api} from '../../services/api';
 import type {Context} from '../context';
 import {projectsLoaded, tableChanged} from '../slices/cache';
 import {LONGEST_TIMEOUT_MS} from './exchange';
 import {bodyOf} from './pull';
 
-export const PROJECTS_PER_BATCH = 5;
+const PAGES_PER_REQUEST = 25;
 
-interface Wanted {
+// A commit rewrites most of the cache, so on a fast link one commit covers many requests.
+const COMMIT_INTERVAL_MS = 2000;
+
+interface ProjectQuery {
   entity: Entity;
   projectId: string;
   since?: string;
 }
 
-/** Fetches every record of a few projects that closed before the horizon. */
-export async function fetchOldProjects({api, ledger}: Context, projectIds: string[]) {
-  let wanted: Wanted[] = projectIds.flatMap(projectId =>
-    ARCHIVED_ENTITIES.map(entity => ({entity, projectId})),
+interface QueryResult {
+  query: ProjectQuery;
+  page: Page;
+}
+
+/** Every page of `entities` on `projectIds`. */
+async function fetchProjectPages(api: Api, projectIds: string[], entities: readonly Entity[]) {
+  const results: QueryResult[] = [];
+  let queries: ProjectQuery[] = projectIds.flatMap(projectId =>
+    entities.map(entity => ({entity, projectId})),
   );
-  while (wanted.length > 0) {
-    const calls = wanted.map(({entity, ...query}) => pageCall(entity, query));
+  while (queries.length > 0) {
+    const calls = queries.map(({entity, ...query}) => pageCall(entity, query));
     const replies = await api.batch(calls, LONGEST_TIMEOUT_MS / 4);
-    const answered = wanted.map((want, index) => {
+    const batchResults = queries.map((query, index) => {
       const page = bodyOf<Page>(replies[index]);
       if (!page) {
-        throw new Unreachable('A page of an old project did not come.');
+        throw new Unreachable(`GET /${query.entity} failed for projectId ${query.projectId}.`);
       }
-      return {want, page};
+      return {query, page};
     });
-    await ledger.commit(
-      ...answered.map(({want, page}) => tableChanged({entity: want.entity, records: page.records})),
-    );
-    wanted = answered.flatMap(({want, page}) => (page.more ? {...want, since: page.cursor} : []));
+    results.push(...batchResults);
+    queries = batchResults
+      .filter(({page}) => page.more)
+      .map(({query, page}) => ({...query, since: page.cursor}));
   }
-  await ledger.commit(projectsLoaded(projectIds));
+  return results;
+}
+
+/** Caches the records of as many of `projectIds` as download within `COMMIT_INTERVAL_MS`. */
+export async function cacheOldProjects({api, ledger, now}: Context, projectIds: string[]) {
+  const deadline = now() + COMMIT_INTERVAL_MS;
+  const results: QueryResult[] = [];
+  const fetchedIds: string[] = [];
+  for (const ids of chunk(projectIds, PAGES_PER_REQUEST / ARCHIVED_ENTITIES.length)) {
+    results.push(...(await fetchProjectPages(api, ids, ARCHIVED_ENTITIES)));
+    fetchedIds.push(...ids);
+    if (now() >= deadline) {
+      break;
+    }
+  }
+  const tableChanges = ARCHIVED_ENTITIES.map(entity => {
+    const entityResults = results.filter(({query}) => query.entity === entity);
+    return tableChanged({entity, records: entityResults.flatMap(({page}) => page.records)});
+  });
+  await ledger.commit(...tableChanges);
+  await ledger.commit(projectsLoaded(fetchedIds));
+}
+
+/** Does not cache the result, so that an export does not slow down every later launch. */
+export async function fetchOldExpenses({api}: Context, projectIds: string[]): Promise<Expense[]> {
+  const pages: Page[] = [];
+  for (const ids of chunk(projectIds, PAGES_PER_REQUEST)) {
+    const results = await fetchProjectPages(api, ids, ['expenses']);
+    pages.push(...results.map(({page}) => page));
+  }
+  return pages.flatMap(page => page.records) as Expense[];
 }

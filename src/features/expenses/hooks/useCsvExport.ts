@@ -1,33 +1,48 @@
+import type {Expense} from '@leadline/domain';
+import unionBy from 'lodash/unionBy';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../../shared/components';
 import {useAttempt} from '../../../shared/hooks/useAttempt';
 import {useDevice} from '../../../shared/hooks/useDevice';
 import {useNames} from '../../../shared/hooks/useNames';
 import {failureText, today} from '../../../shared/utils';
-import {recordKey, selectDeliveries, selectTable, useWorkspace} from '../../../store';
+import {
+  recordKey,
+  selectDeliveries,
+  selectRecords,
+  selectTable,
+  useWorkspace,
+} from '../../../store';
 import {buildExpenseCsv} from '../csv';
+import {buildDuplicateIndex} from '../duplicates';
 import {createExpenseFilter, type ExpenseFilters} from '../filters';
-import {selectDuplicateIndex, selectExpenses} from '../selectors';
+import {applyProjectCode} from '../selectors';
+import {sortExpenses} from '../sorting';
 import {useMissingProjects} from './useMissingProjects';
 
 /** Returns a function that shares the expenses matching `filters`, archived ones included. */
 export function useCsvExport(filters: ExpenseFilters) {
   const {t} = useTranslation(['expenses', 'app']);
-  const {store, loadOldProjects} = useWorkspace();
+  const {store, fetchOldExpenses} = useWorkspace();
   const {files, sharing} = useDevice();
   const dialogs = useDialogs();
   const attempt = useAttempt();
   const getUserName = useNames();
   const missingProjects = useMissingProjects(filters);
 
-  async function shareCsv() {
-    // Loading archived projects adds records after this render, so read the current state.
+  async function shareCsv(archivedExpenses: Expense[]) {
+    // A sync can finish while the archive downloads, so read the current state.
     const state = store.getState();
-    const filterExpenses = createExpenseFilter(selectExpenses(state), getUserName);
+    const projectsById = selectTable(state, 'projects');
+    const records = unionBy(selectRecords(state, 'expenses'), archivedExpenses, 'id');
+    const expenses = sortExpenses(records).map(expense =>
+      applyProjectCode(expense, projectsById[expense.projectId]),
+    );
+    const filterExpenses = createExpenseFilter(expenses, getUserName);
     const csv = buildExpenseCsv(filterExpenses(filters), {
-      duplicateIndex: selectDuplicateIndex(state),
+      duplicateIndex: buildDuplicateIndex(expenses),
       getUserName,
-      getProjectName: id => selectTable(state, 'projects')[id]?.name ?? '',
+      getProjectName: id => projectsById[id]?.name ?? '',
       hasPendingWrite: id => recordKey('expenses', id) in selectDeliveries(state),
     });
     const uri = await files.writeTemporary(csv, 'utf8', 'csv');
@@ -48,13 +63,14 @@ export function useCsvExport(filters: ExpenseFilters) {
   }
 
   return async function exportCsv() {
+    let archivedExpenses: Expense[] = [];
     try {
-      await loadOldProjects(missingProjects.map(({id}) => id));
+      archivedExpenses = await fetchOldExpenses(missingProjects.map(({id}) => id));
     } catch (error) {
       if (!(await confirmIncompleteExport(error))) {
         return;
       }
     }
-    await attempt(shareCsv);
+    await attempt(() => shareCsv(archivedExpenses));
   };
 }

@@ -1,21 +1,29 @@
 import {useMemo} from 'react';
 import {useNames} from '../../../shared/hooks/useNames';
-import {useRecords} from '../../../store';
+import {createStableSelector, selectRecords, useAppSelector, useRecords} from '../../../store';
 import type {ReportSource} from '../builder/entries';
 import {indexManualUsage, indexReportUsage} from '../reportUsage';
+
+const selectTimesheetId = (_state: unknown, timesheetId: string) => timesheetId;
+
+const selectOtherSheets = createStableSelector(
+  [state => selectRecords(state, 'timesheets'), selectTimesheetId],
+  (sheets, timesheetId) => sheets.filter(sheet => sheet.id !== timesheetId),
+);
+
+/** Shared by one timesheet's screens, and not recomputed when that timesheet is saved. */
+const selectUsage = createStableSelector(
+  [selectOtherSheets, selectTimesheetId],
+  (sheets, timesheetId) => ({
+    usage: indexReportUsage(sheets, timesheetId),
+    manualUsage: indexManualUsage(sheets, timesheetId),
+  }),
+);
 
 /** The reports on this device, and what the timesheets other than `timesheetId` bill. */
 export function useReportSource(timesheetId: string): ReportSource {
   const reports = useRecords('reports');
-  const sheets = useRecords('timesheets');
+  const usage = useAppSelector(state => selectUsage(state, timesheetId));
   const getName = useNames();
-  return useMemo(
-    () => ({
-      reports,
-      usage: indexReportUsage(sheets, timesheetId),
-      manualUsage: indexManualUsage(sheets, timesheetId),
-      getName,
-    }),
-    [reports, sheets, timesheetId, getName],
-  );
+  return useMemo(() => ({reports, ...usage, getName}), [reports, usage, getName]);
 }

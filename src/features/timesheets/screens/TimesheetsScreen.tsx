@@ -1,5 +1,5 @@
 import {TIMESHEET_STATUSES} from '@leadline/domain';
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AddButton, Chips, OldProjectsNote, Screen, SearchField} from '../../../shared/components';
 import {useAppNavigation, useParams} from '../../../shared/navigation';
@@ -21,15 +21,16 @@ export function TimesheetsScreen() {
   const canAdd = useBillableProjects().length > 0;
   const unloadedProjects = useAppSelector(selectUnloadedProjects);
   const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
   const [filter, setFilter] = useState<TimesheetFilter>(counted ? 'awaiting' : 'all');
 
   const searchSheets = useMemo(() => createTimesheetSearch(allSheets), [allSheets]);
   const sheets = useMemo(
-    () => searchSheets(query).filter(sheet => matchesFilter(sheet, filter, actor)),
-    [searchSheets, query, filter, actor],
+    () => searchSheets(deferredQuery).filter(sheet => matchesFilter(sheet, filter, actor)),
+    [searchSheets, deferredQuery, filter, actor],
   );
   const unloadedIds = useMemo(() => unloadedProjects.map(({id}) => id), [unloadedProjects]);
-  const isSearching = query.trim() !== '';
+  const isSearching = deferredQuery.trim() !== '';
   const includesArchive = isSearching || filter === 'customer_signed' || filter === 'void';
   const filterOptions = [
     ...TURN_FILTERS.map(value => ({value, label: t(`list.filters.${value}`)})),

@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AddButton, List, Screen} from '../../../shared/components';
 import {useAppNavigation, useParams} from '../../../shared/navigation';
@@ -22,7 +22,11 @@ export function UsersScreen() {
     ...DEFAULT_USER_FILTERS,
     state: counted ? 'awaiting' : 'all',
   });
-  const filteredUsers = useMemo(() => filterUsers(users, filters), [users, filters]);
+  const deferredFilters = useDeferredValue(filters);
+  const filteredUsers = useMemo(
+    () => filterUsers(users, deferredFilters),
+    [users, deferredFilters],
+  );
 
   return (
     <Screen
