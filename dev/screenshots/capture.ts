@@ -12,11 +12,12 @@ test('field-work.png', async ({phone}) => {
   const engineer = await phone('amira');
   await openTab(engineer, 'Expenses');
   await getButton(engineer, 'Load them').click();
-  await openTab(engineer, 'Home');
+  await openTab(engineer, 'Timesheets');
   await getButton(engineer, /hand it to the customer/).click();
   const signatures = await captureScreen(engineer);
 
   await getButton(engineer, 'Back').click();
+  await openTab(engineer, 'Home');
   await engineer.goOffline();
   await getButton(engineer, 'Add expense').click();
   await fillExpense(engineer);
@@ -27,7 +28,7 @@ test('field-work.png', async ({phone}) => {
   await openTab(engineer, 'Expenses');
   const expenses = await captureScreen(engineer);
 
-  await openTab(engineer, 'Home');
+  await openTab(engineer, 'Timesheets');
   await getButton(engineer, /hand it to the customer/).click();
   await getButton(engineer, 'Hand to customer').click();
   await getButton(engineer, 'Continue to sign').click();

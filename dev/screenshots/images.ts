@@ -8,7 +8,7 @@ const BACKGROUND_COLOR = '#D5DFE6';
 const GAP = 36;
 const CORNER_RADIUS = 32;
 
-/** Writes a PNG with a palette, which is about a quarter of the size in bytes. */
+/** Writes a PNG with a palette to keep the file small. */
 export async function saveImage(fileName: string, image: Buffer): Promise<void> {
   await mkdir(OUTPUT_DIRECTORY, {recursive: true});
   await sharp(image)

@@ -14,8 +14,6 @@ export async function captureScreen({page}: Phone): Promise<Buffer> {
 
 export async function openTab({page}: Phone, name: string): Promise<void> {
   await page.getByRole('tab', {name}).click();
-  // The pointer would leave the tab in its hover state.
-  await page.mouse.move(0, 0);
 }
 
 async function fillFields({page}: Phone, values: Record<string, string>): Promise<void> {

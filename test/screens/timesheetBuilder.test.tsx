@@ -88,6 +88,16 @@ test('entries of 7,1 and 8:12 hours total exactly 15.3', async () => {
   expect(firm.api.tables.timesheets.sheet.totalHours).toBe(15.3);
 });
 
+test('a double tap on an entry’s Done cannot reach the Save button beneath it', async () => {
+  await openEditor(await seedTimesheet(0));
+  await screen.findByRole('button', {name: 'Save and continue', disabled: false});
+
+  await tap(/Ran lines/);
+  await tap('Done');
+
+  expect(screen.getByText('Save and continue')).toBeDisabled();
+});
+
 test('an entry that takes one person’s day over 24 hours is refused at its field', async () => {
   const phone = await openEditor(await seedTimesheet(0));
 

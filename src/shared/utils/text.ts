@@ -3,6 +3,16 @@ export function joinFacts(...facts: (string | false | null | undefined)[]): stri
   return facts.filter(Boolean).join(' · ');
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+const DATE_PATTERN = /\b\d{1,2} [A-Z][a-z]{2}\b( \d{4})?/g;
+
+/** For display only: `text` then wraps neither inside a date nor before a `joinFacts` separator. */
+export function preventBreaksInFacts(text: string): string {
+  return text
+    .replace(DATE_PATTERN, date => date.replaceAll(' ', NO_BREAK_SPACE))
+    .replaceAll(' ·', `${NO_BREAK_SPACE}·`);
+}
+
 const collator = new Intl.Collator();
 
 /** Sorts alphabetically. On Hermes, `localeCompare` would create a collator for each comparison. */

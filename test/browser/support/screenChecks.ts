@@ -38,7 +38,7 @@ const EMAIL_PATTERN = /\S+@\S+/g;
 export function hasRawValue(text: string): boolean {
   const textWithoutEmails = text.replace(EMAIL_PATTERN, '');
   return (
-    text.split(/ · |: /).some(part => ENUM_VALUES.includes(part)) ||
+    text.split(/\s· |: /).some(part => ENUM_VALUES.includes(part)) ||
     Object.values(RAW_VALUE_PATTERNS).some(pattern => pattern.test(textWithoutEmails))
   );
 }

@@ -21,7 +21,7 @@ export const ENGINEER_TOUR: TourStep[] = [
   },
   {
     screen: 'CardApplicationEditor',
-    actions: [goBack, goBack, tap(/^Open card applications/), tap(/^Apply/)],
+    actions: [goBack, goBack, tap(/^Open card applications/), tap('Add card application')],
     expectedText: 'Requested limit',
   },
   {
@@ -61,7 +61,7 @@ export const SIGNING_TOUR: TourStep[] = [
   {screen: 'TimesheetEntries', actions: [tap(/^Read entries/)], expectedText: 'Work summary'},
   {
     screen: 'TimesheetEditor: entries',
-    actions: [goBack, tap(/^Edit/)],
+    actions: [goBack, tap('Edit timesheet')],
     expectedText: 'Edit timesheet',
   },
   {screen: 'TimesheetEditor: entry', actions: [tap(/Amira Haddad · /)], expectedText: 'Edit entry'},

@@ -37,7 +37,7 @@ export function CardsScreen() {
     <Screen
       title={t(isAdmin ? 'adminTitle' : 'title')}
       body="fixed"
-      headerAction={<AddButton label={t('apply')} onPress={openForm} />}>
+      headerAction={<AddButton label={t('add')} onPress={openForm} />}>
       <List
         items={rows}
         renderItem={application => <ApplicationRow application={application} />}

@@ -3,12 +3,13 @@ import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Row, Stat} from '../../../shared/components';
+import {Spacing} from '../../../theme';
 
 export function CurrencyTotals({expenses}: {expenses: readonly Expense[]}) {
   const {t} = useTranslation('expenses');
   const totals = useMemo(() => totalsByCurrency(expenses), [expenses]);
   return (
-    <Row wrap>
+    <Row wrap gap="sm" style={styles.totals}>
       {totals.map(({currency, amount}) => (
         <View key={currency} style={styles.total}>
           <Stat label={t('list.total', {currency})} value={formatAmount(amount, currency)} />
@@ -19,5 +20,6 @@ export function CurrencyTotals({expenses}: {expenses: readonly Expense[]}) {
 }
 
 const styles = StyleSheet.create({
-  total: {minWidth: '28%'},
+  totals: {columnGap: Spacing.xl},
+  total: {flexGrow: 1},
 });

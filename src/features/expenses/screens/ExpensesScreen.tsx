@@ -42,6 +42,8 @@ export function ExpensesScreen() {
   const {expenses, reviewableIds, openExpense} = useExpenseList(deferredFilters);
   const canAdd = useWorkProjects().projects.length > 0;
   const hasUnsavedExpense = useAppSelector(selectHasUnsavedExpense);
+  const isFiltered = Object.values(deferredFilters).some(Boolean);
+  const canFilter = isFiltered || expenses.length > 0;
   const openEditor = () => navigation.navigate('Expense');
 
   return (
@@ -62,12 +64,12 @@ export function ExpensesScreen() {
               />
             )}
             <DecisionConflicts />
-            <FilterBar filters={filters} onChange={setFilters} />
+            {canFilter && <FilterBar filters={filters} onChange={setFilters} />}
             <ExpenseTotals expenses={expenses} filters={deferredFilters} />
           </>
         }
         canAdd={canAdd}
-        isFiltered={Object.values(deferredFilters).some(Boolean)}
+        isFiltered={isFiltered}
         onClearFilters={() => setFilters(EMPTY_FILTERS)}
         onOpen={openExpense}
       />

@@ -7,9 +7,6 @@ import {selectLastSyncedAt, useAccount, useAppSelector} from '../../../store';
 import {Spacing} from '../../../theme';
 import {getDayPeriod, getFirstName} from '../greeting';
 
-/** The header does not scroll, so its text scale is capped to leave room for the body. */
-const MAX_FONT_SCALE = 1.3;
-
 export function HomeHeader() {
   const {t} = useTranslation(['home', 'app', 'common']);
   const {name, role} = useAccount();
@@ -24,24 +21,19 @@ export function HomeHeader() {
       <Row justify="space-between">
         <Row gap="sm">
           <Mark size={28} />
-          <Text variant="heading" tone="onHeader" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant="heading" tone="onHeader">
             {t('common:appName')}
           </Text>
         </Row>
-        <Text variant="caption" tone="onHeaderSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="caption" tone="onHeaderSecondary">
           {formatWeekday(currentHour.toISOString())}
         </Text>
       </Row>
       <Stack gap="xs">
-        <Text
-          variant="title"
-          tone="onHeader"
-          level={1}
-          numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="title" tone="onHeader" level={1} numberOfLines={2}>
           {t(`greeting.${getDayPeriod(currentHour.getHours())}`, {name: getFirstName(name)})}
         </Text>
-        <Text variant="caption" tone="onHeaderSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        <Text variant="caption" tone="onHeaderSecondary">
           {joinFacts(t(`app:roles.${role}`), syncText)}
         </Text>
       </Stack>

@@ -4,9 +4,6 @@ import {Column, Icon, Row, Text, type IconName} from '../../../shared/components
 import {useAppNavigation} from '../../../shared/navigation';
 import {Size, Spacing, useColors, useTint, type Tone} from '../../../theme';
 
-/** The banner never scrolls away, so very large text must leave room for the body. */
-const MAX_FONT_SCALE = 1.5;
-
 interface BannerRowProps {
   icon: IconName;
   tone: Tone;
@@ -32,12 +29,12 @@ export function BannerRow({icon, tone, text, percent}: BannerRowProps) {
           <Text
             variant="captionStrong"
             tone={tone}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
+
             style={styles.text}>
             {text}
           </Text>
           {percent !== undefined && (
-            <Text variant="caption" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant="caption" tone={tone}>
               {t('percent', {percent})}
             </Text>
           )}

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {NavRow} from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/navigation';
-import {formatMoment, joinFacts} from '../../../shared/utils';
+import {formatMoment} from '../../../shared/utils';
 import {selectLastSyncedAt, useAppSelector} from '../../../store';
 import {useOverallStatus} from '../hooks/useStatusSummary';
 
@@ -18,7 +18,7 @@ export function SyncStatusRow() {
       icon={icon}
       tone={tone}
       title={t('statusRow.title')}
-      subtitle={joinFacts(text, lastSyncedText)}
+      subtitle={lastSyncedText ? `${text}\n${lastSyncedText}` : text}
       onPress={() => navigation.navigate('Sync')}
     />
   );

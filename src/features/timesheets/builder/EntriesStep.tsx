@@ -2,7 +2,7 @@ import {sumHours} from '@leadline/domain';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, Screen, SectionTitle, TextField} from '../../../shared/components';
-import {useIsJustMounted} from '../../../shared/hooks/useIsJustMounted';
+import {useIsJustFocused} from '../../../shared/hooks/useIsJustFocused';
 import {formatPeriod, joinFacts} from '../../../shared/utils';
 import {useRecord} from '../../../store';
 import {EntryList} from '../components/EntryList';
@@ -20,7 +20,7 @@ import type {PeriodValues} from './values';
 export function EntriesStep({period}: {period: PeriodValues}) {
   const {t} = useTranslation('timesheets');
   const navigation = useBuilderNavigation();
-  const isJustMounted = useIsJustMounted();
+  const isJustFocused = useIsJustFocused();
   const {id, initialSheet, control, entries, source, saveAndContinue} = useBuilder();
   const flagContext = useFlagContext(id, period.projectId, source);
   const project = useRecord('projects', period.projectId);
@@ -39,7 +39,7 @@ export function EntriesStep({period}: {period: PeriodValues}) {
       body="fixed"
       footer={
         <ActionBar>
-          <Button label={t('builder.save')} disabled={isJustMounted} onPress={saveAndContinue} />
+          <Button label={t('builder.save')} disabled={isJustFocused} onPress={saveAndContinue} />
         </ActionBar>
       }>
       <EntryList

@@ -19,13 +19,12 @@ function SignedRow({signature}: {signature: Signature}) {
   const {t} = useTranslation(['timesheets', 'document']);
   const styles = useStyles();
   const {value: uri, error} = useMediaUri(signature.imageKey);
-  const unbreakableDate = formatDay(signature.signedAt).replaceAll(' ', '\u00a0');
   return (
     <Stack gap="xs">
       <ItemRow
         leading={<IconBadge icon="check" tone="done" />}
         title={t(`document:roles.${signature.role}`)}
-        subtitle={joinFacts(signature.signerName, unbreakableDate)}
+        subtitle={joinFacts(signature.signerName, formatDay(signature.signedAt))}
         trailing={
           !error && (
             <View style={styles.paper}>

@@ -1,7 +1,7 @@
 import {nextSignatureRole, timesheetReference, type Timesheet} from '@leadline/domain';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Card, DeliveryNote, Note, Row, Stack, Text} from '../../../shared/components';
+import {Card, DeliveryNote, ItemRow, Note, Text} from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
 import {formatPeriod} from '../../../shared/utils';
@@ -31,23 +31,16 @@ export const TimesheetRow = memo(({sheet}: {sheet: Timesheet}) => {
   const unsentSignature = useUnsentSignature(sheet.id);
   return (
     <Card gap="sm" onPress={() => navigation.navigate('Timesheet', {id: sheet.id})}>
-      <Stack gap="xs">
-        <Row align="flex-start">
-          <Stack fill>
-            <Text variant="strong">{formatPeriod(sheet.periodStart, sheet.periodEnd)}</Text>
-          </Stack>
-          <Text variant="strong">{formatHours(sheet.totalHours)}</Text>
-        </Row>
-        <Row gap="xs" align="flex-start">
-          <Stack fill gap="none">
-            <Text variant="caption">{timesheetReference(sheet)}</Text>
-            <Text variant="caption" numberOfLines={2}>
-              {sheet.heading.client}
-            </Text>
-          </Stack>
-          <TimesheetStatusTag sheet={sheet} />
-        </Row>
-      </Stack>
+      <ItemRow
+        title={formatPeriod(sheet.periodStart, sheet.periodEnd)}
+        subtitle={`${timesheetReference(sheet)}\n${sheet.heading.client}`}
+        trailing={
+          <>
+            <Text variant="strong">{formatHours(sheet.totalHours)}</Text>
+            <TimesheetStatusTag sheet={sheet} />
+          </>
+        }
+      />
       <TurnNote sheet={sheet} />
       {unsentSignature ? (
         <DeliveryNote entity="signatures" id={unsentSignature.record.id} />

@@ -30,6 +30,7 @@ export function TimesheetsScreen() {
     [searchSheets, deferredQuery, filter, actor],
   );
   const unloadedIds = useMemo(() => unloadedProjects.map(({id}) => id), [unloadedProjects]);
+  const canFilter = allSheets.length > 0 || unloadedIds.length > 0;
   const isSearching = deferredQuery.trim() !== '';
   const includesArchive = isSearching || filter === 'customer_signed' || filter === 'void';
   const filterOptions = [
@@ -53,20 +54,22 @@ export function TimesheetsScreen() {
       }>
       <TimesheetList
         sheets={sheets}
-        isFiltered={isSearching || filter !== 'all'}
+        isFiltered={canFilter && (isSearching || filter !== 'all')}
         onClearFilters={clearFilters}
         header={
-          <>
-            {canAdd && <UnsavedChangesCallout />}
-            <SearchField label={t('list.search')} value={query} onChange={setQuery} />
-            <Chips
-              label={t('list.filter')}
-              options={filterOptions}
-              value={filter}
-              onChange={setFilter}
-            />
-            {includesArchive && <OldProjectsNote projectIds={unloadedIds} />}
-          </>
+          canFilter && (
+            <>
+              {canAdd && <UnsavedChangesCallout />}
+              <SearchField label={t('list.search')} value={query} onChange={setQuery} />
+              <Chips
+                label={t('list.filter')}
+                options={filterOptions}
+                value={filter}
+                onChange={setFilter}
+              />
+              {includesArchive && <OldProjectsNote projectIds={unloadedIds} />}
+            </>
+          )
         }
       />
     </Screen>

@@ -2,7 +2,7 @@ import type {Timesheet} from '@leadline/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, Screen, Text} from '../../../shared/components';
-import {useIsJustMounted} from '../../../shared/hooks/useIsJustMounted';
+import {useIsJustFocused} from '../../../shared/hooks/useIsJustFocused';
 import {useAppNavigation} from '../../../shared/navigation';
 import {ContentSummary} from '../components/ContentSummary';
 import {EntryList} from '../components/EntryList';
@@ -31,7 +31,7 @@ interface CustomerSigningProps {
 export function CustomerSigning({sheet, isOutdated}: CustomerSigningProps) {
   const {t} = useTranslation('timesheets');
   const navigation = useAppNavigation();
-  const isJustMounted = useIsJustMounted();
+  const isJustFocused = useIsJustFocused();
   const [phase, setPhase] = useState<Phase>('reading');
   const exitScreen = useBackInterceptor(true, () => setPhase(PHASE_AFTER_BACK[phase]));
 
@@ -73,7 +73,7 @@ export function CustomerSigning({sheet, isOutdated}: CustomerSigningProps) {
             <ActionBar>
               <Button
                 label={t('signing.continue')}
-                disabled={isJustMounted}
+                disabled={isJustFocused}
                 onPress={() => setPhase('drawing')}
               />
             </ActionBar>

@@ -2,7 +2,7 @@ import type {SignatureRole, Timesheet} from '@leadline/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, EmptyState, Screen, useToast} from '../../../shared/components';
-import {useIsJustMounted} from '../../../shared/hooks/useIsJustMounted';
+import {useIsJustFocused} from '../../../shared/hooks/useIsJustFocused';
 import {useAppNavigation} from '../../../shared/navigation';
 import {useAccount} from '../../../store';
 import {StaffReader} from '../components/StaffReader';
@@ -21,7 +21,7 @@ interface StaffSigningProps {
 export function StaffSigning({sheet, role, isOutdated}: StaffSigningProps) {
   const {t} = useTranslation(['timesheets', 'app']);
   const navigation = useAppNavigation();
-  const isJustMounted = useIsJustMounted();
+  const isJustFocused = useIsJustFocused();
   const account = useAccount();
   const showToast = useToast();
   const {returnTimesheet} = useTimesheetActions(sheet);
@@ -74,7 +74,7 @@ export function StaffSigning({sheet, role, isOutdated}: StaffSigningProps) {
           )}
           <Button
             label={t('signing.continue')}
-            disabled={isJustMounted}
+            disabled={isJustFocused}
             onPress={() => setIsPadOpen(true)}
           />
         </ActionBar>

@@ -17,7 +17,7 @@ function ScopeList({title, icon, tone, items}: ScopeListProps) {
       </Text>
       {items.map(item => (
         <Row key={item} gap="sm" align="flex-start">
-          <Icon name={icon} size={20} tone={tone} />
+          <Icon inline name={icon} size={20} tone={tone} />
           <Text>{item}</Text>
         </Row>
       ))}

@@ -2,6 +2,7 @@ import {createContext, useContext, type ReactNode} from 'react';
 import {KeyboardAvoidingView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {themedStyles, useScheme} from '../../../theme';
+import {MaxFontScale, MaxFontScaleContext} from '../ui/maxFontScale';
 import {ToastOutlet} from '../ui/Toast';
 import {Column} from './Column';
 import {ScreenHeader, type ScreenHeaderProps} from './ScreenHeader';
@@ -53,14 +54,16 @@ export function Screen({
         isCover && styles.brandHeader,
         {paddingLeft: left, paddingRight: right},
       ]}>
-      <View
-        style={[
-          {paddingTop: top},
-          header ? styles.brandHeader : !!heading.title && styles.plainHeader,
-        ]}>
-        <Column>{header ?? (!!heading.title && <ScreenHeader {...heading} />)}</Column>
-      </View>
-      {!hideBanner && banner}
+      <MaxFontScaleContext value={MaxFontScale.header}>
+        <View
+          style={[
+            {paddingTop: top},
+            header ? styles.brandHeader : !!heading.title && styles.plainHeader,
+          ]}>
+          <Column>{header ?? (!!heading.title && <ScreenHeader {...heading} />)}</Column>
+        </View>
+        {!hideBanner && banner}
+      </MaxFontScaleContext>
       <View style={[styles.body, !footer && {marginBottom: bottom}]}>
         {body === 'fixed' ? (
           children
@@ -72,7 +75,7 @@ export function Screen({
           <ToastOutlet />
         </WhileInFront>
       </View>
-      {footer}
+      <MaxFontScaleContext value={MaxFontScale.footer}>{footer}</MaxFontScaleContext>
     </KeyboardAvoidingView>
   );
 }

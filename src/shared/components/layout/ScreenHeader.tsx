@@ -3,13 +3,11 @@ import {memo, useContext, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Spacing} from '../../../theme';
+import {preventBreaksInFacts} from '../../utils/text';
 import {IconButton} from '../ui/IconButton';
 import {Row, Stack} from '../ui/Stack';
 import {Text} from '../ui/Text';
 import {useIsTab} from './useIsTab';
-
-/** The header never scrolls away, so very large text must leave room for the body. */
-const MAX_FONT_SCALE = 1.5;
 
 export interface ScreenHeaderProps {
   title?: string;
@@ -39,16 +37,12 @@ export const ScreenHeader = memo(
           </View>
         )}
         <Stack fill gap="none">
-          <Text
-            variant={variant === 'root' ? 'title' : 'heading'}
-            level={1}
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text variant={variant === 'root' ? 'title' : 'heading'} level={1} numberOfLines={2}>
             {title}
           </Text>
           {!!subtitle && (
-            <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {subtitle}
+            <Text variant="caption" numberOfLines={2}>
+              {preventBreaksInFacts(subtitle)}
             </Text>
           )}
         </Stack>

@@ -1,10 +1,17 @@
 import intersection from 'lodash/intersection';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {selectUnloadedProjects, useAppSelector, useWorkspace} from '../../../store';
+import {Spacing} from '../../../theme';
 import {useLoaded} from '../../hooks/useLoaded';
 import {failureText} from '../../utils';
+import {Button} from '../ui/Button';
 import {Callout} from '../ui/Callout';
+import {Note} from '../ui/Note';
+import {Row} from '../ui/Stack';
+
+const MIN_NOTE_WIDTH = 180;
 
 interface OldProjectsNoteProps {
   /** The projects that the screen's rows and totals reach. It must be memoised. */
@@ -17,6 +24,7 @@ interface OldProjectsNoteProps {
 export function OldProjectsNote({projectIds, loadsAtOnce}: OldProjectsNoteProps) {
   const {t} = useTranslation('app');
   const {loadOldProjects} = useWorkspace();
+  const {fontScale} = useWindowDimensions();
   const unloadedProjects = useAppSelector(selectUnloadedProjects);
   const unloadedCount = intersection(
     unloadedProjects.map(({id}) => id),
@@ -43,12 +51,28 @@ export function OldProjectsNote({projectIds, loadsAtOnce}: OldProjectsNoteProps)
   }
 
   const missingText = t('oldProjects.missing', {count: unloadedCount});
+  const loadAction = {label: t('oldProjects.load'), onPress: requestLoad};
+  if (error) {
+    return (
+      <Callout
+        tone="waiting"
+        icon="archive-outline"
+        text={`${missingText} ${failureText(error)}`}
+        action={loadAction}
+      />
+    );
+  }
   return (
-    <Callout
-      tone={error ? 'waiting' : 'neutral'}
-      icon="archive-outline"
-      text={error ? `${missingText} ${failureText(error)}` : missingText}
-      action={{label: t('oldProjects.load'), onPress: requestLoad}}
-    />
+    <Row wrap gap="none" style={styles.row}>
+      <View style={[styles.note, {flexBasis: MIN_NOTE_WIDTH * fontScale}]}>
+        <Note text={missingText} />
+      </View>
+      <Button variant="quiet" {...loadAction} />
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  row: {justifyContent: 'flex-end', marginRight: -Spacing.md, marginVertical: -Spacing.xs},
+  note: {flexGrow: 1, maxWidth: '100%'},
+});

@@ -58,7 +58,7 @@ export function Button({
         pressed && styles.pressed,
       ]}>
       <Row gap="sm" justify="center" style={isBusy && styles.hidden}>
-        {icon && <Icon name={icon} size={20} tone={tone} />}
+        {icon && <Icon inline name={icon} size={20} tone={tone} />}
         <Text variant="strong" tone={tone} align="center">
           {label}
         </Text>

@@ -29,7 +29,7 @@ export function Callout({
   const {press, isLocked} = useGuardedPress(() => action?.onPress());
   return (
     <Row gap="sm" align="flex-start" style={[styles.callout, tint]}>
-      {icon && <Icon name={icon} size={18} tone={tone} />}
+      {icon && <Icon inline name={icon} size={18} tone={tone} />}
       <Stack fill gap="xs">
         <View>
           {!!title && (
@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     minWidth: Size.touch,
     maxWidth: '100%',
     marginVertical: -Spacing.md,
+    paddingVertical: Spacing.md,
   },
   pressed: {opacity: 0.6},
   link: {textDecorationLine: 'underline'},

@@ -70,6 +70,7 @@ const useStyles = themedStyles(colors =>
       minWidth: Size.touch,
       justifyContent: 'center',
       paddingHorizontal: Spacing.md,
+      paddingVertical: Spacing.xs,
       borderRadius: Radius.full,
       borderWidth: 1,
       borderColor: colors.divider,

@@ -124,7 +124,7 @@ const useStyles = themedStyles(colors =>
       backgroundColor: colors.card,
     },
     scroller: {borderRadius: Radius.dialog},
-    content: {gap: Spacing.md, padding: Spacing.xl},
-    actions: {paddingHorizontal: Spacing.xl, paddingBottom: Spacing.xl},
+    content: {gap: Spacing.md, padding: Spacing.xl, paddingBottom: Spacing.sm},
+    actions: {padding: Spacing.xl, paddingTop: Spacing.md},
   }),
 );

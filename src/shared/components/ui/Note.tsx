@@ -19,7 +19,7 @@ export const Note = memo(({id, text, icon, tone = 'secondary', announce}: NotePr
   useAnnouncement(announce ? text : undefined);
   return (
     <Row gap="sm" align="flex-start">
-      {icon && <Icon name={icon} size={18} tone={tone} />}
+      {icon && <Icon inline name={icon} size={18} tone={tone} />}
       <Text id={id} variant="caption" tone={tone} role={announce ? 'alert' : undefined}>
         {text}
       </Text>

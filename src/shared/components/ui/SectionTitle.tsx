@@ -12,7 +12,11 @@ interface SectionTitleProps {
 
 export function SectionTitle({title, action}: SectionTitleProps) {
   return (
-    <Row wrap gap="xs" justify="space-between" style={!action && styles.spaced}>
+    <Row
+      wrap
+      gap="xs"
+      justify="space-between"
+      style={action ? styles.withAction : styles.withoutAction}>
       <Text variant="heading" level={2}>
         {title}
       </Text>
@@ -22,5 +26,7 @@ export function SectionTitle({title, action}: SectionTitleProps) {
 }
 
 const styles = StyleSheet.create({
-  spaced: {marginTop: Spacing.sm},
+  // Offsets the button's padding, so that its label lines up with the cards' edge.
+  withAction: {marginRight: -Spacing.md},
+  withoutAction: {marginTop: Spacing.sm},
 });

@@ -1,7 +1,8 @@
 import mapValues from 'lodash/mapValues';
-import {memo} from 'react';
+import {memo, useContext} from 'react';
 import {Text as NativeText, StyleSheet, type TextProps as NativeTextProps} from 'react-native';
 import {themedStyles, Typography, type TextTone} from '../../../theme';
+import {MaxFontScaleContext} from './maxFontScale';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof Typography;
@@ -21,10 +22,12 @@ export const Text = memo(
     ...props
   }: TextProps) => {
     const toneStyles = useToneStyles();
+    const maxFontScale = useContext(MaxFontScaleContext);
     return (
       <NativeText
         role={level && 'heading'}
         aria-level={level}
+        maxFontSizeMultiplier={maxFontScale}
         style={[
           styles.text,
           variantStyles[variant],

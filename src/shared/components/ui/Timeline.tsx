@@ -1,9 +1,11 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {Radius, Spacing, themedStyles, useColors, type Tone} from '../../../theme';
-import {formatMoment, joinFacts} from '../../utils';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Radius, Spacing, themedStyles, Typography, useColors, type Tone} from '../../../theme';
+import {formatMoment, joinFacts, preventBreaksInFacts} from '../../utils';
 import {Row, Stack} from './Stack';
 import {Text} from './Text';
+
+const DOT_SIZE = 10;
 
 export interface TimelineEvent {
   key: string;
@@ -24,6 +26,8 @@ interface TimelineProps {
 export function Timeline({events}: TimelineProps) {
   const styles = useStyles();
   const colors = useColors();
+  const {fontScale} = useWindowDimensions();
+  const dotMargin = (Typography.strong.lineHeight * fontScale - DOT_SIZE) / 2;
   return (
     <View role="list">
       {events.map(({key, what, who, at, why, tone = 'neutral', extra}, index) => {
@@ -31,13 +35,17 @@ export function Timeline({events}: TimelineProps) {
         return (
           <Row key={key} role="listitem" align="stretch">
             <Stack gap="none" align="center">
-              <View style={[styles.dot, {backgroundColor: colors[tone]}]} />
+              <View
+                style={[styles.dot, {marginVertical: dotMargin, backgroundColor: colors[tone]}]}
+              />
               {hasNext && <View style={styles.line} />}
             </Stack>
             <Stack fill gap="xs" style={hasNext && styles.spaced}>
               <View accessible>
                 <Text variant="strong">{what}</Text>
-                <Text variant="caption">{joinFacts(who, formatMoment(at))}</Text>
+                <Text variant="caption">
+                  {preventBreaksInFacts(joinFacts(who, formatMoment(at)))}
+                </Text>
               </View>
               {!!why && <Text>{why}</Text>}
               {extra}
@@ -51,7 +59,7 @@ export function Timeline({events}: TimelineProps) {
 
 const useStyles = themedStyles(colors =>
   StyleSheet.create({
-    dot: {width: 10, height: 10, marginVertical: 6, borderRadius: Radius.full},
+    dot: {width: DOT_SIZE, height: DOT_SIZE, borderRadius: Radius.full},
     line: {flex: 1, width: 2, backgroundColor: colors.divider},
     spaced: {paddingBottom: Spacing.lg},
   }),

@@ -1,6 +1,7 @@
 export const cards = {
   title: 'Card applications',
   adminTitle: 'Cards',
+  add: 'Add card application',
   apply: 'Apply for a card',
   types: {credit: 'Credit card', petrol: 'Petrol card'},
   statuses: {

@@ -31,7 +31,7 @@ export const sync = {
   },
   photos_one: '{{count}} photo',
   photos_other: '{{count}} photos',
-  statusRow: {title: 'Sync status', lastSynced: 'last synced {{time}}'},
+  statusRow: {title: 'Sync status', lastSynced: 'Last synced {{time}}'},
   lastSync: 'Last synced',
   neverSynced: 'Not yet',
   syncNow: 'Sync now',

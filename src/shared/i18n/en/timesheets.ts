@@ -207,7 +207,7 @@ export const timesheets = {
     jobTitle: 'Job title',
     pad: 'Signature pad. Draw your signature with a finger.',
     padHint: 'Sign above the line',
-    consent: 'By signing you confirm the hours and work you have just read.',
+    consent: 'By signing you confirm the hours and work you just read.',
     clear: 'Clear',
     accept: 'Accept',
     drawingErrors: {

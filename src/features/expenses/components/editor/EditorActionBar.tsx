@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button} from '../../../../shared/components';
-import {useIsJustMounted} from '../../../../shared/hooks/useIsJustMounted';
+import {useIsJustFocused} from '../../../../shared/hooks/useIsJustFocused';
 import type {TargetStatus} from '../../hooks/useExpenseEditor';
 
 interface EditorActionBarProps {
@@ -12,7 +12,7 @@ interface EditorActionBarProps {
 export function EditorActionBar({isRejected, isAddingPhotos, onSave}: EditorActionBarProps) {
   const {t} = useTranslation(['expenses', 'common']);
   // Submit appears at the position of the camera's Done button.
-  const isJustMounted = useIsJustMounted();
+  const isJustFocused = useIsJustFocused();
   return (
     <ActionBar note={isAddingPhotos ? t('receipts.adding') : undefined}>
       <Button
@@ -23,7 +23,7 @@ export function EditorActionBar({isRejected, isAddingPhotos, onSave}: EditorActi
       />
       <Button
         label={t(isRejected ? 'editor.resubmit' : 'editor.submit')}
-        disabled={isAddingPhotos || isJustMounted}
+        disabled={isAddingPhotos || isJustFocused}
         onPress={() => onSave('submitted')}
       />
     </ActionBar>

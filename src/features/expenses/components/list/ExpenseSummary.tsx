@@ -11,8 +11,6 @@ import {selectDuplicateIndex} from '../../selectors';
 import {ExpenseStatusTag} from '../ExpenseStatusTag';
 import {ReceiptThumbnail} from '../receipts/ReceiptThumbnail';
 
-const NO_BREAK_SPACE = '\u00a0';
-
 interface ExpenseSummaryProps {
   expense: Expense;
   /** Replaces the thumbnail. */
@@ -26,8 +24,7 @@ export const ExpenseSummary = memo(({expense, leading, hideStatus}: ExpenseSumma
   const actor = useActor();
   const getUserName = useNames();
   const flags = getFlags(useAppSelector(selectDuplicateIndex), expense);
-  const dateText = formatDay(expense.date).replaceAll(' ', NO_BREAK_SPACE);
-  const projectAndDate = joinFacts(expense.projectCode, dateText);
+  const projectAndDate = joinFacts(expense.projectCode, formatDay(expense.date));
   const subtitle =
     expense.userId === actor.id
       ? joinFacts(t(`category.${expense.category}`), projectAndDate)

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, EmptyState, Screen, ScrollBody} from '../../../../shared/components';
-import {useIsJustMounted} from '../../../../shared/hooks/useIsJustMounted';
+import {useIsJustFocused} from '../../../../shared/hooks/useIsJustFocused';
 import {useAnnouncement} from '../../../../shared/hooks/useAnnouncement';
 import type {Routes} from '../../../../shared/navigation';
 import {useReviewQueue} from '../../hooks/useReviewQueue';
@@ -12,7 +12,7 @@ export function ReviewQueue({ids, initialId}: Routes['ExpenseReview']) {
   const {expense, lastResultText, canSkip, skipExpense, approveExpense, rejectExpense} =
     useReviewQueue(ids, initialId);
   // Approve appears at the position of the list's Review button.
-  const isJustMounted = useIsJustMounted();
+  const isJustFocused = useIsJustFocused();
   useAnnouncement(lastResultText);
 
   if (!expense) {
@@ -47,7 +47,7 @@ export function ReviewQueue({ids, initialId}: Routes['ExpenseReview']) {
           />
           <Button
             label={t('review.approve')}
-            disabled={isJustMounted}
+            disabled={isJustFocused}
             onPress={() => approveExpense(expense)}
           />
         </ActionBar>
