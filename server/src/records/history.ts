@@ -8,7 +8,7 @@ import {
   type HistoryEntry,
 } from '@leadline/domain';
 import type {Database} from '../database/connect';
-import {storedFacts} from './storedFacts';
+import {createStoredFacts} from './storedFacts';
 
 export const versionsOf = (db: Database, entity: Entity, id: string) =>
   db.selectFrom('history').where('entity', '=', entity).where('recordId', '=', id);
@@ -20,7 +20,7 @@ export async function readHistory(
   entity: Entity,
   id: string,
 ): Promise<HistoryEntry[]> {
-  if (!(await findVisible(entity, id, {actor, facts: storedFacts(db)}))) {
+  if (!(await findVisible(entity, id, {actor, facts: createStoredFacts(db)}))) {
     throw notFound();
   }
   const entries = await versionsOf(db, entity, id)

@@ -11,38 +11,53 @@ export interface StoredFacts extends Facts {
   rows<T extends keyof Schema>(table: T, match: Partial<Schema[T]>): Promise<Schema[T][]>;
 }
 
-/** Answers like questions that are asked together with one query, and each question only once. */
-function matchLoader(db: Database, table: string, source: RawBuilder<unknown>, fields: string[]) {
-  const keyOf = (row: object) => fields.map(field => Reflect.get(row, field)).join('\0');
-  return new DataLoader<object, object[], string>(
-    async matches => {
-      // `offset 0` keeps it to one index probe a question, whatever the planner thinks of the table.
-      const {rows} = await sql<{ordinality: number}>`
-        select asked.ordinality, found.*
-        from ${rowsOf(table, [...matches])} with ordinality as asked, lateral (
-          select ${source} where (${columnList(fields)}) = (${columnList(fields, 'asked.')}) offset 0
-        ) as found`.execute(db);
-      const answers = matches.map<object[]>(() => []);
-      rows.forEach(({ordinality, ...row}) => answers[ordinality - 1]?.push(row));
-      return answers;
-    },
-    {cacheKeyFn: keyOf},
-  );
+export type ResultCache = Map<string, Promise<object[]>>;
+
+/** Batches concurrent lookups on the same `fields` into one query, and caches each result. */
+function createMatchLoader(
+  db: Database,
+  table: string,
+  source: RawBuilder<unknown>,
+  fields: string[],
+  cacheMap?: ResultCache,
+) {
+  async function selectMatches(matches: readonly object[]): Promise<object[][]> {
+    // `offset 0` forces one index probe for each match, whatever the table's statistics.
+    const {rows} = await sql<{ordinality: number}>`
+      select input.ordinality, found.*
+      from ${rowsOf(table, [...matches])} with ordinality as input, lateral (
+        select ${source} where (${columnList(fields)}) = (${columnList(fields, 'input.')}) offset 0
+      ) as found`.execute(db);
+    const results = matches.map<object[]>(() => []);
+    rows.forEach(({ordinality, ...row}) => results[ordinality - 1]?.push(row));
+    return results;
+  }
+  return new DataLoader(selectMatches, {cacheKeyFn: match => JSON.stringify(match), cacheMap});
 }
 
-/** What the database holds. It remembers its answers, so it must not outlive a change. */
-export function storedFacts(db: Database): StoredFacts {
-  const loaders: Record<string, ReturnType<typeof matchLoader>> = {};
+/** Caches its results, in `resultsByTable` for the tables listed there. Discard it after a change. */
+export function createStoredFacts(
+  db: Database,
+  resultsByTable: Record<string, ResultCache> = {},
+): StoredFacts {
+  const loaders: Record<string, ReturnType<typeof createMatchLoader>> = {};
 
-  function ask<Row>(table: string, source: () => RawBuilder<unknown>, match: object) {
+  function loadRows<Row>(table: string, buildSource: () => RawBuilder<unknown>, match: object) {
     const fields = Object.keys(match);
-    const loader = (loaders[`${table} ${fields}`] ??= matchLoader(db, table, source(), fields));
-    return loader.load(match) as Promise<Row[]>;
+    const loaderKey = `${table} ${fields}`;
+    loaders[loaderKey] ??= createMatchLoader(
+      db,
+      table,
+      buildSource(),
+      fields,
+      resultsByTable[table],
+    );
+    return loaders[loaderKey].load(match) as Promise<Row[]>;
   }
   const rows: StoredFacts['rows'] = (table, match) =>
-    ask(table, () => sql`* from ${sql.table(table)}`, match);
+    loadRows(table, () => sql`* from ${sql.table(table)}`, match);
   const find = <E extends Entity>(entity: E, match: object) =>
-    ask<RecordOf<E>>(tableOf(entity), () => recordsFrom(entity), match);
+    loadRows<RecordOf<E>>(tableOf(entity), () => recordsFrom(entity), match);
 
   return {
     rows,

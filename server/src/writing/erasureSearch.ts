@@ -11,7 +11,7 @@ import type {Database} from '../database/connect';
 import {isAnyOf} from '../database/fragments';
 import type {Stamp} from '../database/schema';
 import {sha256} from '../hashing';
-import {storedFacts} from '../records/storedFacts';
+import {createStoredFacts} from '../records/storedFacts';
 
 /** One timesheet can run to megabytes, so records are loaded a few at a time. */
 const RECORDS_PER_BATCH = 50;
@@ -46,7 +46,7 @@ async function selectVersions<E extends Entity>(db: Database, entity: E, ids: st
 }
 
 export async function loadErasure(db: Database, userId: string, users: User[], now: string) {
-  const applications = await storedFacts(db).find('card-applications', {userId});
+  const applications = await createStoredFacts(db).find('card-applications', {userId});
   const applicationIds = applications.map(({id}) => id);
   return planErasure({
     userId,
@@ -121,7 +121,7 @@ async function selectAffected(db: Database, erasure: Erasure, batch: RecordBatch
   const {entity, ids} = batch;
   const scrubbedRows = await buildScrubbedHistory(db, erasure, batch);
   const scrubbedIds = new Set(scrubbedRows.map(row => row.recordId));
-  const records = await storedFacts(db).getMany(entity, ids);
+  const records = await createStoredFacts(db).getMany(entity, ids);
   return records
     .filter(record => scrubbedIds.has(record.id) || erasure.changeTo(entity, record))
     .map(record => ({entity, recordId: record.id}));
@@ -151,7 +151,7 @@ export async function searchHistory(
 
 /** Undefined unless `adminId` is an administrator and `requestId` is an open deletion request. */
 export async function searchForRequest(db: Database, adminId: string, requestId: string) {
-  const facts = storedFacts(db);
+  const facts = createStoredFacts(db);
   const admin = await facts.get('users', adminId);
   const request = await facts.get('deletion-requests', requestId);
   const canErase = admin?.role === 'admin' && request?.status === 'open';

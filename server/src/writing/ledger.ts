@@ -4,8 +4,9 @@ import {inTransaction, type Database} from '../database/connect';
 import {insertAll, together} from '../database/fragments';
 import type {Clock, Schema} from '../database/schema';
 import {updateAttachments} from '../media/attachments';
-import {storedFacts} from '../records/storedFacts';
+import {createStoredFacts} from '../records/storedFacts';
 import type {Author, Entry} from './entry';
+import {refreshCache, type LookupCache} from './lookupCache';
 import {pendingFacts, type PendingFacts} from './pendingFacts';
 import {statementsFor} from './statements';
 
@@ -14,15 +15,17 @@ type Replay = Schema['replays'];
 /** The changes of one transaction that holds the clock. They gather here and are stored together. */
 export class Ledger {
   facts: PendingFacts;
+  cache: LookupCache;
   private entries: Entry[] = [];
   private replays = new Map<string, Replay>();
-  private erasedTerms?: Promise<TermDigest[]>;
 
   constructor(
     readonly db: Database,
     private readonly clock: Clock,
+    previousCache?: LookupCache,
   ) {
-    this.facts = pendingFacts(storedFacts(db));
+    this.cache = refreshCache(clock, previousCache);
+    this.facts = pendingFacts(createStoredFacts(db, this.cache.resultsByTable));
   }
 
   async add(changes: Change[], author: Author): Promise<void> {
@@ -48,10 +51,9 @@ export class Ledger {
     return (await this.facts.rows('replays', {fingerprint}))[0];
   }
 
-  /** Cached until the next flush, since an erasure in this transaction adds terms. */
   async loadErasedTerms(): Promise<TermDigest[]> {
-    this.erasedTerms ??= this.db.selectFrom('erasedTerms').selectAll().execute();
-    return this.erasedTerms;
+    this.cache.erasedTerms ??= this.db.selectFrom('erasedTerms').selectAll().execute();
+    return this.cache.erasedTerms;
   }
 
   async flush(): Promise<void> {
@@ -66,16 +68,23 @@ export class Ledger {
     }
     this.entries = [];
     this.replays = new Map();
-    this.erasedTerms = undefined;
-    this.facts = pendingFacts(storedFacts(db));
+    this.cache = refreshCache(clock, this.cache);
+    this.facts = pendingFacts(createStoredFacts(db, this.cache.resultsByTable));
   }
 }
 
-/** Runs `work` while no other write does, in any process, and stores what it adds to the ledger. */
-export function withLedger<T>(db: Database, work: (ledger: Ledger) => Promise<T>): Promise<T> {
+/**
+ * Runs `work` while no other write does, in any process, and stores what it adds to the ledger.
+ * `previousCache` must come from a transaction that committed.
+ */
+export function withLedger<T>(
+  db: Database,
+  work: (ledger: Ledger) => Promise<T>,
+  previousCache?: LookupCache,
+): Promise<T> {
   return inTransaction(db, async trx => {
     const clock = await trx.selectFrom('clock').selectAll().forUpdate().executeTakeFirstOrThrow();
-    const ledger = new Ledger(trx, clock);
+    const ledger = new Ledger(trx, clock, previousCache);
     const result = await work(ledger);
     await ledger.flush();
     return result;

@@ -3,6 +3,7 @@ import {Limits, Refusal, type Firm, type WriteReply} from '@leadline/domain';
 import type {Database} from '../database/connect';
 import {searchForRequest} from './erasureSearch';
 import {withLedger, type Ledger} from './ledger';
+import type {LookupCache} from './lookupCache';
 import {applyWrite, decide, type Write} from './write';
 
 /** A call's place in a batch. It is skipped if a step that it comes after has failed. */
@@ -31,6 +32,7 @@ export function requireClearWay(step: Step): void {
 export class WriteQueue {
   private waiting: Job[] = [];
   private isRunning = false;
+  private lookupCache?: LookupCache;
   private readonly searchesByUser = new Map<string, Promise<void>>();
 
   constructor(
@@ -66,27 +68,30 @@ export class WriteQueue {
 
   private async drain(): Promise<void> {
     while (this.waiting.length > 0) {
-      await this.commit(this.waiting.splice(0, Limits.batchCalls));
+      await this.commitJobs(this.waiting.splice(0, Limits.batchCalls));
     }
     this.isRunning = false;
   }
 
-  private async commit(jobs: Job[]): Promise<void> {
-    let isMidway = false;
+  private async commitJobs(jobs: Job[]): Promise<void> {
+    let isApplying = false;
+    const applyJobs = async (ledger: Ledger) => {
+      isApplying = true;
+      const callbacks = await this.judgeInTurn(ledger, jobs);
+      await ledger.flush();
+      isApplying = false;
+      return {callbacks, cache: ledger.cache};
+    };
     try {
-      const answers = await withLedger(this.db, async ledger => {
-        isMidway = true;
-        const judged = await this.judgeInTurn(ledger, jobs);
-        await ledger.flush();
-        isMidway = false;
-        return judged;
-      });
-      answers.forEach(answer => answer());
+      const {callbacks, cache} = await withLedger(this.db, applyJobs, this.lookupCache);
+      this.lookupCache = cache;
+      callbacks.forEach(callback => callback());
     } catch (error) {
-      // A fault midway has stored nothing and may be one write's doing: halving finds that write.
-      if (isMidway && jobs.length > 1) {
-        await this.commit(jobs.splice(0, jobs.length / 2));
-        return this.commit(jobs);
+      this.lookupCache = undefined;
+      // Nothing was stored, and one write may have caused the error: bisection isolates that write.
+      if (isApplying && jobs.length > 1) {
+        await this.commitJobs(jobs.splice(0, jobs.length / 2));
+        return this.commitJobs(jobs);
       }
       for (const job of jobs) {
         job.step.failed = true;

@@ -1,8 +1,9 @@
 import {admin, colleague, hire, manager, owner, secondManager} from '../../contract/support/firm';
+import {writeOf} from '../../contract/support/person';
 import {entryFor, newApplication, newExpense, newReport} from '../../contract/support/records';
 import {conflictWith, FORBIDDEN, race, refusal} from '../../contract/support/refusals';
 import {activeProject, signatureBy, timesheetAt} from '../../contract/support/work';
-import {overlapTransactions} from '../support/cluster';
+import {cluster, overlapTransactions} from '../support/cluster';
 
 const raceAcrossProcesses = (...writes) => overlapTransactions(() => race(...writes));
 
@@ -73,4 +74,15 @@ describe('overlapping transactions in two processes', () => {
 
     expect(responses).toMatchObject([{status: 200}, FORBIDDEN]);
   });
+});
+
+test('a process that has cached a project sees another process close it', async () => {
+  const project = await activeProject();
+  const saveOnEachProcess = () =>
+    Promise.all(cluster.processes.map(() => owner.batch([writeOf(newExpense(project))])));
+  await saveOnEachProcess();
+
+  await manager.save(project, {status: 'completed'});
+
+  expect(await saveOnEachProcess()).toMatchObject([[{status: 422}], [{status: 422}]]);
 });
