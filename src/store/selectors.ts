@@ -10,6 +10,7 @@ import {
 import {createSelectorCreator, lruMemoize} from '@reduxjs/toolkit';
 import {shallowEqual} from 'react-redux';
 import {applyOverlay, bearsOn} from './outbox/overlay';
+import type {OutboxItem} from './outbox/types';
 import type {RootState} from './state';
 
 /** Keeps the last result when a new one is shallowly equal, so that screens do not redraw. */
@@ -32,9 +33,18 @@ export const selectIsOnline = (state: RootState) => state.link.isOnline;
 /** True until the first pull since signing in has finished. */
 export const selectIsFirstLoad = (state: RootState) => selectLastSyncedAt(state) === null;
 
+/** Sending an item changes only its `attempts`, which must not rebuild the table and its lists. */
+function haveSameOverlay(previousItems: OutboxItem[], items: OutboxItem[]): boolean {
+  const isUnchanged = (item: OutboxItem, index: number) =>
+    shallowEqual({...previousItems[index], attempts: item.attempts}, item);
+  return previousItems.length === items.length && items.every(isUnchanged);
+}
+
 function createEntitySelectors<E extends Entity>(entity: E) {
-  const selectItems = createStableSelector([selectOutboxItems], items =>
-    items.filter(item => bearsOn(item, entity)),
+  const selectItems = createLastSelector(
+    [selectOutboxItems],
+    items => items.filter(item => bearsOn(item, entity)),
+    {memoizeOptions: {resultEqualityCheck: haveSameOverlay}},
   );
   // Whether a queued signature is shown depends on its timesheet.
   const parentEntity = entity === 'signatures' ? 'timesheets' : entity;

@@ -7,23 +7,23 @@ const index = buildDuplicateIndex([original]);
 test('the same date, amount and currency match, also across claimants', () => {
   const candidate = buildExpense({userId: 'lukasz'});
 
-  expect(findDuplicates(index, candidate)).toEqual([{expense: original, match: 'amount'}]);
+  expect(findDuplicates([original], candidate)).toEqual([{expense: original, match: 'amount'}]);
 });
 
 test('a shared receipt file matches whatever the amount', () => {
   const candidate = buildExpense({amount: 1, receiptKeys: ['b.jpg', 'a.jpg']});
 
-  expect(findDuplicates(index, candidate)).toEqual([{expense: original, match: 'receipt'}]);
+  expect(findDuplicates([original], candidate)).toEqual([{expense: original, match: 'receipt'}]);
 });
 
 test('an expense that matches on both criteria is listed once', () => {
-  expect(findDuplicates(index, {...original, id: 'copy'})).toHaveLength(1);
+  expect(findDuplicates([original], {...original, id: 'copy'})).toHaveLength(1);
 });
 
 test.each([{date: '2025-03-02'}, {amount: 84.51}, {currency: 'EUR'}])(
   'a difference of %j is no match',
   difference => {
-    expect(findDuplicates(index, buildExpense(difference))).toEqual([]);
+    expect(findDuplicates([original], buildExpense(difference))).toEqual([]);
   },
 );
 

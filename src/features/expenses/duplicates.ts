@@ -33,11 +33,18 @@ export function buildDuplicateIndex(expenses: readonly Expense[]): DuplicateInde
 }
 
 /** Returns each other expense that matches `candidate` once, receipt matches first. */
-export function findDuplicates(index: DuplicateIndex, candidate: DuplicateCandidate): Duplicate[] {
+export function findDuplicates(
+  expenses: readonly Expense[],
+  candidate: DuplicateCandidate,
+): Duplicate[] {
+  // For one candidate, a scan costs far less than an index of every expense.
+  const canMatch = ({amount, receiptKeys}: Expense) =>
+    amount === candidate.amount || receiptKeys.some(key => candidate.receiptKeys.includes(key));
+  const index = buildDuplicateIndex(sortExpenses(expenses.filter(canMatch)));
   const duplicatesById = new Map<string, Duplicate>();
   for (const key of getIndexKeys(candidate)) {
     const match = candidate.receiptKeys.includes(key) ? 'receipt' : 'amount';
-    for (const expense of sortExpenses(index.get(key) ?? [])) {
+    for (const expense of index.get(key) ?? []) {
       if (expense.id !== candidate.id && !duplicatesById.has(expense.id)) {
         duplicatesById.set(expense.id, {expense, match});
       }

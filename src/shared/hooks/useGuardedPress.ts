@@ -2,24 +2,29 @@ import {useRef, useState} from 'react';
 
 export const DOUBLE_TAP_MS = 350;
 
+/** A local save ends sooner, so it never mounts a spinner. */
+const BUSY_DELAY_MS = 200;
+
 /**
  * Runs an async handler once at a time. A local save can end between the two halves of a double
  * tap, so the lock lasts at least as long as one.
  */
 export function useGuardedPress(onPress: () => unknown) {
-  const [phase, setPhase] = useState<'ready' | 'busy' | 'settling'>('ready');
+  const [phase, setPhase] = useState<'ready' | 'locked' | 'busy'>('ready');
   // State alone would let through a second tap that lands before the next render.
   const lock = useRef(false);
 
-  async function hold(work: Promise<unknown>) {
-    const doubleTap = new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
+  async function lockDuring(task: Promise<unknown>) {
+    const doubleTapTimeout = new Promise<void>(resolve => setTimeout(resolve, DOUBLE_TAP_MS));
     lock.current = true;
-    setPhase('busy');
+    setPhase('locked');
+    const busyTimer = setTimeout(() => setPhase('busy'), BUSY_DELAY_MS);
     try {
-      await work;
+      await task;
     } finally {
-      setPhase('settling');
-      await doubleTap;
+      clearTimeout(busyTimer);
+      setPhase('locked');
+      await doubleTapTimeout;
       lock.current = false;
       setPhase('ready');
     }
@@ -28,7 +33,7 @@ export function useGuardedPress(onPress: () => unknown) {
   function press() {
     const result = lock.current ? undefined : onPress();
     if (result instanceof Promise) {
-      void hold(result);
+      void lockDuring(result);
     }
   }
 

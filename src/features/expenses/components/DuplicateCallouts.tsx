@@ -2,10 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {Callout, Note} from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
-import {useAppSelector} from '../../../store';
+import {useRecords} from '../../../store';
 import {findDuplicates, type DuplicateCandidate} from '../duplicates';
 import {describeDuplicate, FLAG_ICONS} from '../labels';
-import {selectDuplicateIndex} from '../selectors';
 
 const MAX_CALLOUTS = 3;
 
@@ -13,7 +12,7 @@ export function DuplicateCallouts({candidate}: {candidate: DuplicateCandidate}) 
   const {t} = useTranslation('expenses');
   const navigation = useAppNavigation();
   const getUserName = useNames();
-  const duplicates = findDuplicates(useAppSelector(selectDuplicateIndex), candidate);
+  const duplicates = findDuplicates(useRecords('expenses'), candidate);
   const hiddenCount = duplicates.length - MAX_CALLOUTS;
   return (
     <>

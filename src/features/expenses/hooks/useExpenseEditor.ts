@@ -10,11 +10,11 @@ import {useNames} from '../../../shared/hooks/useNames';
 import {useRefusalErrors} from '../../../shared/hooks/useRefusalErrors';
 import {useAppNavigation} from '../../../shared/navigation';
 import {ruleResolver, showFailure} from '../../../shared/utils';
-import {useWorkspace} from '../../../store';
+import {selectRecords, useWorkspace} from '../../../store';
 import {findDuplicates, type DuplicateCandidate} from '../duplicates';
 import {getReceiptKeys, hasContent, type ExpenseForm, type ExpenseFormValues} from '../formValues';
 import {describeDuplicate} from '../labels';
-import {getFormDraftKey, selectDuplicateIndex} from '../selectors';
+import {getFormDraftKey} from '../selectors';
 import {useInitialValues} from './useInitialValues';
 import {useReceiptCamera} from './useReceiptCamera';
 import {useReceipts} from './useReceipts';
@@ -68,7 +68,8 @@ export function useExpenseEditor(expense?: Expense, requestedProjectId?: string)
   }
 
   async function confirmIfDuplicate(candidate: DuplicateCandidate): Promise<boolean> {
-    const [duplicate] = findDuplicates(selectDuplicateIndex(workspace.store.getState()), candidate);
+    const expenses = selectRecords(workspace.store.getState(), 'expenses');
+    const [duplicate] = findDuplicates(expenses, candidate);
     if (!duplicate) {
       return true;
     }

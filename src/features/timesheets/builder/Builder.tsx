@@ -1,4 +1,5 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {memo} from 'react';
 import {EntriesStep} from './EntriesStep';
 import {EntryEditor} from './EntryEditor';
 import {PeriodStep} from './PeriodStep';
@@ -8,7 +9,7 @@ import {BuilderContext, useBuilderState, type BuilderOptions} from './useBuilder
 const Stack = createNativeStackNavigator<BuilderRoutes>();
 
 /** The steps are a nested stack, so the back button and swipe-back go to the previous step. */
-export function Builder(options: BuilderOptions) {
+export const Builder = memo((options: BuilderOptions) => {
   const builder = useBuilderState(options);
   const {period} = builder;
   return (
@@ -26,4 +27,4 @@ export function Builder(options: BuilderOptions) {
       </Stack.Navigator>
     </BuilderContext>
   );
-}
+});

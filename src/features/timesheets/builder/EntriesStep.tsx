@@ -21,8 +21,8 @@ export function EntriesStep({period}: {period: PeriodValues}) {
   const {t} = useTranslation('timesheets');
   const navigation = useBuilderNavigation();
   const isJustFocused = useIsJustFocused();
-  const {id, initialSheet, control, entries, source, saveAndContinue} = useBuilder();
-  const flagContext = useFlagContext(id, period.projectId, source);
+  const {initialSheet, control, entries, source, saveAndContinue} = useBuilder();
+  const flagContext = useFlagContext(period.projectId, initialSheet?.updatedAt, source);
   const project = useRecord('projects', period.projectId);
   const editEntry = useCallback(
     (index: number) => navigation.navigate('Entry', {index}),

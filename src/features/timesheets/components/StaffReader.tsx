@@ -15,7 +15,7 @@ import {EntryList} from './EntryList';
 export function StaffReader({sheet}: {sheet: Timesheet}) {
   const {t} = useTranslation('timesheets');
   const source = useReportSource(sheet.id);
-  const flagContext = useFlagContext(sheet.id, sheet.projectId, source);
+  const flagContext = useFlagContext(sheet.projectId, sheet.updatedAt, source);
   const projectIds = useMemo(() => [sheet.projectId], [sheet.projectId]);
   const flaggedEntries = sheet.entries.filter(
     entry => getEntryFlags(entry, flagContext).length > 0,

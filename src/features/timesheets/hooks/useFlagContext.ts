@@ -1,17 +1,17 @@
 import keyBy from 'lodash/keyBy';
 import {useMemo} from 'react';
-import {useRecord, useTable} from '../../../store';
+import {useTable} from '../../../store';
 import type {ReportSource} from '../builder/entries';
 import type {FlagContext} from '../entryFlags';
 import {getReportDayKey} from '../reportUsage';
 
+/** `savedAt` is the displayed timesheet's `updatedAt`, or undefined for a new one. */
 export function useFlagContext(
-  timesheetId: string,
   projectId: string,
+  savedAt: string | undefined,
   source: ReportSource,
 ): FlagContext {
   const reportsById = useTable('reports');
-  const savedAt = useRecord('timesheets', timesheetId)?.updatedAt;
   return useMemo(() => {
     const submittedReports = source.reports.filter(
       report => report.projectId === projectId && report.status === 'submitted',

@@ -4,11 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useDevice} from '../../hooks/useDevice';
 import {formatDate, today} from '../../utils';
+import {memoGeneric} from '../memoGeneric';
 import {IconButton} from '../ui/IconButton';
 import {FieldFrame, fullLabel, type FieldWords} from './FieldFrame';
 import {PickerButton} from './PickerFace';
 import {useControlStyles} from './useControlStyles';
-import {memoizeField, useField, type Binding} from './useField';
+import {useField, type Binding} from './useField';
 
 interface DateFieldProps extends FieldWords {
   min?: string;
@@ -79,4 +80,4 @@ function DateFieldBase<Values extends FieldValues, Output>({
   );
 }
 
-export const DateField = memoizeField(DateFieldBase);
+export const DateField = memoGeneric(DateFieldBase);

@@ -3,6 +3,7 @@ import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Fonts, themedStyles} from '../../../theme';
+import {memoGeneric} from '../memoGeneric';
 import {Button} from '../ui/Button';
 import {Dialog} from '../ui/Dialog';
 import type {ChoiceProps, Option} from '../ui/types';
@@ -21,7 +22,7 @@ function renderItems(options: readonly Option[], emptyLabel: string | undefined)
 }
 
 /** The platform's own picker behind a box like the other fields'. It belongs to no form. */
-export function Select<Value extends string>({
+function SelectBase<Value extends string>({
   label,
   options,
   value,
@@ -105,6 +106,8 @@ export function Select<Value extends string>({
     </View>
   );
 }
+
+export const Select = memoGeneric(SelectBase);
 
 const useStyles = themedStyles(colors =>
   StyleSheet.create({

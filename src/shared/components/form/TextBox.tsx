@@ -1,4 +1,4 @@
-import {useId, useState, type Ref} from 'react';
+import {memo, useId, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {Typography, useColors} from '../../../theme';
@@ -44,60 +44,62 @@ export interface TextBoxProps
 }
 
 /** A labelled text input that belongs to no form. */
-export function TextBox({
-  label,
-  hint,
-  optional,
-  error,
-  ref,
-  inputRef,
-  kind = 'text',
-  onBlur,
-  ...props
-}: TextBoxProps) {
-  const {t} = useTranslation();
-  const control = useControlStyles();
-  const colors = useColors();
-  const noteId = useId();
-  const [isFocused, setIsFocused] = useState(false);
-  const [isRevealed, setIsRevealed] = useState(false);
-  const isSecret = kind === 'password' || kind === 'newPassword';
-  const words = {label, hint, optional};
+export const TextBox = memo(
+  ({
+    label,
+    hint,
+    optional,
+    error,
+    ref,
+    inputRef,
+    kind = 'text',
+    onBlur,
+    ...props
+  }: TextBoxProps) => {
+    const {t} = useTranslation();
+    const control = useControlStyles();
+    const colors = useColors();
+    const noteId = useId();
+    const [isFocused, setIsFocused] = useState(false);
+    const [isRevealed, setIsRevealed] = useState(false);
+    const isSecret = kind === 'password' || kind === 'newPassword';
+    const words = {label, hint, optional};
 
-  return (
-    <FieldFrame ref={ref} error={error} noteId={noteId} {...words}>
-      <View style={[control.box, isFocused && control.focused, !!error && control.invalid]}>
-        <TextInput
-          ref={inputRef}
-          aria-label={fullLabel(words)}
-          aria-invalid={!!error}
-          aria-describedby={error || hint ? noteId : undefined}
-          accessibilityHint={error ?? hint}
-          secureTextEntry={isSecret && !isRevealed}
-          placeholderTextColor={colors.secondary}
-          // Keeps the keyboard open while focus moves to the next input.
-          submitBehavior={props.enterKeyHint === 'next' ? 'submit' : undefined}
-          onFocus={() => setIsFocused(true)}
-          onBlur={() => {
-            setIsFocused(false);
-            onBlur?.();
-          }}
-          style={[control.content, control.input, kind === 'multiline' && styles.tall]}
-          {...KINDS[kind]}
-          {...props}
-        />
-        {isSecret && (
-          <IconButton
-            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
-            label={t(isRevealed ? 'form.hidePassword' : 'form.showPassword')}
-            tone="secondary"
-            onPress={() => setIsRevealed(!isRevealed)}
+    return (
+      <FieldFrame ref={ref} error={error} noteId={noteId} {...words}>
+        <View style={[control.box, isFocused && control.focused, !!error && control.invalid]}>
+          <TextInput
+            ref={inputRef}
+            aria-label={fullLabel(words)}
+            aria-invalid={!!error}
+            aria-describedby={error || hint ? noteId : undefined}
+            accessibilityHint={error ?? hint}
+            secureTextEntry={isSecret && !isRevealed}
+            placeholderTextColor={colors.secondary}
+            // Keeps the keyboard open while focus moves to the next input.
+            submitBehavior={props.enterKeyHint === 'next' ? 'submit' : undefined}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => {
+              setIsFocused(false);
+              onBlur?.();
+            }}
+            style={[control.content, control.input, kind === 'multiline' && styles.tall]}
+            {...KINDS[kind]}
+            {...props}
           />
-        )}
-      </View>
-    </FieldFrame>
-  );
-}
+          {isSecret && (
+            <IconButton
+              icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+              label={t(isRevealed ? 'form.hidePassword' : 'form.showPassword')}
+              tone="secondary"
+              onPress={() => setIsRevealed(!isRevealed)}
+            />
+          )}
+        </View>
+      </FieldFrame>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   tall: {minHeight: 96, lineHeight: Typography.body.lineHeight},

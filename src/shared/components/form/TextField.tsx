@@ -1,6 +1,8 @@
+import {useCallback} from 'react';
 import type {FieldValues} from 'react-hook-form';
+import {memoGeneric} from '../memoGeneric';
 import {TextBox, type TextBoxProps} from './TextBox';
-import {memoizeField, useField, type Binding} from './useField';
+import {useField, type Binding} from './useField';
 
 type TextFieldProps = Omit<TextBoxProps, 'value' | 'onChangeText' | 'error' | 'ref' | 'inputRef'>;
 
@@ -11,6 +13,11 @@ function TextFieldBase<Values extends FieldValues, Output>({
   ...props
 }: Binding<Values, Output> & TextFieldProps) {
   const {field, frame, inputRef} = useField({control, name});
+  const {onBlur: markTouched} = field;
+  const handleBlur = useCallback(() => {
+    markTouched();
+    onBlur?.();
+  }, [markTouched, onBlur]);
   return (
     <TextBox
       {...props}
@@ -18,12 +25,9 @@ function TextFieldBase<Values extends FieldValues, Output>({
       inputRef={inputRef}
       value={field.value ?? ''}
       onChangeText={field.onChange}
-      onBlur={() => {
-        field.onBlur();
-        onBlur?.();
-      }}
+      onBlur={handleBlur}
     />
   );
 }
 
-export const TextField = memoizeField(TextFieldBase);
+export const TextField = memoGeneric(TextFieldBase);

@@ -1,4 +1,4 @@
-import {memo, useImperativeHandle, useRef, type ReactNode} from 'react';
+import {useImperativeHandle, useRef} from 'react';
 import {useController, type Control, type FieldPath, type FieldValues} from 'react-hook-form';
 import type {TextInput, View} from 'react-native';
 import {useReveal} from '../layout/ScrollBody';
@@ -29,14 +29,4 @@ export function useField<Values extends FieldValues, Output>({
   }));
 
   return {field, inputRef, frame: {ref: frameRef, error: fieldState.error?.message}};
-}
-
-/**
- * `memo` that keeps a field's type parameters. `useForm` re-renders its screen after mounting and
- * whenever the form's state changes, but a field subscribes to its own state.
- */
-export function memoizeField<Props extends object>(
-  Field: (props: Props) => ReactNode,
-): (props: Props) => ReactNode {
-  return memo(Field);
 }

@@ -1,5 +1,6 @@
 import {Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {Radius, Size, Spacing, themedStyles} from '../../../theme';
+import {memoGeneric} from '../memoGeneric';
 import {Text} from './Text';
 import type {ChoiceProps} from './types';
 
@@ -11,7 +12,7 @@ interface ChipsProps<Value extends string> extends ChoiceProps<Value> {
   wrap?: boolean;
 }
 
-export function Chips<Value extends string>({
+function ChipsBase<Value extends string>({
   label,
   options,
   value,
@@ -57,6 +58,8 @@ export function Chips<Value extends string>({
     </ScrollView>
   );
 }
+
+export const Chips = memoGeneric(ChipsBase);
 
 const useStyles = themedStyles(colors =>
   StyleSheet.create({
