@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {useWatch, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {CheckListField, SearchField, Stack} from '../../../shared/components';
@@ -16,7 +16,7 @@ interface AssigneesFieldProps {
   control: Control<ProjectFormValues, unknown, ProjectInput>;
 }
 
-export function AssigneesField({control}: AssigneesFieldProps) {
+export const AssigneesField = memo(({control}: AssigneesFieldProps) => {
   const {t} = useTranslation('projects');
   const users = useRecords('users');
   const sortedUsers = useMemo(() => sortUsers(users), [users]);
@@ -53,4 +53,4 @@ export function AssigneesField({control}: AssigneesFieldProps) {
       />
     </Stack>
   );
-}
+});

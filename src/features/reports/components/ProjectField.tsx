@@ -1,4 +1,5 @@
 import type {Report} from '@leadline/domain';
+import {memo} from 'react';
 import type {Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {SelectField} from '../../../shared/components';
@@ -10,7 +11,7 @@ interface ProjectFieldProps {
   report: Report | undefined;
 }
 
-export function ProjectField({control, report}: ProjectFieldProps) {
+export const ProjectField = memo(({control, report}: ProjectFieldProps) => {
   const {t} = useTranslation('reports');
   const options = useProjectOptions(report);
   return (
@@ -22,4 +23,4 @@ export function ProjectField({control, report}: ProjectFieldProps) {
       options={options}
     />
   );
-}
+});

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import type {FieldValues} from 'react-hook-form';
 import {StyleSheet, View} from 'react-native';
 import {Spacing} from '../../../theme';
@@ -58,34 +59,58 @@ export function ChoiceField<Values extends FieldValues, Output>({
   );
 }
 
+type CheckListOption = Option & {hint?: string};
+
+interface CheckListProps {
+  label: string;
+  options: readonly CheckListOption[];
+  selectedValues?: string[];
+  onChange(selectedValues: string[]): void;
+  isInvalid: boolean;
+}
+
+const CheckList = memo(
+  ({label, options, selectedValues = [], onChange, isInvalid}: CheckListProps) => {
+    const {box, invalid} = useControlStyles();
+
+    function setChecked(value: string, isChecked: boolean) {
+      const otherValues = selectedValues.filter(other => other !== value);
+      onChange(isChecked ? [...otherValues, value] : otherValues);
+    }
+
+    return (
+      <View role="group" aria-label={label} style={[box, styles.list, isInvalid && invalid]}>
+        {options.map(option => (
+          <Checkbox
+            key={option.value}
+            label={option.label}
+            hint={option.hint}
+            checked={selectedValues.includes(option.value)}
+            onChange={isChecked => setChecked(option.value, isChecked)}
+          />
+        ))}
+      </View>
+    );
+  },
+);
+
 /** Any number of options, held as an array of their values. */
 export function CheckListField<Values extends FieldValues, Output>({
   control,
   name,
   options,
   ...words
-}: OptionsFieldProps<Values, Output, Option & {hint?: string}>) {
-  const {box, invalid} = useControlStyles();
+}: OptionsFieldProps<Values, Output, CheckListOption>) {
   const {field, frame} = useField({control, name});
-  const chosen: string[] = field.value ?? [];
   return (
     <FieldFrame {...words} {...frame}>
-      <View
-        role="group"
-        aria-label={fullLabel(words)}
-        style={[box, styles.list, !!frame.error && invalid]}>
-        {options.map(({value, label, hint}) => (
-          <Checkbox
-            key={value}
-            label={label}
-            hint={hint}
-            checked={chosen.includes(value)}
-            onChange={checked =>
-              field.onChange(checked ? [...chosen, value] : chosen.filter(other => other !== value))
-            }
-          />
-        ))}
-      </View>
+      <CheckList
+        label={fullLabel(words)}
+        options={options}
+        selectedValues={field.value}
+        onChange={field.onChange}
+        isInvalid={!!frame.error}
+      />
     </FieldFrame>
   );
 }
