@@ -53,8 +53,11 @@ export async function findRawValues(page: Page): Promise<string[]> {
 }
 
 export async function findAxeViolations(page: Page): Promise<string[]> {
+  // `analyze` evaluates `axeSource` on every call, and the default source is over 1 MB.
+  const isAxeLoaded = await page.evaluate(() => 'axe' in window);
+  const axeSource = isAxeLoaded ? '/* axe is already loaded */' : undefined;
   // The default mode opens a second page per scan to support cross-origin frames. The app has none.
-  const {violations} = await new AxeBuilder({page})
+  const {violations} = await new AxeBuilder({page, axeSource})
     .setLegacyMode()
     .options({resultTypes: ['violations']})
     .analyze();
