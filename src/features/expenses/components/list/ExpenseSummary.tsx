@@ -25,16 +25,14 @@ export const ExpenseSummary = memo(({expense, leading, hideStatus}: ExpenseSumma
   const getUserName = useNames();
   const flags = getFlags(useAppSelector(selectDuplicateIndex), expense);
   const projectAndDate = joinFacts(expense.projectCode, formatDay(expense.date));
-  const subtitle =
-    expense.userId === actor.id
-      ? joinFacts(t(`category.${expense.category}`), projectAndDate)
-      : `${getUserName(expense.userId)}\n${projectAndDate}`;
+  const categoryOrOwner =
+    expense.userId === actor.id ? t(`category.${expense.category}`) : getUserName(expense.userId);
   return (
     <>
       <ItemRow
         leading={leading ?? <ReceiptThumbnail receiptKey={expense.receiptKeys[0]} />}
         title={getExpenseTitle(expense)}
-        subtitle={subtitle}
+        subtitle={`${categoryOrOwner}\n${projectAndDate}`}
         trailing={
           <>
             <Text variant="strong">{formatMoney(expense)}</Text>
