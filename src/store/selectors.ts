@@ -26,9 +26,16 @@ export const selectFirm = (state: RootState) => state.stored.session.firm;
 export const selectLastSyncedAt = (state: RootState) => state.stored.session.lastSyncedAt;
 export const selectOutboxItems = (state: RootState) => state.stored.outbox.items;
 export const selectNotices = (state: RootState) => state.stored.outbox.notices;
+export const selectFormDrafts = (state: RootState) => state.stored.forms.drafts;
 export const selectLastProjectId = (state: RootState) => state.stored.forms.lastProjectId;
 export const selectRecentCurrencies = (state: RootState) => state.stored.forms.recentCurrencies;
+export const selectArchiveHorizon = (state: RootState) => state.stored.cache.horizon;
 export const selectIsOnline = (state: RootState) => state.link.isOnline;
+export const selectIsSyncing = (state: RootState) => state.link.isSyncing;
+export const selectSyncFault = (state: RootState) => state.link.fault;
+
+/** The records as the server last sent them, without the outbox applied. */
+export const selectServerTables = (state: RootState) => state.stored.cache.tables;
 
 /** True until the first pull since signing in has finished. */
 export const selectIsFirstLoad = (state: RootState) => selectLastSyncedAt(state) === null;

@@ -18,7 +18,7 @@ const getLookups = () => ({
   currentUserId: app.state.stored.session.user.id,
   projects: app.table('projects'),
   timesheets: app.table('timesheets'),
-  getName: id => app.table('users')[id].name,
+  getUserName: id => app.table('users')[id].name,
 });
 
 async function saveOffline(user, entity, edit) {

@@ -1,8 +1,8 @@
 import {decimalsOf, type Expense} from '@leadline/domain';
 import Papa from 'papaparse';
+import type {GetUserName} from '../../shared/hooks/useNames';
 import {i18n} from '../../shared/i18n';
 import {getFlags, type DuplicateIndex} from './duplicates';
-import type {GetUserName} from './labels';
 
 export interface CsvContext {
   duplicateIndex: DuplicateIndex;

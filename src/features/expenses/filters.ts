@@ -6,9 +6,9 @@ import {
   type ExpenseStatus,
   type Project,
 } from '@leadline/domain';
+import type {GetUserName} from '../../shared/hooks/useNames';
 import {i18n} from '../../shared/i18n';
 import {createSearchIndex} from '../../shared/utils';
-import type {GetUserName} from './labels';
 
 /** An empty string disables that filter. */
 export interface ExpenseFilters {

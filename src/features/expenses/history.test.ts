@@ -1,5 +1,5 @@
 import {buildExpense, getUserName} from '../../../test/support/expenses';
-import {buildTimeline} from './history';
+import {buildExpenseTimeline} from './history';
 
 const buildEntry = (event, byUserId, fields = {}) => ({
   event,
@@ -8,7 +8,7 @@ const buildEntry = (event, byUserId, fields = {}) => ({
   record: buildExpense({status: event, ...fields}),
 });
 
-const timeline = buildTimeline(
+const timeline = buildExpenseTimeline(
   [
     buildEntry('submitted', 'amira'),
     buildEntry('rejected', 'tom', {rejectReason: 'The tip is not claimable.'}),
@@ -19,16 +19,16 @@ const timeline = buildTimeline(
 
 test('events are listed newest first, each with its user', () => {
   expect(timeline).toMatchObject([
-    {what: 'Resubmitted', who: 'Amira Haddad'},
-    {what: 'Rejected', who: 'Tom Berg'},
-    {what: 'Submitted', who: 'Amira Haddad'},
+    {title: 'Resubmitted', author: 'Amira Haddad'},
+    {title: 'Rejected', author: 'Tom Berg'},
+    {title: 'Submitted', author: 'Amira Haddad'},
   ]);
 });
 
 test('a rejection keeps its reason after a resubmission', () => {
-  expect(timeline[1].why).toBe('The tip is not claimable.');
+  expect(timeline[1].detail).toBe('The tip is not claimable.');
 });
 
 test('a resubmission lists the changed fields', () => {
-  expect(timeline[0].why).toBe('Changed: Amount (was AED 84.50), Receipts');
+  expect(timeline[0].detail).toBe('Changed: Amount (was AED 84.50), Receipts');
 });

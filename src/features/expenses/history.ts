@@ -1,9 +1,10 @@
 import {formatMoney, type Expense, type HistoryEntry} from '@leadline/domain';
 import isEqual from 'lodash/isEqual';
 import type {TimelineEvent} from '../../shared/components';
+import type {GetUserName} from '../../shared/hooks/useNames';
 import {i18n} from '../../shared/i18n';
 import {formatDate} from '../../shared/utils';
-import {STATUS_TONES, type GetUserName} from './labels';
+import {STATUS_TONES} from './labels';
 
 type ExpenseHistoryEntry = HistoryEntry<'expenses'>;
 
@@ -41,25 +42,25 @@ function describeChanges(previous: Expense, current: Expense): string | undefine
 function describeEntry(
   {event, record}: ExpenseHistoryEntry,
   previous?: Expense,
-): Pick<TimelineEvent, 'what' | 'why' | 'tone'> {
+): Pick<TimelineEvent, 'title' | 'detail' | 'tone'> {
   const changes = previous && describeChanges(previous, record);
   switch (event) {
     case 'created':
-      return {what: t('history.created')};
+      return {title: t('history.created')};
     case 'submitted': {
-      const what = t(previous?.status === 'rejected' ? 'history.resubmitted' : 'status.submitted');
-      return {what, why: changes, tone: STATUS_TONES.submitted};
+      const title = t(previous?.status === 'rejected' ? 'history.resubmitted' : 'status.submitted');
+      return {title, detail: changes, tone: STATUS_TONES.submitted};
     }
     case 'approved':
     case 'rejected':
-      return {what: t(`status.${event}`), why: record.rejectReason, tone: STATUS_TONES[event]};
+      return {title: t(`status.${event}`), detail: record.rejectReason, tone: STATUS_TONES[event]};
     default:
-      return {what: t('history.edited'), why: changes};
+      return {title: t('history.edited'), detail: changes};
   }
 }
 
 /** Takes `entries` oldest first, and returns the events newest first. */
-export function buildTimeline(
+export function buildExpenseTimeline(
   entries: readonly ExpenseHistoryEntry[],
   getUserName: GetUserName,
 ): TimelineEvent[] {
@@ -67,7 +68,7 @@ export function buildTimeline(
     .map((entry, index) => ({
       key: String(index),
       at: entry.at,
-      who: entry.byUserId ? getUserName(entry.byUserId) : undefined,
+      author: entry.byUserId ? getUserName(entry.byUserId) : undefined,
       ...describeEntry(entry, entries[index - 1]?.record),
     }))
     .reverse();

@@ -1,4 +1,5 @@
 import {formatMoney, Refusal, type Expense, type ExpenseStatus} from '@leadline/domain';
+import type {GetUserName} from '../../shared/hooks/useNames';
 import {i18n} from '../../shared/i18n';
 import {failureText, formatDay, joinFacts} from '../../shared/utils';
 import type {Tone} from '../../theme';
@@ -25,8 +26,6 @@ export function getExpenseTitle({description, category}: Expense): string {
   }
   return characters.join('') || t(`category.${category}`);
 }
-
-export type GetUserName = (userId: string) => string;
 
 export function describeDuplicate({expense, match}: Duplicate, getUserName: GetUserName): string {
   const summary = joinFacts(

@@ -4,6 +4,7 @@ import orderBy from 'lodash/orderBy';
 import {
   createStableSelector,
   selectActor,
+  selectFormDrafts,
   selectNotices,
   selectRecentCurrencies,
   selectRecords,
@@ -73,9 +74,7 @@ export const selectPreferredCurrencies = createStableSelector(
   },
 );
 
-export const selectArchiveHorizon = (state: RootState) => state.stored.cache.horizon;
-
 export const getFormDraftKey = (expenseId = 'new') => `expenses/${expenseId}`;
 
 export const selectHasUnsavedExpense = (state: RootState) =>
-  getFormDraftKey() in state.stored.forms.drafts;
+  getFormDraftKey() in selectFormDrafts(state);

@@ -1,6 +1,12 @@
 import type {Report} from '@leadline/domain';
 import maxBy from 'lodash/maxBy';
-import {createStableSelector, selectAccount, selectRecords, type RootState} from '../../store';
+import {
+  createStableSelector,
+  selectAccount,
+  selectFormDrafts,
+  selectRecords,
+  type RootState,
+} from '../../store';
 import {hasTypedText, type ReportDay, type ReportFormValues} from './reportForm';
 
 /** The storage key of a report's unsaved form values. `reportId` is undefined for a new report. */
@@ -32,7 +38,7 @@ export function selectPreviousReport(state: RootState, day: ReportDay): Report |
 }
 
 export function selectUnsavedValues(state: RootState, reportId: string | undefined) {
-  const formDraft = state.stored.forms.drafts[getFormDraftKey(reportId)];
+  const formDraft = selectFormDrafts(state)[getFormDraftKey(reportId)];
   return formDraft?.values as ReportFormValues | undefined;
 }
 

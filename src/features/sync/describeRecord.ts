@@ -1,4 +1,5 @@
 import {formatMoney, type Expense, type Report, type Tables} from '@leadline/domain';
+import type {GetUserName} from '../../shared/hooks/useNames';
 import {i18n} from '../../shared/i18n';
 import {formatDay, formatPeriod, joinFacts} from '../../shared/utils';
 import type {Subject} from '../../store';
@@ -8,7 +9,7 @@ export interface RecordLookups {
   currentUserId: string;
   projects: Tables['projects'];
   timesheets: Tables['timesheets'];
-  getName(userId: string): string;
+  getUserName: GetUserName;
 }
 
 export interface RecordDescription {
@@ -20,10 +21,10 @@ const t = i18n.getFixedT(null, ['sync', 'cards']);
 
 export function describeRecord(
   {entity, record}: Subject,
-  {currentUserId, projects, timesheets, getName}: RecordLookups,
+  {currentUserId, projects, timesheets, getUserName}: RecordLookups,
 ): RecordDescription {
   const getOwnerName = (ownerId: string) =>
-    ownerId === currentUserId ? undefined : getName(ownerId);
+    ownerId === currentUserId ? undefined : getUserName(ownerId);
 
   const getProjectCode = ({projectId, projectCode}: Report | Expense) =>
     projects[projectId]?.code ?? projectCode;

@@ -1,10 +1,11 @@
 import {
+  createStableSelector,
+  keyOf,
   selectDeliveries,
   selectIsFirstLoad,
   selectIsOnline,
-  createStableSelector,
-  keyOf,
   selectOutboxItems,
+  selectSyncFault,
   type RootState,
 } from '../../store';
 
@@ -25,13 +26,13 @@ export const selectSendableCount = createStableSelector(
 
 export function selectSyncStatus(state: RootState): SyncStatus {
   // A storage failure ends a sync before it can reset `isOnline`, so it takes precedence.
-  if (state.link.fault === 'storage') {
+  if (selectSyncFault(state) === 'storage') {
     return 'storageError';
   }
   if (!selectIsOnline(state)) {
     return 'offline';
   }
-  if (state.link.fault) {
+  if (selectSyncFault(state)) {
     return 'serverError';
   }
   if (selectIsFirstLoad(state)) {

@@ -33,7 +33,7 @@ const buildContext = (reportFields = {}, usage = new Map()) => ({
   reportsByDay: {},
   usage,
   manualUsage: new Map(),
-  getName: () => 'Amira Haddad',
+  getUserName: () => 'Amira Haddad',
   savedAt: '2025-03-02T08:00:00.000Z',
 });
 

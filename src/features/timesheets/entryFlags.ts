@@ -1,7 +1,7 @@
 import {timesheetReference, type Report, type TimesheetEntry} from '@leadline/domain';
+import type {GetUserName} from '../../shared/hooks/useNames';
 import {i18n} from '../../shared/i18n';
-import {formatDay, joinFacts} from '../../shared/utils';
-import {formatHours} from './format';
+import {formatDay, formatHours, joinFacts} from '../../shared/utils';
 import {getDayKey, type ManualUsage, type ReportUsage} from './reportUsage';
 
 const t = i18n.getFixedT(null, 'timesheets');
@@ -13,16 +13,20 @@ export interface FlagContext {
   reportsByDay: Readonly<Record<string, Report>>;
   usage: ReportUsage;
   manualUsage: ManualUsage;
-  getName(userId: string): string;
+  getUserName: GetUserName;
   /** The timesheet's `updatedAt`. Undefined until it is first saved. */
   savedAt?: string;
 }
 
 /** The report's values that differ from the entry's, or '' when all match. */
-function formatDifferences(entry: TimesheetEntry, report: Report, {getName}: FlagContext): string {
+function formatDifferences(
+  entry: TimesheetEntry,
+  report: Report,
+  {getUserName}: FlagContext,
+): string {
   return joinFacts(
     report.date !== entry.date && formatDay(report.date),
-    report.authorId !== entry.personId && getName(report.authorId),
+    report.authorId !== entry.personId && getUserName(report.authorId),
     report.hours !== entry.hours && formatHours(report.hours),
     report.workSummary !== entry.summary && `“${report.workSummary}”`,
   );

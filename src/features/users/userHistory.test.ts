@@ -11,7 +11,7 @@ const buildTimeline = (...entries) => buildUserTimeline(entries, () => 'Helen Ok
 
 test('events are listed newest first', () => {
   const events = buildTimeline(buildEntry('created'), buildEntry('deactivated'));
-  expect(events.map(event => event.what)).toEqual(['Deactivated', 'Account created']);
+  expect(events.map(event => event.title)).toEqual(['Deactivated', 'Account created']);
 });
 
 test('a role change names the previous and the current role', () => {
@@ -19,15 +19,15 @@ test('a role change names the previous and the current role', () => {
     buildEntry('created'),
     buildEntry('role_changed', {role: 'manager'}),
   );
-  expect(event.why).toBe('From Field engineer to Project manager');
+  expect(event.detail).toBe('From Field engineer to Project manager');
 });
 
 test('an edit lists only the changed fields', () => {
   const [event] = buildTimeline(buildEntry('created'), buildEntry('edited', {name: 'Joel Reyes'}));
-  expect(event.why).toBe('From Joel Santos to Joel Reyes');
+  expect(event.detail).toBe('From Joel Santos to Joel Reyes');
 });
 
 test('an entry with no author is attributed to the server', () => {
   const [event] = buildTimeline(buildEntry('created', {}, null));
-  expect(event.who).toBe('On the server');
+  expect(event.author).toBe('On the server');
 });

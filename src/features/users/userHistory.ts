@@ -1,5 +1,6 @@
 import type {HistoryEntry, HistoryEvent, Role, User} from '@leadline/domain';
 import type {TimelineEvent} from '../../shared/components';
+import type {GetUserName} from '../../shared/hooks/useNames';
 import {i18n} from '../../shared/i18n';
 import type {Tone} from '../../theme';
 
@@ -36,7 +37,7 @@ function describeChanges(previous: User, current: User): string {
 /** Takes `entries` oldest first, and returns the events newest first. */
 export function buildUserTimeline(
   entries: readonly HistoryEntry<'users'>[],
-  getUserName: (userId: string) => string,
+  getUserName: GetUserName,
 ): TimelineEvent[] {
   const events = entries.map(({at, byUserId, event, record}, index) => {
     const userEvent = isUserEvent(event) ? event : 'edited';
@@ -45,9 +46,9 @@ export function buildUserTimeline(
       key: String(index),
       at,
       tone: EVENT_TONES[userEvent],
-      what: i18n.t(`history.${userEvent}`, {ns: 'users'}),
-      who: byUserId ? getUserName(byUserId) : i18n.t('history.serverCommand', {ns: 'users'}),
-      why: previous ? describeChanges(previous, record) : formatRole(record.role),
+      title: i18n.t(`history.${userEvent}`, {ns: 'users'}),
+      author: byUserId ? getUserName(byUserId) : i18n.t('history.serverCommand', {ns: 'users'}),
+      detail: previous ? describeChanges(previous, record) : formatRole(record.role),
     };
   });
   return events.reverse();

@@ -5,6 +5,7 @@ export {FieldFrame} from './form/FieldFrame';
 export {FilterRow} from './form/FilterRow';
 export {Form} from './form/Form';
 export {HoursField} from './form/HoursField';
+export {ProjectField} from './form/ProjectField';
 export {SearchField} from './form/SearchField';
 export {Select} from './form/Select';
 export {TextBox} from './form/TextBox';
@@ -18,8 +19,10 @@ export {List} from './layout/List';
 export {BannerContext, Screen} from './layout/Screen';
 export {ScrollBody} from './layout/ScrollBody';
 
+export {DeleteDraftButton} from './records/DeleteDraftButton';
 export {DeliveryNote} from './records/DeliveryNote';
 export {OldProjectsNote} from './records/OldProjectsNote';
+export {RecordHistory} from './records/RecordHistory';
 export {RefusalCallout} from './records/RefusalCallout';
 export {UnavailableScreen} from './records/UnavailableScreen';
 export {WhenLoaded} from './records/WhenLoaded';

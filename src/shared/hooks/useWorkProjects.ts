@@ -1,29 +1,31 @@
-import {canAddWork, type Project} from '@leadline/domain';
+import {canAddWork, type Actor, type Project} from '@leadline/domain';
+import orderBy from 'lodash/orderBy';
 import {useMemo} from 'react';
 import {selectLastProjectId, useActor, useAppSelector, useRecords} from '../../store';
-import {compareText, joinFacts} from '../utils';
 
-export const projectLabel = ({code, name}: Project) => joinFacts(code, name);
+/** Prefers the last used project, then an assigned one, an active one, and the latest start date. */
+function findDefaultProject(projects: Project[], actor: Actor, lastProjectId: string | null) {
+  const [defaultProject] = orderBy(
+    projects,
+    [
+      project => project.id === lastProjectId,
+      project => actor.projectIds.includes(project.id),
+      project => project.status === 'active',
+      project => project.startDate,
+    ],
+    ['desc', 'desc', 'desc', 'desc'],
+  );
+  return defaultProject;
+}
 
-export const projectOptions = (projects: readonly Project[]) =>
-  projects
-    .map(project => ({value: project.id, label: projectLabel(project)}))
-    .sort((a, b) => compareText(a.label, b.label));
-
-/** The projects that the user can add reports and expenses to, and the one to start a form on. */
+/** The projects that the user can add reports and expenses to, and the default for a new form. */
 export function useWorkProjects() {
   const actor = useActor();
-  const all = useRecords('projects');
+  const allProjects = useRecords('projects');
   const lastProjectId = useAppSelector(selectLastProjectId);
+
   return useMemo(() => {
-    const projects = all.filter(project => canAddWork(actor, project));
-    const likelihood = ({id, status}: Project) =>
-      4 * Number(id === lastProjectId) +
-      2 * Number(actor.projectIds.includes(id)) +
-      Number(status === 'active');
-    const [likeliest] = [...projects].sort(
-      (a, b) => likelihood(b) - likelihood(a) || compareText(b.startDate, a.startDate),
-    );
-    return {projects, likeliest};
-  }, [actor, all, lastProjectId]);
+    const projects = allProjects.filter(project => canAddWork(actor, project));
+    return {projects, defaultProject: findDefaultProject(projects, actor, lastProjectId)};
+  }, [actor, allProjects, lastProjectId]);
 }

@@ -71,8 +71,12 @@ export function showFailure<Values extends FieldValues>(
   }
 }
 
-/** The translated error for a required reason, as `askText`'s `validate` expects. */
-export function validateReason(reason: string): string | undefined {
-  const message = field.reason.safeParse(reason).error?.issues[0]?.message;
-  return message && translateProblem(message);
+/** A `validate` function for `askText`. It returns the first error of `schema`, translated. */
+export function createTextValidator(schema: z.ZodType<string>) {
+  return function validateText(text: string): string | undefined {
+    const message = schema.safeParse(text).error?.issues[0]?.message;
+    return message && translateProblem(message);
+  };
 }
+
+export const validateReason = createTextValidator(field.reason);

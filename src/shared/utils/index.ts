@@ -1,5 +1,7 @@
 export * from './dates';
 export * from './failures';
 export * from './forms';
+export * from './hours';
+export * from './projects';
 export * from './search';
 export * from './text';

@@ -19,3 +19,7 @@ const collator = new Intl.Collator();
 export function compareText(first: string, second: string): number {
   return collator.compare(first, second);
 }
+
+export function sortByLabel<Item extends {label: string}>(items: readonly Item[]): Item[] {
+  return [...items].sort((first, second) => compareText(first.label, second.label));
+}

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button, Callout, useDialogs} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {
   selectChangeCounts,
   selectIsOnline,
@@ -20,7 +20,7 @@ function selectUnsentCount(state: RootState): number {
 export function SignOutButton() {
   const {t} = useTranslation('auth');
   const dialogs = useDialogs();
-  const runAction = useAttempt();
+  const runAction = useRunAction();
   const {signOut} = useLauncher();
   const isOnline = useAppSelector(selectIsOnline);
   const pendingCount = useAppSelector(selectUnsentCount);

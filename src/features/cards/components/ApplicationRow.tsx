@@ -18,7 +18,7 @@ import {STATUS_TONES, TYPE_ICONS} from '../applications';
 export function ApplicationRow({application}: {application: CardApplication}) {
   const {t} = useTranslation('cards');
   const navigation = useAppNavigation();
-  const getName = useNames();
+  const getUserName = useNames();
   const isAdmin = useAccount().role === 'admin';
   const {id, type, status, last4, adminNote} = application;
   const typeLabel = t(`types.${type}`);
@@ -27,7 +27,7 @@ export function ApplicationRow({application}: {application: CardApplication}) {
     <Card onPress={() => navigation.navigate('CardApplication', {id})}>
       <ItemRow
         leading={<IconBadge icon={TYPE_ICONS[type]} />}
-        title={isAdmin ? getName(application.userId) : cardLabel}
+        title={isAdmin ? getUserName(application.userId) : cardLabel}
         subtitle={joinFacts(isAdmin && cardLabel, formatDay(application.updatedAt))}
         trailing={
           <>

@@ -27,7 +27,7 @@ export function StepDialog({application, step, onClosed}: StepDialogProps) {
   const {t} = useTranslation(['cards', 'common']);
   const {save} = useWorkspace();
   const showToast = useToast();
-  const getName = useNames();
+  const getUserName = useNames();
   const [isOpen, setIsOpen] = useState(true);
   const form = useForm<StepValues>({defaultValues: {last4: '', adminNote: ''}});
   const closeDialog = () => setIsOpen(false);
@@ -49,7 +49,7 @@ export function StepDialog({application, step, onClosed}: StepDialogProps) {
       isOpen={isOpen}
       title={t(`steps.${step}.title`)}
       message={joinFacts(
-        getName(application.userId),
+        getUserName(application.userId),
         t(`types.${application.type}`),
         t('list.limit', {amount: formatAmount(application.requestedLimit)}),
       )}

@@ -72,7 +72,7 @@ export function useApplicationForm(application?: CardApplication) {
   const draft = useFormDraft(`card-applications/${application?.id ?? 'new'}`, form, {
     version: application?.version,
   });
-  const leave = useLeaveGuard(form.formState.isDirty, draft.drop);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty, draft.drop);
   useRefusalErrors(form, 'card-applications', id);
 
   async function saveApplication(fields: FormOutput) {
@@ -89,7 +89,7 @@ export function useApplicationForm(application?: CardApplication) {
     }
     await draft.drop();
     showToast(t(application ? 'form.saved' : 'form.submitted'));
-    leave(() => navigation.goBack());
+    leaveScreen(() => navigation.goBack());
   }
 
   return {

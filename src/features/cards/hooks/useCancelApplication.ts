@@ -1,22 +1,22 @@
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useToast} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useAppNavigation} from '../../../shared/navigation';
-import {selectRefusedItem, useWorkspace} from '../../../store';
+import {selectRefusedItem, selectServerTables, useWorkspace} from '../../../store';
 
 /** Returns a handler that cancels application `id` after a confirmation. */
 export function useCancelApplication(id: string) {
   const {t} = useTranslation('cards');
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
-  const runAction = useAttempt();
+  const runAction = useRunAction();
   const showToast = useToast();
   const {store, save, discard} = useWorkspace();
 
   async function cancelApplication() {
     const state = store.getState();
     const refusedItem = selectRefusedItem(state, 'card-applications', id);
-    const isOnServer = id in state.stored.cache.tables['card-applications'];
+    const isOnServer = id in selectServerTables(state)['card-applications'];
     if (refusedItem && !isOnServer) {
       // The server cannot cancel an application that it never stored.
       await discard(refusedItem.id);

@@ -19,9 +19,8 @@ import {
   TextField,
   UnavailableScreen,
 } from '../../../shared/components';
-import {projectOptions} from '../../../shared/hooks/useWorkProjects';
 import {useAppNavigation, useParams} from '../../../shared/navigation';
-import {problemText} from '../../../shared/utils';
+import {buildProjectOptions, problemText} from '../../../shared/utils';
 import {useActor, useRecord, useRecords} from '../../../store';
 import {useApplicationForm} from '../hooks/useApplicationForm';
 
@@ -33,7 +32,7 @@ function useProjectOptions(savedProjectId?: string | null) {
     const selectableProjects = projects.filter(
       project => isOpenProject(project) || project.id === savedProjectId,
     );
-    return [{value: '', label: t('form.noProject')}, ...projectOptions(selectableProjects)];
+    return [{value: '', label: t('form.noProject')}, ...buildProjectOptions(selectableProjects)];
   }, [projects, savedProjectId, t]);
 }
 

@@ -7,6 +7,7 @@ import {
   DeliveryNote,
   FactList,
   FactRow,
+  RecordHistory,
   RefusalCallout,
   Row,
   Screen,
@@ -16,20 +17,19 @@ import {
   UnavailableScreen,
 } from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
-import {projectLabel} from '../../../shared/hooks/useWorkProjects';
 import {useParams} from '../../../shared/navigation';
-import {formatMoment} from '../../../shared/utils';
+import {formatMoment, formatProjectLabel} from '../../../shared/utils';
 import {useRecord} from '../../../store';
+import {buildApplicationTimeline} from '../applicationHistory';
 import {STATUS_TONES} from '../applications';
 import {ApplicationActions} from '../components/ApplicationActions';
-import {ApplicationHistory} from '../components/ApplicationHistory';
 import {StepDialog, type StepRequest} from '../components/StepDialog';
 
 const PROGRESS_STATUSES = ['submitted', 'under_review', 'approved', 'issued'] as const;
 
 function ApplicationSummary({application}: {application: CardApplication}) {
   const {t} = useTranslation('cards');
-  const getName = useNames();
+  const getUserName = useNames();
   const project = useRecord('projects', application.projectId);
   const {status, vehicleReg, last4} = application;
   return (
@@ -42,13 +42,13 @@ function ApplicationSummary({application}: {application: CardApplication}) {
       </Row>
       <FactList>
         {!!last4 && <FactRow label={t('fields.last4')} value={last4} />}
-        <FactRow label={t('detail.applicant')} value={getName(application.userId)} />
+        <FactRow label={t('detail.applicant')} value={getUserName(application.userId)} />
         <FactRow
           label={t('fields.requestedLimit')}
           value={formatAmount(application.requestedLimit)}
         />
         {!!vehicleReg && <FactRow label={t('fields.vehicleReg')} value={vehicleReg} />}
-        {project && <FactRow label={t('fields.projectId')} value={projectLabel(project)} />}
+        {project && <FactRow label={t('fields.projectId')} value={formatProjectLabel(project)} />}
         <FactRow label={t('detail.updated')} value={formatMoment(application.updatedAt)} />
         <FactRow stacked label={t('fields.justification')} value={application.justification} />
       </FactList>
@@ -95,7 +95,7 @@ export function ApplicationScreen() {
         />
       )}
       <ApplicationSummary application={application} />
-      <ApplicationHistory id={id} />
+      <RecordHistory entity="card-applications" id={id} buildEvents={buildApplicationTimeline} />
       {stepRequest && <StepDialog {...stepRequest} onClosed={() => setStepRequest(undefined)} />}
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type {Expense} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useToast} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
 import {useWorkspace} from '../../../store';
@@ -13,7 +13,7 @@ export function useBulkApproval() {
   const {t} = useTranslation('expenses');
   const navigation = useAppNavigation();
   const {saveBatch} = useWorkspace();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const dialogs = useDialogs();
   const showToast = useToast();
   const getUserName = useNames();
@@ -45,7 +45,7 @@ export function useBulkApproval() {
       confirmLabel: t('review.approve'),
     });
     if (isConfirmed) {
-      await attempt(() => saveApprovals(expenses));
+      await runAction(() => saveApprovals(expenses));
     }
   };
 }

@@ -2,7 +2,7 @@ import type {Expense} from '@leadline/domain';
 import unionBy from 'lodash/unionBy';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useDevice} from '../../../shared/hooks/useDevice';
 import {useNames} from '../../../shared/hooks/useNames';
 import {failureText, today} from '../../../shared/utils';
@@ -26,7 +26,7 @@ export function useCsvExport(filters: ExpenseFilters) {
   const {store, fetchOldExpenses} = useWorkspace();
   const {files, sharing} = useDevice();
   const dialogs = useDialogs();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const getUserName = useNames();
   const missingProjects = useMissingProjects(filters);
 
@@ -71,6 +71,6 @@ export function useCsvExport(filters: ExpenseFilters) {
         return;
       }
     }
-    await attempt(() => shareCsv(archivedExpenses));
+    await runAction(() => shareCsv(archivedExpenses));
   };
 }

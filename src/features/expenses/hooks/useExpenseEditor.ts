@@ -3,7 +3,6 @@ import {useRef} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useLeaveGuard, useToast} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
 import {useConfirmDiscard} from '../../../shared/hooks/useConfirmDiscard';
 import {useFormDraft} from '../../../shared/hooks/useFormDraft';
 import {useNames} from '../../../shared/hooks/useNames';
@@ -27,12 +26,11 @@ const validateValues = ruleResolver<ExpenseFormValues, InputOf<'expenses'>>(expe
 
 /** `expense` is the version that the user opened, or undefined for a new expense. */
 export function useExpenseEditor(expense?: Expense, requestedProjectId?: string) {
-  const {t} = useTranslation(['expenses', 'common']);
+  const {t} = useTranslation('expenses');
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const dialogs = useDialogs();
   const showToast = useToast();
-  const attempt = useAttempt();
   const getUserName = useNames();
   const initialValues = useInitialValues(expense, requestedProjectId);
   // The receipt rule applies to a submission only, so validation depends on the button pressed.
@@ -54,17 +52,19 @@ export function useExpenseEditor(expense?: Expense, requestedProjectId?: string)
   const receipts = useReceipts(form);
   const camera = useReceiptCamera();
   // While the camera is open, going back closes the camera and not the editor.
-  const leave = useLeaveGuard(form.formState.isDirty && camera.status !== 'open', clearFormDraft);
+  const leaveScreen = useLeaveGuard(
+    form.formState.isDirty && camera.status !== 'open',
+    clearFormDraft,
+  );
 
   async function clearFormDraft() {
     await formDraft.drop();
     await receipts.releaseAddedFiles();
   }
 
-  async function closeEditor(toastText: string) {
-    showToast(toastText);
+  async function closeEditor() {
     await clearFormDraft();
-    leave(() => navigation.goBack());
+    leaveScreen(() => navigation.goBack());
   }
 
   async function confirmIfDuplicate(candidate: DuplicateCandidate): Promise<boolean> {
@@ -92,24 +92,13 @@ export function useExpenseEditor(expense?: Expense, requestedProjectId?: string)
       showFailure(form, error);
       return;
     }
-    await closeEditor(t(isSubmission ? 'editor.submitted' : 'editor.saved'));
+    showToast(t(isSubmission ? 'editor.submitted' : 'editor.saved'));
+    await closeEditor();
   }
 
   function saveExpense(status: TargetStatus) {
     targetStatus.current = status;
     return form.handleSubmit(saveInput)();
-  }
-
-  async function deleteExpense() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('editor.deleteTitle'),
-      message: t('editor.deleteText'),
-      confirmLabel: t('editor.deleteConfirm'),
-      destructive: true,
-    });
-    if (isConfirmed && (await attempt(() => workspace.deleteDraft('expenses', initialValues.id)))) {
-      await closeEditor(t('editor.deleted'));
-    }
   }
 
   const discardChanges = useConfirmDiscard(() => {
@@ -123,7 +112,7 @@ export function useExpenseEditor(expense?: Expense, requestedProjectId?: string)
     camera,
     wasRestored: formDraft.wasRestored,
     saveExpense,
-    deleteExpense,
+    closeEditor,
     discardChanges,
   };
 }

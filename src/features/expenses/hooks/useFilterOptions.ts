@@ -7,7 +7,7 @@ import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Option} from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
-import {compareText, formatMonth, joinFacts} from '../../../shared/utils';
+import {formatMonth, joinFacts, sortByLabel} from '../../../shared/utils';
 import {selectUnloadedProjects, useAppSelector, useTable} from '../../../store';
 import {getMonth} from '../filters';
 import {selectExpenses} from '../selectors';
@@ -38,10 +38,8 @@ export function useFilterOptions(): Record<'projects' | 'users' | 'months', Opti
 
   const users = useMemo(() => {
     const userIds = new Set(expenses.map(({userId}) => userId));
-    const options = [...userIds]
-      .map(id => ({value: id, label: getUserName(id)}))
-      .sort((first, second) => compareText(first.label, second.label));
-    return [{value: '', label: t('list.allPeople')}, ...options];
+    const options = [...userIds].map(id => ({value: id, label: getUserName(id)}));
+    return [{value: '', label: t('list.allPeople')}, ...sortByLabel(options)];
   }, [expenses, getUserName, t]);
 
   const months = useMemo(() => {

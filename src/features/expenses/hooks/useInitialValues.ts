@@ -10,7 +10,7 @@ import {selectPreferredCurrencies} from '../selectors';
 /** The values of `expense`, or defaults for a new one. Computed once, when the editor mounts. */
 export function useInitialValues(expense?: Expense, requestedProjectId?: string) {
   const {crypto} = useDevice();
-  const {projects, likeliest} = useWorkProjects();
+  const {projects, defaultProject} = useWorkProjects();
   const [lastCurrency] = useAppSelector(selectPreferredCurrencies);
 
   const [initialValues] = useState((): ExpenseFormValues => {
@@ -19,7 +19,7 @@ export function useInitialValues(expense?: Expense, requestedProjectId?: string)
     }
     const project = requestedProjectId
       ? projects.find(({id}) => id === requestedProjectId)
-      : likeliest;
+      : defaultProject;
     return {
       id: crypto.randomId(),
       projectId: project?.id ?? '',

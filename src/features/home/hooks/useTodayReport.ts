@@ -1,7 +1,7 @@
 import type {ReportStatus} from '@leadline/domain';
 import {useToday} from '../../../shared/hooks/clock';
-import {projectLabel, useWorkProjects} from '../../../shared/hooks/useWorkProjects';
-import {formatWeekday, joinFacts} from '../../../shared/utils';
+import {useWorkProjects} from '../../../shared/hooks/useWorkProjects';
+import {formatProjectLabel, formatWeekday, joinFacts} from '../../../shared/utils';
 import {useAppSelector, useTable} from '../../../store';
 import {selectOwnReports, selectUnsavedNewReport} from '../../reports';
 
@@ -16,7 +16,7 @@ export interface TodayReport {
 export function useTodayReport(): TodayReport | undefined {
   const today = useToday();
   const projectsById = useTable('projects');
-  const {likeliest: defaultProject} = useWorkProjects();
+  const {defaultProject} = useWorkProjects();
   const ownReports = useAppSelector(selectOwnReports);
   const unsavedReport = useAppSelector(selectUnsavedNewReport);
 
@@ -31,12 +31,12 @@ export function useTodayReport(): TodayReport | undefined {
   const editableReport = todayReports.find(({status}) => status !== 'submitted');
   const report = editableReport ?? todayReports[0];
   if (!report) {
-    return {status: 'missing', subtitle: projectLabel(defaultProject)};
+    return {status: 'missing', subtitle: formatProjectLabel(defaultProject)};
   }
   const project = projectsById[report.projectId];
   return {
     status: report.status,
-    subtitle: project ? projectLabel(project) : report.projectCode,
+    subtitle: project ? formatProjectLabel(project) : report.projectCode,
     editableId: editableReport?.id,
   };
 }

@@ -8,7 +8,7 @@ import {
   Text,
   useDialogs,
 } from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useDevice} from '../../../shared/hooks/useDevice';
 import {formatDate} from '../../../shared/utils';
 import {useWorkspace} from '../../../store';
@@ -18,7 +18,7 @@ import {useOwnDeletionRequest} from '../hooks/useOwnDeletionRequest';
 export function DataDeletionScreen() {
   const {t} = useTranslation('profile');
   const dialogs = useDialogs();
-  const runAction = useAttempt();
+  const runAction = useRunAction();
   const {crypto} = useDevice();
   const workspace = useWorkspace();
   const request = useOwnDeletionRequest();

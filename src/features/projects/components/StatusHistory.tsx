@@ -15,8 +15,8 @@ export function StatusHistory({project}: StatusHistoryProps) {
   const {changes, hasUnsentChange} = useStatusHistory(project);
   const events = changes.map(({id, from, to, byUserId, at}) => ({
     key: id,
-    what: t('detail.statusChange', {from: t(`status.${from}`), to: t(`status.${to}`)}),
-    who: getUserName(byUserId),
+    title: t('detail.statusChange', {from: t(`status.${from}`), to: t(`status.${to}`)}),
+    author: getUserName(byUserId),
     at,
     tone: STATUS_TONES[to],
   }));

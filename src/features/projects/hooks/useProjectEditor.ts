@@ -29,7 +29,7 @@ export function useProjectEditor(project: Project | undefined) {
   const [id] = useState(() => project?.id ?? crypto.randomId());
 
   const form = useForm({resolver, defaultValues: buildFormValues(initialProject)});
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
   useRefusalErrors(form, 'projects', id);
 
   /** Closing a project is irreversible, so only those two statuses prompt. */
@@ -58,7 +58,7 @@ export function useProjectEditor(project: Project | undefined) {
       return;
     }
     showToast(t(initialProject ? 'editor.saved' : 'editor.created'));
-    leave(() => navigation.goBack());
+    leaveScreen(() => navigation.goBack());
   }
 
   return {

@@ -5,8 +5,10 @@ import {
   Button,
   Callout,
   DateField,
+  DeleteDraftButton,
   Form,
   HoursField,
+  ProjectField,
   Screen,
   TextField,
 } from '../../../shared/components';
@@ -14,7 +16,6 @@ import {useToday} from '../../../shared/hooks/clock';
 import {useReportEditor} from '../hooks/useReportEditor';
 import {EditorNotices} from './EditorNotices';
 import {PreviousReportButton} from './PreviousReportButton';
-import {ProjectField} from './ProjectField';
 
 interface ReportEditorProps {
   /** Undefined for a new report. */
@@ -24,7 +25,7 @@ interface ReportEditorProps {
 export function ReportEditor({report}: ReportEditorProps) {
   const {t} = useTranslation('reports');
   const today = useToday();
-  const {reportForm, duplicate, isDeletable, saveReport, deleteDraft} = useReportEditor(report);
+  const {reportForm, duplicate, saveReport, closeEditor} = useReportEditor(report);
   const {control} = reportForm.form;
 
   return (
@@ -43,7 +44,13 @@ export function ReportEditor({report}: ReportEditorProps) {
       }>
       <Form control={control}>
         <EditorNotices report={report} reportForm={reportForm} />
-        <ProjectField control={control} report={report} />
+        <ProjectField
+          control={control}
+          name="projectId"
+          label={t('fields.projectId')}
+          record={report}
+          emptyHint={t('editor.noProjects')}
+        />
         <DateField control={control} name="date" label={t('fields.date')} max={today} />
         {duplicate && (
           <Callout
@@ -79,12 +86,12 @@ export function ReportEditor({report}: ReportEditorProps) {
         />
         <TextField control={control} name="conditions" label={t('fields.conditions')} optional />
       </Form>
-      {isDeletable && (
-        <Button
-          variant="danger"
-          icon="trash-can-outline"
-          label={t('editor.delete.action')}
-          onPress={deleteDraft}
+      {report && (
+        <DeleteDraftButton
+          entity="reports"
+          record={report}
+          confirmMessage={t('editor.deleteText')}
+          onDeleted={closeEditor}
         />
       )}
     </Screen>

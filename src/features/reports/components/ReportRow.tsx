@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Card, DeliveryNote, ItemRow, Note, Text} from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
-import {formatFullDate, joinFacts} from '../../../shared/utils';
+import {formatFullDate, formatHours, joinFacts} from '../../../shared/utils';
 import {useRecord} from '../../../store';
 import {ReportStatusTag} from './ReportStatusTag';
 
@@ -26,7 +26,7 @@ export const ReportRow = memo(({report}: ReportRowProps) => {
         subtitle={joinFacts(project?.code ?? report.projectCode, getUserName(report.authorId))}
         trailing={
           <>
-            <Text variant="strong">{t('hours', {hours: report.hours})}</Text>
+            <Text variant="strong">{formatHours(report.hours)}</Text>
             <ReportStatusTag status={report.status} />
           </>
         }

@@ -12,7 +12,7 @@ import {
   Stat,
 } from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
-import {formatFullDate, formatMoment, joinFacts} from '../../../shared/utils';
+import {formatFullDate, formatHours, formatMoment, joinFacts} from '../../../shared/utils';
 import {useRecord} from '../../../store';
 import {ReportStatusTag} from './ReportStatusTag';
 import {ReportViewerActions} from './ReportViewerActions';
@@ -48,7 +48,7 @@ export function ReportViewer({report}: ReportViewerProps) {
       )}
       <Card>
         <Row wrap justify="space-between">
-          <Stat large label={t('fields.hours')} value={t('hours', {hours: report.hours})} />
+          <Stat large label={t('fields.hours')} value={formatHours(report.hours)} />
           <ReportStatusTag status={report.status} />
         </Row>
         <FactList>

@@ -1,7 +1,7 @@
 import {canReopenReport, type Report} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, useDialogs, useToast} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useActor, useWorkspace} from '../../../store';
 
@@ -16,7 +16,7 @@ export function ReportViewerActions({report}: ReportViewerActionsProps) {
   const workspace = useWorkspace();
   const dialogs = useDialogs();
   const showToast = useToast();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const getUserName = useNames();
 
   async function reopenReport() {
@@ -26,7 +26,7 @@ export function ReportViewerActions({report}: ReportViewerActionsProps) {
       confirmLabel: t('detail.reopen.confirm'),
     });
     const edit = {id: report.id, version: report.version, status: 'reopened'} as const;
-    if (isConfirmed && (await attempt(() => workspace.save('reports', edit)))) {
+    if (isConfirmed && (await runAction(() => workspace.save('reports', edit)))) {
       showToast(t('detail.reopen.done'));
     }
   }

@@ -1,7 +1,7 @@
 import type {Report} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {Callout, Card, FactList, FactRow} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useConfirmDiscard} from '../../../shared/hooks/useConfirmDiscard';
 import {useAppSelector, useWorkspace} from '../../../store';
 import {listChangedFields} from '../reportForm';
@@ -15,10 +15,10 @@ interface UnsavedChangesProps {
 export function UnsavedChanges({report}: UnsavedChangesProps) {
   const {t} = useTranslation(['reports', 'common']);
   const {dropFormDraft} = useWorkspace();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const values = useAppSelector(state => selectUnsavedValues(state, report.id));
   const confirmDiscard = useConfirmDiscard(() =>
-    attempt(() => dropFormDraft(getFormDraftKey(report.id))),
+    runAction(() => dropFormDraft(getFormDraftKey(report.id))),
   );
   const changedFields = values ? listChangedFields(values, report) : [];
   if (!values || changedFields.length === 0) {

@@ -1,8 +1,7 @@
-import {canDelete, type Report} from '@leadline/domain';
+import type {Report} from '@leadline/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useToast} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
 import {useDevice} from '../../../shared/hooks/useDevice';
 import {useRefusalErrors} from '../../../shared/hooks/useRefusalErrors';
 import {useWorkProjects} from '../../../shared/hooks/useWorkProjects';
@@ -22,9 +21,8 @@ export function useReportEditor(report: Report | undefined) {
   const actor = useActor();
   const dialogs = useDialogs();
   const showToast = useToast();
-  const attempt = useAttempt();
   const {crypto} = useDevice();
-  const {likeliest: defaultProject} = useWorkProjects();
+  const {defaultProject} = useWorkProjects();
 
   const [newId] = useState(() => crypto.randomId());
   const [defaultValues] = useState(() => {
@@ -37,10 +35,7 @@ export function useReportEditor(report: Report | undefined) {
   const duplicate = useDuplicateReport(reportForm, id, !report);
   useRefusalErrors(reportForm.form, 'reports', id);
 
-  async function closeEditor(toastText: string) {
-    showToast(toastText);
-    await reportForm.closeForm(() => navigation.goBack());
-  }
+  const closeEditor = () => reportForm.closeForm(() => navigation.goBack());
 
   async function storeReport(input: ReportInput, status: SaveStatus) {
     const version = reportForm.getBaseVersion();
@@ -50,7 +45,8 @@ export function useReportEditor(report: Report | undefined) {
       showFailure(reportForm.form, error);
       return;
     }
-    await closeEditor(t(`editor.saved.${status}`));
+    showToast(t(`editor.saved.${status}`));
+    await closeEditor();
   }
 
   /** Without the prompt, the second half of a double tap would submit the report that opens. */
@@ -73,18 +69,5 @@ export function useReportEditor(report: Report | undefined) {
     return reportForm.submitForm(status, input => storeReport(input, status));
   }
 
-  async function deleteDraft() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('editor.delete.title'),
-      message: t('editor.delete.message'),
-      confirmLabel: t('editor.delete.confirm'),
-      destructive: true,
-    });
-    if (isConfirmed && (await attempt(() => workspace.deleteDraft('reports', id)))) {
-      await closeEditor(t('editor.delete.done'));
-    }
-  }
-
-  const isDeletable = !!report && canDelete(actor, 'reports', report);
-  return {reportForm, duplicate, isDeletable, saveReport, deleteDraft};
+  return {reportForm, duplicate, saveReport, closeEditor};
 }

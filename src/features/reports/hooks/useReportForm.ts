@@ -27,7 +27,7 @@ export function useReportForm(
     version,
     hasContent: hasTypedText,
   });
-  const leave = useLeaveGuard(form.formState.isDirty, formDraft.drop);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty, formDraft.drop);
 
   function submitForm(status: SaveStatus, onValid: SubmitHandler<ReportInput>) {
     saveStatus.current = status;
@@ -42,7 +42,7 @@ export function useReportForm(
   /** Drops the unsaved values, then calls `navigate` without the discard prompt. */
   async function closeForm(navigate: () => void) {
     await formDraft.drop();
-    leave(navigate);
+    leaveScreen(navigate);
   }
 
   const {wasRestored, getBaseVersion} = formDraft;

@@ -3,7 +3,13 @@ import difference from 'lodash/difference';
 import {useTranslation} from 'react-i18next';
 import {Callout, Note, Stack, Text} from '../../../shared/components';
 import {joinFacts} from '../../../shared/utils';
-import {selectOutboxItems, useAppSelector, withFollowers, type OutboxItem} from '../../../store';
+import {
+  selectOutboxItems,
+  selectServerTables,
+  useAppSelector,
+  withFollowers,
+  type OutboxItem,
+} from '../../../store';
 import {describeRecord} from '../describeRecord';
 import {useRecordLookups} from '../hooks/useRecordLookups';
 import {groupPendingChanges} from '../pendingChanges';
@@ -13,7 +19,7 @@ export function DiscardSummary({refusedItem}: {refusedItem: OutboxItem}) {
   const {t} = useTranslation('sync');
   const lookups = useRecordLookups();
   const items = useAppSelector(selectOutboxItems);
-  const serverTables = useAppSelector(state => state.stored.cache.tables);
+  const serverTables = useAppSelector(selectServerTables);
   const getServerRecord = ({entity, record}: OutboxItem) => serverTables[entity][record.id];
   const isNewRecord = !getServerRecord(refusedItem);
   const discardedItems = withFollowers(items, refusedItem);

@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {Button, Card, Note, Text} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {selectNotices, useAppSelector, useWorkspace} from '../../../store';
 
 /** Offers to resend every record that a restored server lacks. */
 export function MissingCard() {
   const {t} = useTranslation('sync');
   const {resendMissing} = useWorkspace();
-  const runAction = useAttempt();
+  const runAction = useRunAction();
   const notices = useAppSelector(selectNotices);
   const count = notices.filter(notice => notice.kind === 'missing').length;
   return (

@@ -8,7 +8,7 @@ import {
   useDialogs,
   useToast,
 } from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useAppNavigation} from '../../../shared/navigation';
 import {reasonText} from '../../../shared/utils';
 import {
@@ -35,7 +35,7 @@ export function RefusedCard({change, refusedItem}: RefusedCardProps) {
   const navigation = useAppNavigation();
   const workspace = useWorkspace();
   const dialogs = useDialogs();
-  const runAction = useAttempt();
+  const runAction = useRunAction();
   const showToast = useToast();
   const openRecord = useOpenRecord(latestItem);
   const changeProjectCode = useChangeProjectCode();

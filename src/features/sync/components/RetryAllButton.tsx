@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {selectOutboxItems, useAppSelector, useWorkspace} from '../../../store';
 
 /** One cause, such as a removed assignment, can make the server refuse weeks of work. */
 export function RetryAllButton() {
   const {t} = useTranslation('sync');
   const {retry} = useWorkspace();
-  const runAction = useAttempt();
+  const runAction = useRunAction();
   const items = useAppSelector(selectOutboxItems);
   const refusedIds = items.filter(item => item.refusal).map(item => item.id);
   if (refusedIds.length < 2) {

@@ -15,7 +15,7 @@ interface VersionAuthorProps {
 export function VersionAuthor({entity, record}: VersionAuthorProps) {
   const {t} = useTranslation('sync');
   const account = useAccount();
-  const getName = useNames();
+  const getUserName = useNames();
   const history = useHistory(entity, record.id);
   const entry = history.value?.find(candidate => candidate.record.version === record.version);
   if (!entry?.byUserId) {
@@ -25,6 +25,6 @@ export function VersionAuthor({entity, record}: VersionAuthorProps) {
   const text =
     entry.byUserId === account.id
       ? t('notice.ownOtherDevice', {time})
-      : t('notice.otherAuthor', {name: getName(entry.byUserId), time});
+      : t('notice.otherAuthor', {name: getUserName(entry.byUserId), time});
   return <Note icon="account-edit-outline" text={text} />;
 }

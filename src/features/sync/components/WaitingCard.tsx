@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Card, Note, ProgressBar, Row, Stack, Text} from '../../../shared/components';
-import {selectIsOnline, useAppSelector, type OutboxItem} from '../../../store';
+import {selectIsOnline, selectIsSyncing, useAppSelector, type OutboxItem} from '../../../store';
 import {describeRecord} from '../describeRecord';
 import {useRecordLookups} from '../hooks/useRecordLookups';
 import {useUploadProgress} from '../hooks/useUploadProgress';
@@ -11,7 +11,7 @@ function WaitReason({dependency}: {dependency?: OutboxItem}) {
   const {t} = useTranslation('sync');
   const lookups = useRecordLookups();
   const isOnline = useAppSelector(selectIsOnline);
-  const isSyncing = useAppSelector(state => state.link.isSyncing);
+  const isSyncing = useAppSelector(selectIsSyncing);
   if (dependency) {
     const record = describeRecord(dependency, lookups).title;
     return dependency.refusal ? (

@@ -1,13 +1,10 @@
 import {projectSchema, Refusal} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {useDialogs} from '../../../shared/components';
-import {translateProblem} from '../../../shared/utils';
+import {createTextValidator} from '../../../shared/utils';
 import {useWorkspace} from '../../../store';
 
-function validateCode(code: string): string | undefined {
-  const issue = projectSchema.shape.code.safeParse(code).error?.issues[0];
-  return issue && translateProblem(issue.message);
-}
+const validateCode = createTextValidator(projectSchema.shape.code);
 
 /** Prompts for a project code until the user enters an unused one or cancels. */
 export function useChangeProjectCode() {

@@ -3,7 +3,7 @@ import difference from 'lodash/difference';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useToast} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useDevice} from '../../../shared/hooks/useDevice';
 import {useAppNavigation} from '../../../shared/navigation';
 import {useActor, useRecords, useWorkspace, type Notice, type Subject} from '../../../store';
@@ -29,7 +29,7 @@ export function useNotice(notice: Notice) {
   const {t} = useTranslation('sync');
   const navigation = useAppNavigation();
   const dialogs = useDialogs();
-  const runAction = useAttempt();
+  const runAction = useRunAction();
   const showToast = useToast();
   const workspace = useWorkspace();
   const lookups = useRecordLookups();

@@ -7,9 +7,9 @@ export function useRecordLookups(): RecordLookups {
   const currentUserId = useAccount().id;
   const projects = useTable('projects');
   const timesheets = useTable('timesheets');
-  const getName = useNames();
+  const getUserName = useNames();
   return useMemo(
-    () => ({currentUserId, projects, timesheets, getName}),
-    [currentUserId, projects, timesheets, getName],
+    () => ({currentUserId, projects, timesheets, getUserName}),
+    [currentUserId, projects, timesheets, getUserName],
   );
 }

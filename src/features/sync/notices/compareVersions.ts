@@ -13,7 +13,13 @@ import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import xor from 'lodash/xor';
 import {i18n} from '../../../shared/i18n';
-import {formatDate, formatMoment, formatPeriod, joinFacts} from '../../../shared/utils';
+import {
+  formatDate,
+  formatHours,
+  formatMoment,
+  formatPeriod,
+  joinFacts,
+} from '../../../shared/utils';
 import type {Subject} from '../../../store';
 import type {RecordLookups} from '../describeRecord';
 
@@ -39,7 +45,7 @@ const t = i18n.getFixedT(null, [
   'users',
 ]);
 
-function formatProject(project: Project, {getName}: RecordLookups): FieldTexts {
+function formatProject(project: Project, {getUserName}: RecordLookups): FieldTexts {
   return {
     [t('projects:fields.code')]: project.code,
     [t('projects:fields.name')]: project.name,
@@ -48,7 +54,7 @@ function formatProject(project: Project, {getName}: RecordLookups): FieldTexts {
     [t('projects:fields.location')]: project.location,
     [t('projects:fields.startDate')]: formatDate(project.startDate),
     [t('projects:fields.endDate')]: project.endDate && formatDate(project.endDate),
-    [t('projects:fields.assigneeIds')]: project.assigneeIds.map(getName).sort().join(', '),
+    [t('projects:fields.assigneeIds')]: project.assigneeIds.map(getUserName).sort().join(', '),
     [t('fields.status')]: t(`projects:status.${project.status}`),
   };
 }
@@ -60,13 +66,13 @@ function formatReport(report: Report, {projects}: RecordLookups): FieldTexts {
     [t('reports:fields.description')]: report.description,
     [t('reports:fields.workSummary')]: report.workSummary,
     [t('reports:fields.recommendations')]: report.recommendations,
-    [t('reports:fields.hours')]: t('timesheets:hours', {hours: report.hours}),
+    [t('reports:fields.hours')]: formatHours(report.hours),
     [t('reports:fields.conditions')]: report.conditions,
     [t('fields.status')]: t(`reports:status.${report.status}`),
   };
 }
 
-function formatExpense(expense: Expense, {projects, getName}: RecordLookups): FieldTexts {
+function formatExpense(expense: Expense, {projects, getUserName}: RecordLookups): FieldTexts {
   return {
     [t('fields.project')]: projects[expense.projectId]?.code ?? expense.projectCode,
     [t('expenses:field.date')]: formatDate(expense.date),
@@ -75,7 +81,7 @@ function formatExpense(expense: Expense, {projects, getName}: RecordLookups): Fi
     [t('expenses:field.paidWith')]: t(`expenses:payer.${expense.paidWith}`),
     [t('expenses:field.description')]: expense.description,
     [t('fields.status')]: t(`expenses:status.${expense.status}`),
-    [t('expenses:field.reviewerId')]: expense.reviewerId && getName(expense.reviewerId),
+    [t('expenses:field.reviewerId')]: expense.reviewerId && getUserName(expense.reviewerId),
     [t('expenses:field.rejectReason')]: expense.rejectReason,
   };
 }
@@ -94,12 +100,7 @@ function formatApplication(application: CardApplication, {projects}: RecordLooku
 }
 
 function formatEntry({personName, kind, hours, summary}: TimesheetEntry): string {
-  return joinFacts(
-    personName,
-    t(`document:kinds.${kind}`),
-    t('timesheets:hours', {hours}),
-    summary,
-  );
+  return joinFacts(personName, t(`document:kinds.${kind}`), formatHours(hours), summary);
 }
 
 function formatTimesheet(timesheet: Timesheet): FieldTexts {
@@ -107,7 +108,7 @@ function formatTimesheet(timesheet: Timesheet): FieldTexts {
     [t('fields.period')]: formatPeriod(timesheet.periodStart, timesheet.periodEnd),
     [t('fields.clientReference')]: timesheet.clientReference,
     [t('reports:fields.workSummary')]: timesheet.workSummary,
-    [t('timesheets:totalHours')]: t('timesheets:hours', {hours: timesheet.totalHours}),
+    [t('timesheets:totalHours')]: formatHours(timesheet.totalHours),
     [t('fields.status')]: t(`timesheets:status.${timesheet.status}`),
     [t('fields.statusReason')]: timesheet.statusReason,
   };

@@ -8,7 +8,7 @@ const t = i18n.getFixedT(null, 'sync');
 
 function explainConflict(reason: Reason, kept: AnyRecord | undefined, lookups: RecordLookups) {
   if (kept && 'reviewerId' in kept && kept.reviewerId) {
-    const name = lookups.getName(kept.reviewerId);
+    const name = lookups.getUserName(kept.reviewerId);
     return t(kept.status === 'approved' ? 'notice.approvedFirst' : 'notice.rejectedFirst', {name});
   }
   if (kept && 'signerName' in kept) {

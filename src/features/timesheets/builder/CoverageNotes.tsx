@@ -2,8 +2,8 @@ import {timesheetReference, type Report} from '@leadline/domain';
 import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button, Callout, Card, IconButton, Row, Stack, Text} from '../../../shared/components';
-import {formatWeekday, joinFacts, today} from '../../../shared/utils';
-import {formatDateGroups, formatDateRanges, formatHours} from '../format';
+import {formatHours, formatWeekday, joinFacts, today} from '../../../shared/utils';
+import {formatDateGroups, formatDateRanges} from '../format';
 import {findCoverageGaps} from './coverage';
 import {addReportEntries, type Scope} from './entries';
 import {useBuilder} from './useBuilder';
@@ -16,14 +16,14 @@ function AvailableReports({reports}: {reports: Report[]}) {
   const count = reports.length;
 
   function addReports(selectedReports: Report[]) {
-    setEntries(addReportEntries(entries, selectedReports, source.getName));
+    setEntries(addReportEntries(entries, selectedReports, source.getUserName));
   }
 
   return (
     <Card gap="xs">
       <Text variant="strong">{t('coverage.available', {count})}</Text>
       {reports.slice(0, MAX_AVAILABLE_ROWS).map(report => {
-        const name = source.getName(report.authorId);
+        const name = source.getUserName(report.authorId);
         const date = formatWeekday(report.date);
         return (
           <Row key={report.id}>
@@ -59,7 +59,7 @@ export function CoverageNotes({scope}: {scope: Scope}) {
     [entries, scope, source],
   );
 
-  const getAuthorName = (report: Report) => source.getName(report.authorId);
+  const getAuthorName = (report: Report) => source.getUserName(report.authorId);
 
   function getOtherReference(report: Report): string {
     const otherSheet = source.usage.get(report.id);

@@ -12,9 +12,8 @@ import {
   SelectField,
   TextField,
 } from '../../../shared/components';
-import {formatPeriod, joinFacts} from '../../../shared/utils';
+import {formatHours, formatPeriod, joinFacts} from '../../../shared/utils';
 import {useRecord} from '../../../store';
-import {formatHours} from '../format';
 import {useEntryForm} from './useEntryForm';
 import {usePersonOptions} from './usePersonOptions';
 import type {PeriodValues} from './values';

@@ -12,8 +12,7 @@ import {
   SelectField,
   TextField,
 } from '../../../shared/components';
-import {projectOptions} from '../../../shared/hooks/useWorkProjects';
-import {joinFacts} from '../../../shared/utils';
+import {buildProjectOptions, joinFacts} from '../../../shared/utils';
 import {TimesheetSteps} from '../components/TimesheetSteps';
 import {useBillableProjects} from '../hooks/useBillableProjects';
 import {BuilderCallouts} from './BuilderCallouts';
@@ -27,7 +26,7 @@ export function PeriodStep() {
   const form = usePeriodForm();
   const {control} = form;
   const projects = useBillableProjects();
-  const projectChoices = useMemo(() => projectOptions(projects), [projects]);
+  const projectOptions = useMemo(() => buildProjectOptions(projects), [projects]);
   const personOptions = usePersonOptions(form.projectId);
   return (
     <Screen
@@ -51,7 +50,7 @@ export function PeriodStep() {
             control={control}
             name="projectId"
             label={t('period.project')}
-            options={projectChoices}
+            options={projectOptions}
           />
         )}
         <FieldFrame label={t('period.shortcutsLabel')}>

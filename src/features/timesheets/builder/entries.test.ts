@@ -26,7 +26,7 @@ const buildSource = (reports, otherSheets = []) => ({
   reports,
   usage: indexReportUsage(otherSheets, 'edited-sheet'),
   manualUsage: indexManualUsage(otherSheets, 'edited-sheet'),
-  getName: id => id.toUpperCase(),
+  getUserName: id => id.toUpperCase(),
 });
 
 const prefillEntries = (source, scope = SCOPE) => applyScope([], null, scope, source).entries;

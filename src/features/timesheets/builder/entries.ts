@@ -1,6 +1,7 @@
 import {reportIdsOf, type Report, type TimesheetEntry} from '@leadline/domain';
 import partition from 'lodash/partition';
 import sortBy from 'lodash/sortBy';
+import type {GetUserName} from '../../../shared/hooks/useNames';
 import {isOnSignedSheet, type ManualUsage, type ReportUsage} from '../reportUsage';
 
 /** Selects the reports that a timesheet is built from. `personId` is '' for all authors. */
@@ -15,7 +16,7 @@ export interface ReportSource {
   reports: readonly Report[];
   usage: ReportUsage;
   manualUsage: ManualUsage;
-  getName(userId: string): string;
+  getUserName: GetUserName;
 }
 
 function isInScope(scope: Scope, projectId: string, date: string, personId: string): boolean {
@@ -35,7 +36,7 @@ const sortEntries = (entries: TimesheetEntry[]) => sortBy(entries, ['date', 'per
 export function addReportEntries(
   entries: readonly TimesheetEntry[],
   reports: readonly Report[],
-  getName: ReportSource['getName'],
+  getUserName: GetUserName,
 ): TimesheetEntry[] {
   // Entry order is part of the content hash, so an empty addition must not sort.
   if (reports.length === 0) {
@@ -47,7 +48,7 @@ export function addReportEntries(
     summary: report.workSummary,
     kind: 'work',
     personId: report.authorId,
-    personName: getName(report.authorId),
+    personName: getUserName(report.authorId),
     reportId: report.id,
   }));
   return sortEntries([...entries, ...addedEntries]);
@@ -74,7 +75,7 @@ export function applyScope(
   entries: readonly TimesheetEntry[],
   previousScope: Scope | null,
   nextScope: Scope,
-  {reports, usage, getName}: ReportSource,
+  {reports, usage, getUserName}: ReportSource,
 ) {
   const {projectId} = previousScope ?? nextScope;
   const [keptEntries, removedEntries] = partition(entries, entry =>
@@ -89,5 +90,5 @@ export function applyScope(
       !listedIds.has(report.id) &&
       !isOnSignedSheet(report.id, usage),
   );
-  return {entries: addReportEntries(keptEntries, addedReports, getName), removedEntries};
+  return {entries: addReportEntries(keptEntries, addedReports, getUserName), removedEntries};
 }

@@ -36,7 +36,7 @@ export function useBuilderState({initialSheet, initialProjectId}: BuilderOptions
   const {field: periodField} = useController({control, name: 'period'});
   const {field: entriesField} = useController({control, name: 'entries'});
   const draft = useFormDraft(getFormDraftKey(initialSheet?.id), form);
-  const leave = useLeaveGuard(form.formState.isDirty, draft.drop);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty, draft.drop);
   const source = useReportSource(id);
 
   const saveAndContinue = form.handleSubmit(async () => {
@@ -46,7 +46,9 @@ export function useBuilderState({initialSheet, initialProjectId}: BuilderOptions
       (await saveTimesheet(toEditedContent(values, values.period), values.version))
     ) {
       await draft.drop();
-      leave(() => (initialSheet ? navigation.goBack() : navigation.replace('Timesheet', {id})));
+      leaveScreen(() =>
+        initialSheet ? navigation.goBack() : navigation.replace('Timesheet', {id}),
+      );
     }
   });
 

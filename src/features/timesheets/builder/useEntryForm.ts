@@ -54,7 +54,7 @@ export function useEntryForm(period: PeriodValues, index: number | undefined) {
     return {date, personId: period.personId || actor.id, kind: 'work', hours: '', summary: ''};
   });
   const form = useForm({defaultValues, resolver});
-  const leave = useLeaveGuard(form.formState.isDirty);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty);
   const otherEntries = entries.filter((_, otherIndex) => otherIndex !== index);
 
   const saveEntry = form.handleSubmit(values => {
@@ -64,7 +64,7 @@ export function useEntryForm(period: PeriodValues, index: number | undefined) {
       personName:
         values.personId === initialEntry?.personId
           ? initialEntry.personName
-          : source.getName(values.personId),
+          : source.getUserName(values.personId),
       reportId: initialEntry?.reportId ?? null,
     };
     const problem = entryProblems({...period, entries: [...otherEntries, entry]}).find(
@@ -76,7 +76,7 @@ export function useEntryForm(period: PeriodValues, index: number | undefined) {
       return;
     }
     setEntries(upsertEntry(entries, index, entry));
-    leave(() => navigation.goBack());
+    leaveScreen(() => navigation.goBack());
   });
 
   async function removeEntry() {
@@ -88,7 +88,7 @@ export function useEntryForm(period: PeriodValues, index: number | undefined) {
     });
     if (isConfirmed) {
       setEntries(otherEntries);
-      leave(() => navigation.goBack());
+      leaveScreen(() => navigation.goBack());
     }
   }
 

@@ -24,7 +24,7 @@ const resolver = ruleResolver<PeriodValues, object>(
 function useDefaultProject() {
   const projects = useBillableProjects();
   const lastProjectId = useAppSelector(selectLastProjectId);
-  const {likeliest: openProject} = useWorkProjects();
+  const {defaultProject: openProject} = useWorkProjects();
   const lastUsedProject = projects.find(project => project.id === lastProjectId);
   return lastUsedProject ?? openProject ?? maxBy(projects, 'startDate');
 }
@@ -53,7 +53,7 @@ export function usePeriodForm() {
   const {control, trigger} = form;
   // Leaving the first step of a new timesheet closes the builder, which prompts once it has a period.
   const isGuardedByBuilder = !builder.initialSheet && builder.period !== null;
-  const leave = useLeaveGuard(form.formState.isDirty && !isGuardedByBuilder);
+  const leaveScreen = useLeaveGuard(form.formState.isDirty && !isGuardedByBuilder);
   const [projectId, personId, periodStart, periodEnd] = useWatch({
     control,
     name: ['projectId', 'personId', 'periodStart', 'periodEnd'],
@@ -106,7 +106,7 @@ export function usePeriodForm() {
     if (removedEntries.length === 0 || (await confirmRemoval(removedEntries))) {
       builder.setPeriod(period);
       builder.setEntries(entries);
-      leave(() => navigation.navigate('Entries', undefined, {pop: true}));
+      leaveScreen(() => navigation.navigate('Entries', undefined, {pop: true}));
     }
   });
 

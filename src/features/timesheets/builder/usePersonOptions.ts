@@ -1,6 +1,6 @@
-import sortBy from 'lodash/sortBy';
 import {useMemo} from 'react';
 import type {Option} from '../../../shared/components';
+import {sortByLabel} from '../../../shared/utils';
 import {useActor, useRecord} from '../../../store';
 import {useBuilder} from './useBuilder';
 
@@ -17,7 +17,7 @@ export function usePersonOptions(projectId: string): Option[] {
       ...projectReports.map(report => report.authorId),
       ...entries.map(entry => entry.personId),
     ]);
-    const options = [...personIds].map(id => ({value: id, label: source.getName(id)}));
-    return sortBy(options, 'label');
+    const options = [...personIds].map(id => ({value: id, label: source.getUserName(id)}));
+    return sortByLabel(options);
   }, [actorId, project, projectId, entries, source]);
 }

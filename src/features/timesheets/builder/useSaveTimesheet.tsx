@@ -1,7 +1,7 @@
 import {headingFor, signaturesOn, type Signature, type Timesheet} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {FactList, FactRow, useDialogs} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {selectFirm, selectRecords, selectTable, useWorkspace} from '../../../store';
 import {hasSameContent, type EditedContent} from './values';
 
@@ -10,7 +10,7 @@ export function useSaveTimesheet(initialSheet: Timesheet | undefined) {
   const {t} = useTranslation(['timesheets', 'document']);
   const {store, save} = useWorkspace();
   const dialogs = useDialogs();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
 
   function confirmRemoval(signatures: Signature[]): Promise<boolean> {
     return dialogs.confirm({
@@ -33,7 +33,7 @@ export function useSaveTimesheet(initialSheet: Timesheet | undefined) {
     const currentSheet = selectTable(state, 'timesheets')[content.id];
     if (hasSameContent(content, initialSheet) || hasSameContent(content, currentSheet)) {
       // An edit without fields queues nothing, except to replace a refused outbox item.
-      return attempt(() => save('timesheets', {id: content.id}));
+      return runAction(() => save('timesheets', {id: content.id}));
     }
     const signatures = currentSheet
       ? signaturesOn(currentSheet, selectRecords(state, 'signatures'))
@@ -42,7 +42,7 @@ export function useSaveTimesheet(initialSheet: Timesheet | undefined) {
       return false;
     }
     const project = selectTable(state, 'projects')[content.projectId];
-    return attempt(() =>
+    return runAction(() =>
       save('timesheets', {
         ...content,
         version,

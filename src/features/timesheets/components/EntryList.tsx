@@ -2,9 +2,8 @@ import type {TimesheetEntry} from '@leadline/domain';
 import {memo, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Card, Icon, List, Note, Row, Stack, Text} from '../../../shared/components';
-import {formatWeekday, joinFacts} from '../../../shared/utils';
+import {formatHours, formatWeekday, joinFacts} from '../../../shared/utils';
 import {getEntryFlags, type FlagContext} from '../entryFlags';
-import {formatHours} from '../format';
 
 interface EntryCardProps extends Pick<EntryListProps, 'flagContext' | 'onEdit'> {
   entry: TimesheetEntry;

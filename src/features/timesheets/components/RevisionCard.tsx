@@ -10,36 +10,35 @@ import {
 } from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
-import {joinFacts} from '../../../shared/utils';
-import {formatHours} from '../format';
+import {formatHours, joinFacts} from '../../../shared/utils';
 import type {Revision, TimesheetHistoryEntry} from '../revisions';
 
-type EventDescription = Pick<TimelineEvent, 'what' | 'why' | 'tone'>;
+type EventDescription = Pick<TimelineEvent, 'title' | 'detail' | 'tone'>;
 
 export function RevisionCard({revision, isCurrent}: {revision: Revision; isCurrent: boolean}) {
   const {t} = useTranslation('timesheets');
   const navigation = useAppNavigation();
-  const getName = useNames();
+  const getUserName = useNames();
   const {number, entries, signedCopy} = revision;
 
   function describeEvent({event, record, signatures}: TimesheetHistoryEntry): EventDescription {
     const signature = signatures?.at(-1);
     if (event === 'signed' && signature) {
       const name = signature.signerName;
-      return {what: t(`history.signed.${signature.role}`, {name}), tone: 'done'};
+      return {title: t(`history.signed.${signature.role}`, {name}), tone: 'done'};
     }
     const hours = formatHours(record.totalHours);
     switch (event) {
       case 'returned':
       case 'voided':
-        return {what: t(`history.events.${event}`), why: record.statusReason, tone: 'refused'};
+        return {title: t(`history.events.${event}`), detail: record.statusReason, tone: 'refused'};
       case 'pdf_attached':
-        return {what: t('history.events.pdf_attached'), tone: 'info'};
+        return {title: t('history.events.pdf_attached'), tone: 'info'};
       case 'created':
       case 'signatures_cleared':
-        return {what: joinFacts(t(`history.events.${event}`), hours)};
+        return {title: joinFacts(t(`history.events.${event}`), hours)};
       default:
-        return {what: joinFacts(t('history.events.edited'), hours)};
+        return {title: joinFacts(t('history.events.edited'), hours)};
     }
   }
 
@@ -47,7 +46,7 @@ export function RevisionCard({revision, isCurrent}: {revision: Revision; isCurre
     ...describeEvent(entry),
     key: String(index),
     at: entry.at,
-    who: entry.byUserId ? getName(entry.byUserId) : undefined,
+    author: entry.byUserId ? getUserName(entry.byUserId) : undefined,
   }));
 
   return (

@@ -51,11 +51,11 @@ function SignedRow({signature}: {signature: Signature}) {
 function UnsignedRow({sheet, role}: {sheet: Timesheet; role: SignatureRole}) {
   const {t} = useTranslation(['timesheets', 'document']);
   const actor = useActor();
-  const getName = useNames();
+  const getUserName = useNames();
   const isNext = role === nextSignatureRole(sheet);
 
   function getSubtitle(): string {
-    const owner = getName(sheet.ownerId);
+    const owner = getUserName(sheet.ownerId);
     if (sheet.status === 'void') {
       return t('document:unsignable');
     }

@@ -44,7 +44,9 @@ export function StaffReader({sheet}: {sheet: Timesheet}) {
               tone="waiting"
               icon="notebook-outline"
               title={t('coverage.unbilledInPeriod', {count: unbilledReports.length})}
-              text={formatDateGroups(unbilledReports, report => source.getName(report.authorId))}
+              text={formatDateGroups(unbilledReports, report =>
+                source.getUserName(report.authorId),
+              )}
             />
           )}
           {isVerified && <Callout tone="done" icon="check" text={t('flags.none')} />}

@@ -4,9 +4,8 @@ import {useTranslation} from 'react-i18next';
 import {Card, DeliveryNote, ItemRow, Note, Text} from '../../../shared/components';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
-import {formatPeriod} from '../../../shared/utils';
+import {formatHours, formatPeriod} from '../../../shared/utils';
 import {useActor} from '../../../store';
-import {formatHours} from '../format';
 import {useUnsentSignature} from '../hooks/useUnsentSignature';
 import {isWaitingFor} from '../turn';
 import {TimesheetStatusTag} from './TimesheetStatusTag';
@@ -14,7 +13,7 @@ import {TimesheetStatusTag} from './TimesheetStatusTag';
 function TurnNote({sheet}: {sheet: Timesheet}) {
   const {t} = useTranslation('timesheets');
   const actor = useActor();
-  const getName = useNames();
+  const getUserName = useNames();
   const role = nextSignatureRole(sheet);
   if (!role) {
     return null;
@@ -22,7 +21,7 @@ function TurnNote({sheet}: {sheet: Timesheet}) {
   if (isWaitingFor(actor, sheet)) {
     return <Note icon="draw-pen" tone="action" text={t(`turn.mine.${role}`)} />;
   }
-  const owner = getName(sheet.ownerId);
+  const owner = getUserName(sheet.ownerId);
   return <Note icon="clock-outline" text={t(`turn.other.${role}`, {owner})} />;
 }
 

@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {Callout} from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/navigation';
-import {useAppSelector} from '../../../store';
+import {selectFormDrafts, useAppSelector} from '../../../store';
 import {getFormDraftKey} from '../builder/draftKey';
 
 /** Links to the builder while it has unsaved values. Omit `id` for a new timesheet. */
 export function UnsavedChangesCallout({id}: {id?: string}) {
   const {t} = useTranslation('timesheets');
   const navigation = useAppNavigation();
-  const hasFormDraft = useAppSelector(state => getFormDraftKey(id) in state.stored.forms.drafts);
+  const hasFormDraft = useAppSelector(state => getFormDraftKey(id) in selectFormDrafts(state));
   if (!hasFormDraft) {
     return null;
   }

@@ -24,6 +24,6 @@ const selectUsage = createStableSelector(
 export function useReportSource(timesheetId: string): ReportSource {
   const reports = useRecords('reports');
   const usage = useAppSelector(state => selectUsage(state, timesheetId));
-  const getName = useNames();
-  return useMemo(() => ({reports, ...usage, getName}), [reports, usage, getName]);
+  const getUserName = useNames();
+  return useMemo(() => ({reports, ...usage, getUserName}), [reports, usage, getUserName]);
 }

@@ -2,7 +2,7 @@ import {headingFor, type SignatureRole, type Timesheet} from '@leadline/domain';
 import isEqual from 'lodash/isEqual';
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useToast} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
 import {validateReason} from '../../../shared/utils';
@@ -15,8 +15,8 @@ export function useTimesheetActions(sheet: Timesheet) {
   const workspace = useWorkspace();
   const dialogs = useDialogs();
   const showToast = useToast();
-  const attempt = useAttempt();
-  const getName = useNames();
+  const runAction = useRunAction();
+  const getUserName = useNames();
   const signatures = useSignatures(sheet);
   const firm = useAppSelector(selectFirm);
   const project = useRecord('projects', sheet.projectId);
@@ -30,7 +30,7 @@ export function useTimesheetActions(sheet: Timesheet) {
   }
 
   async function startSigning(role: SignatureRole) {
-    if (await attempt(refreshDraftHeading)) {
+    if (await runAction(refreshDraftHeading)) {
       navigation.navigate('TimesheetSigning', {id, role});
     }
   }
@@ -39,7 +39,7 @@ export function useTimesheetActions(sheet: Timesheet) {
   async function changeStatus(status: 'draft' | 'void'): Promise<boolean> {
     const statusReason = await dialogs.askText({
       title: t(`actions.${status}.title`),
-      message: t(`actions.${status}.message`, {owner: getName(sheet.ownerId)}),
+      message: t(`actions.${status}.message`, {owner: getUserName(sheet.ownerId)}),
       label: t('actions.reason'),
       confirmLabel: t(`actions.${status}.confirm`),
       destructive: true,
@@ -49,28 +49,14 @@ export function useTimesheetActions(sheet: Timesheet) {
       return false;
     }
     const clearsSignatureIds = signatures.map(signature => signature.id);
-    return attempt(async () => {
+    return runAction(async () => {
       await workspace.save('timesheets', {id, version, status, statusReason, clearsSignatureIds});
       showToast(t(`actions.${status}.done`));
     });
   }
 
-  async function deleteDraft() {
-    const isConfirmed = await dialogs.confirm({
-      title: t('actions.delete.title'),
-      message: t('actions.delete.message'),
-      confirmLabel: t('actions.delete.label'),
-      destructive: true,
-    });
-    if (isConfirmed && (await attempt(() => workspace.deleteDraft('timesheets', id)))) {
-      showToast(t('actions.delete.done'));
-      navigation.goBack();
-    }
-  }
-
   return {
     startSigning,
-    deleteDraft,
     returnTimesheet: () => changeStatus('draft'),
     voidTimesheet: () => changeStatus('void'),
   };

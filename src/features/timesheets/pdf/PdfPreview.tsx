@@ -11,7 +11,7 @@ import {
   LoadingState,
   Screen,
 } from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useDevice} from '../../../shared/hooks/useDevice';
 import {failureText, problemText} from '../../../shared/utils';
 import type {SignedCopy} from '../../../store';
@@ -58,7 +58,7 @@ interface PdfPreviewProps {
 export function PdfPreview({title, copy, shouldAttach = false, children}: PdfPreviewProps) {
   const {t} = useTranslation('timesheets');
   const {pdf, sharing} = useDevice();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const {value: uri, error: loadError, retry} = usePdfFile(copy, shouldAttach);
   const [viewerError, setViewerError] = useState<Error>();
   const error = loadError ?? viewerError;
@@ -75,7 +75,7 @@ export function PdfPreview({title, copy, shouldAttach = false, children}: PdfPre
   async function handleShare() {
     if (uri) {
       const fileName = timesheetFileName(sheet);
-      await attempt(() => sharing.shareFile({uri, fileName, mimeType: MEDIA_TYPES.pdf}));
+      await runAction(() => sharing.shareFile({uri, fileName, mimeType: MEDIA_TYPES.pdf}));
     }
   }
 

@@ -4,6 +4,7 @@ import {createQueue} from '../../../services/concurrency';
 import {
   createStableSelector,
   selectActor,
+  selectFormDrafts,
   selectRecords,
   selectTable,
   type Workspace,
@@ -26,7 +27,7 @@ export function scheduleFinalPdf(workspace: Workspace, timesheetId: string, sign
 /** The ids of timesheets whose scheduled signature is stored and whose final PDF is missing. */
 export const selectPendingPdfIds = createStableSelector(
   [
-    state => state.stored.forms.drafts,
+    selectFormDrafts,
     state => selectRecords(state, 'timesheets'),
     state => selectTable(state, 'signatures'),
     selectActor,

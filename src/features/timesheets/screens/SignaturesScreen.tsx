@@ -1,12 +1,18 @@
 import {
-  canDelete,
   canEditTimesheet,
   canVoidTimesheet,
   timesheetReference,
   type Timesheet,
 } from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
-import {Button, DeliveryNote, EditButton, NavRow, Screen} from '../../../shared/components';
+import {
+  Button,
+  DeleteDraftButton,
+  DeliveryNote,
+  EditButton,
+  NavRow,
+  Screen,
+} from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/navigation';
 import {joinFacts} from '../../../shared/utils';
 import {useActor} from '../../../store';
@@ -26,7 +32,7 @@ function Signatures({sheet}: {sheet: Timesheet}) {
   const navigation = useAppNavigation();
   const actor = useActor();
   const signatures = useSignatures(sheet);
-  const {voidTimesheet, deleteDraft} = useTimesheetActions(sheet);
+  const {voidTimesheet} = useTimesheetActions(sheet);
   const {id, heading, status, revision} = sheet;
   return (
     <Screen
@@ -71,14 +77,12 @@ function Signatures({sheet}: {sheet: Timesheet}) {
         onPress={() => navigation.navigate('TimesheetHistory', {id})}
       />
       <DeliveryNote entity="timesheets" id={id} />
-      {canDelete(actor, 'timesheets', sheet) && (
-        <Button
-          variant="danger"
-          icon="trash-can-outline"
-          label={t('actions.delete.label')}
-          onPress={deleteDraft}
-        />
-      )}
+      <DeleteDraftButton
+        entity="timesheets"
+        record={sheet}
+        confirmMessage={t('actions.deleteText')}
+        onDeleted={() => navigation.goBack()}
+      />
       {canVoidTimesheet(actor, sheet) && (
         <Button variant="danger" label={t('actions.void.label')} onPress={voidTimesheet} />
       )}

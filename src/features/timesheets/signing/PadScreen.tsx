@@ -10,9 +10,9 @@ import {
   Text,
   TextField,
 } from '../../../shared/components';
-import {joinFacts} from '../../../shared/utils';
+import {formatHours, joinFacts} from '../../../shared/utils';
 import {Spacing} from '../../../theme';
-import {formatHours, formatSheetLabel} from '../format';
+import {formatSheetLabel} from '../format';
 import {SignaturePad} from './SignaturePad';
 import {useSignatureForm, type SignatureFormOptions} from './useSignatureForm';
 

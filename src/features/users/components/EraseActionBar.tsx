@@ -1,7 +1,7 @@
 import {isLastAdmin, type User} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {ActionBar, Button, useDialogs, useToast} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useAccount, useRecords, useWorkspace} from '../../../store';
 import {ErasureScope} from './ErasureScope';
 
@@ -14,7 +14,7 @@ export function EraseActionBar({requestId, user}: EraseActionBarProps) {
   const {t} = useTranslation('users');
   const dialogs = useDialogs();
   const showToast = useToast();
-  const runAction = useAttempt();
+  const runAction = useRunAction();
   const workspace = useWorkspace();
   const isOwnAccount = useAccount().id === user.id;
   const canErase = !isLastAdmin(user.id, useRecords('users'));

@@ -1,7 +1,7 @@
 import type {Role, User} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useToast} from '../../../shared/components';
-import {useAttempt} from '../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../shared/hooks/useRunAction';
 import {useAccount, useWorkspace} from '../../../store';
 import {useTemporaryPassword} from './useTemporaryPassword';
 
@@ -9,7 +9,7 @@ export function useUserActions(user: User) {
   const {t} = useTranslation(['users', 'app']);
   const dialogs = useDialogs();
   const showToast = useToast();
-  const runAction = useAttempt();
+  const runAction = useRunAction();
   const workspace = useWorkspace();
   const issuePassword = useTemporaryPassword();
   const {id, name} = user;

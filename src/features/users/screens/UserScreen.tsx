@@ -6,6 +6,7 @@ import {
   DeliveryNote,
   Divider,
   EditButton,
+  RecordHistory,
   RefusalCallout,
   Screen,
   Text,
@@ -16,9 +17,9 @@ import {formatDate} from '../../../shared/utils';
 import {useAppSelector, useRecord} from '../../../store';
 import {UserActionBar} from '../components/UserActionBar';
 import {UserDetails} from '../components/UserDetails';
-import {UserHistory} from '../components/UserHistory';
 import {UserSummary} from '../components/UserSummary';
 import {selectOpenRequests} from '../selectors';
+import {buildUserTimeline} from '../userHistory';
 
 export function UserScreen() {
   const {t} = useTranslation('users');
@@ -65,7 +66,7 @@ export function UserScreen() {
           <Text tone="secondary">{t('detail.erased')}</Text>
         )}
       </Card>
-      <UserHistory userId={id} />
+      <RecordHistory entity="users" id={id} buildEvents={buildUserTimeline} />
     </Screen>
   );
 }

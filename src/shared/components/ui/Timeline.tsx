@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {Radius, Spacing, themedStyles, Typography, useColors, type Tone} from '../../../theme';
 import {formatMoment, joinFacts, preventBreaksInFacts} from '../../utils';
@@ -9,14 +8,12 @@ const DOT_SIZE = 10;
 
 export interface TimelineEvent {
   key: string;
-  what: string;
-  who?: string;
+  title: string;
+  author?: string;
   /** An ISO instant. */
   at: string;
-  why?: string | null;
+  detail?: string | null;
   tone?: Tone;
-  /** Shown under the event, such as a button that opens what it left behind. */
-  extra?: ReactNode;
 }
 
 interface TimelineProps {
@@ -30,7 +27,7 @@ export function Timeline({events}: TimelineProps) {
   const dotMargin = (Typography.strong.lineHeight * fontScale - DOT_SIZE) / 2;
   return (
     <View role="list">
-      {events.map(({key, what, who, at, why, tone = 'neutral', extra}, index) => {
+      {events.map(({key, title, author, at, detail, tone = 'neutral'}, index) => {
         const hasNext = index < events.length - 1;
         return (
           <Row key={key} role="listitem" align="stretch">
@@ -42,13 +39,12 @@ export function Timeline({events}: TimelineProps) {
             </Stack>
             <Stack fill gap="xs" style={hasNext && styles.spaced}>
               <View accessible>
-                <Text variant="strong">{what}</Text>
+                <Text variant="strong">{title}</Text>
                 <Text variant="caption">
-                  {preventBreaksInFacts(joinFacts(who, formatMoment(at)))}
+                  {preventBreaksInFacts(joinFacts(author, formatMoment(at)))}
                 </Text>
               </View>
-              {!!why && <Text>{why}</Text>}
-              {extra}
+              {!!detail && <Text>{detail}</Text>}
             </Stack>
           </Row>
         );

@@ -46,7 +46,6 @@ export const cards = {
     applicant: 'Applicant',
     updated: 'Last change',
     note: 'Note from the administrator',
-    history: 'History',
     edited: 'Edited',
     progress: {
       submitted: 'Submitted',

@@ -7,6 +7,8 @@ export const common = {
   close: 'Close',
   done: 'Done',
   edit: 'Edit',
+  history: 'History',
+  hours: '{{hours}} h',
   loading: 'Loading…',
   ok: 'OK',
   retry: 'Retry',
@@ -15,6 +17,11 @@ export const common = {
   dates: {
     todayAt: 'today {{time}}',
     yesterdayAt: 'yesterday {{time}}',
+  },
+  deleteDraft: {
+    action: 'Delete draft',
+    title: 'Delete this draft?',
+    done: 'Draft deleted',
   },
   form: {
     optional: '{{label}} (optional)',

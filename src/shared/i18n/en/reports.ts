@@ -1,7 +1,6 @@
 export const reports = {
   title: 'Daily reports',
   reportTitle: 'Daily report',
-  hours: '{{hours}} h',
   arrivedLate: 'Arrived late',
   status: {draft: 'Draft', submitted: 'Submitted', reopened: 'Reopened'},
   fields: {
@@ -58,13 +57,7 @@ export const reports = {
     saveDraft: 'Save draft',
     submit: 'Submit',
     saved: {draft: 'Draft saved', submitted: 'Report submitted'},
-    delete: {
-      action: 'Delete draft',
-      title: 'Delete this draft?',
-      message: 'Its text cannot be brought back.',
-      confirm: 'Delete draft',
-      done: 'Draft deleted',
-    },
+    deleteText: 'Its text cannot be brought back.',
   },
   unsaved: {
     title: 'Typed but not saved',

@@ -1,7 +1,6 @@
 export const timesheets = {
   title: 'Timesheets',
   timesheet: 'Timesheet',
-  hours: '{{hours}} h',
   totalHours: 'Total hours',
   entryCount_one: '{{count}} entry',
   entryCount_other: '{{count}} entries',
@@ -187,12 +186,7 @@ export const timesheets = {
       confirm: 'Void timesheet',
       done: 'Timesheet voided',
     },
-    delete: {
-      label: 'Delete draft',
-      title: 'Delete this draft?',
-      message: 'The daily reports stay as they are.',
-      done: 'Draft deleted',
-    },
+    deleteText: 'The daily reports stay as they are.',
   },
   signing: {
     readTitle: 'Read before signing',

@@ -113,7 +113,6 @@ export const users = {
       'Sign in to Leadline within seven days.\nEmail: {{email}}\nTemporary password: {{password}}',
   },
   history: {
-    title: 'History',
     serverCommand: 'On the server',
     created: 'Account created',
     edited: 'Details saved',

@@ -1,8 +1,13 @@
-import {canDelete, type Expense} from '@leadline/domain';
+import type {Expense} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
-import {Button, Callout, EmptyState, RefusalCallout, Screen} from '../../../../shared/components';
+import {
+  Callout,
+  DeleteDraftButton,
+  EmptyState,
+  RefusalCallout,
+  Screen,
+} from '../../../../shared/components';
 import {useWorkProjects} from '../../../../shared/hooks/useWorkProjects';
-import {useActor} from '../../../../store';
 import {useExpenseEditor} from '../../hooks/useExpenseEditor';
 import {ExpenseHistory} from '../ExpenseHistory';
 import {RejectionCallout} from '../RejectionCallout';
@@ -18,7 +23,6 @@ interface ExpenseEditorProps {
 
 export function ExpenseEditor({expense, projectId}: ExpenseEditorProps) {
   const {t} = useTranslation(['expenses', 'common']);
-  const actor = useActor();
   const hasOpenProject = useWorkProjects().projects.length > 0;
   const editor = useExpenseEditor(expense, projectId);
   const {form, receipts, camera} = editor;
@@ -62,12 +66,12 @@ export function ExpenseEditor({expense, projectId}: ExpenseEditorProps) {
       )}
       <ExpenseFields form={form} expense={expense} receipts={receipts} camera={camera} />
       {expense && <ExpenseHistory expenseId={expense.id} />}
-      {expense && canDelete(actor, 'expenses', expense) && (
-        <Button
-          variant="danger"
-          icon="trash-can-outline"
-          label={t('editor.delete')}
-          onPress={editor.deleteExpense}
+      {expense && (
+        <DeleteDraftButton
+          entity="expenses"
+          record={expense}
+          confirmMessage={t('editor.deleteText')}
+          onDeleted={editor.closeEditor}
         />
       )}
     </Screen>

@@ -2,14 +2,20 @@ import {EXPENSE_CATEGORIES, needsReceipt, PAYERS, readAmount, type Expense} from
 import {useEffect} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {AmountField, ChoiceField, DateField, Form, TextField} from '../../../../shared/components';
+import {
+  AmountField,
+  ChoiceField,
+  DateField,
+  Form,
+  ProjectField,
+  TextField,
+} from '../../../../shared/components';
 import {today} from '../../../../shared/utils';
 import type {ExpenseForm} from '../../formValues';
 import type {ReceiptCameraState} from '../../hooks/useReceiptCamera';
 import type {Receipts} from '../../hooks/useReceipts';
 import {DuplicateCallouts} from '../DuplicateCallouts';
 import {CurrencyField} from './CurrencyField';
-import {ProjectField} from './ProjectField';
 import {ReceiptsField} from './ReceiptsField';
 
 interface ExpenseFieldsProps {
@@ -67,7 +73,12 @@ export function ExpenseFields({form, expense, receipts, camera}: ExpenseFieldsPr
         label={t('field.description')}
         placeholder={t('editor.descriptionPlaceholder')}
       />
-      <ProjectField control={control} expense={expense} />
+      <ProjectField
+        control={control}
+        name="projectId"
+        label={t('field.projectId')}
+        record={expense}
+      />
       <DateField control={control} name="date" label={t('field.date')} max={today()} />
       <ChoiceField
         control={control}

@@ -8,7 +8,7 @@ import {
   useDialogs,
   useField,
 } from '../../../../shared/components';
-import {useAttempt} from '../../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../../shared/hooks/useRunAction';
 import type {ExpenseForm} from '../../formValues';
 import type {ReceiptCameraState} from '../../hooks/useReceiptCamera';
 import type {Receipts} from '../../hooks/useReceipts';
@@ -23,7 +23,7 @@ interface ReceiptsFieldProps {
 
 function CameraAccessCallout({camera}: Pick<ReceiptsFieldProps, 'camera'>) {
   const {t} = useTranslation('expenses');
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const {status} = camera;
   if (status !== 'denied' && status !== 'unavailable') {
     return null;
@@ -34,7 +34,7 @@ function CameraAccessCallout({camera}: Pick<ReceiptsFieldProps, 'camera'>) {
       tone="waiting"
       icon="camera-off-outline"
       text={t(`camera.${status}`)}
-      action={{label: t('camera.openSettings'), onPress: () => attempt(camera.openSettings)}}
+      action={{label: t('camera.openSettings'), onPress: () => runAction(camera.openSettings)}}
     />
   );
 }

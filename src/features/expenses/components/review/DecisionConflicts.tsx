@@ -1,7 +1,7 @@
 import type {Expense} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {Callout} from '../../../../shared/components';
-import {useAttempt} from '../../../../shared/hooks/useAttempt';
+import {useRunAction} from '../../../../shared/hooks/useRunAction';
 import {useNames} from '../../../../shared/hooks/useNames';
 import {useAppSelector, useWorkspace} from '../../../../store';
 import {describeConflict} from '../../labels';
@@ -11,7 +11,7 @@ import {selectDecisionConflicts} from '../../selectors';
 export function DecisionConflicts() {
   const {t} = useTranslation('expenses');
   const {dismissNotices} = useWorkspace();
-  const attempt = useAttempt();
+  const runAction = useRunAction();
   const getUserName = useNames();
   const conflicts = useAppSelector(selectDecisionConflicts);
   if (conflicts.length === 0) {
@@ -24,7 +24,7 @@ export function DecisionConflicts() {
       text={conflicts.map(({kept}) => describeConflict(kept as Expense, getUserName)).join('\n')}
       action={{
         label: t('review.dismiss'),
-        onPress: () => attempt(() => dismissNotices(conflicts.map(({id}) => id))),
+        onPress: () => runAction(() => dismissNotices(conflicts.map(({id}) => id))),
       }}
     />
   );

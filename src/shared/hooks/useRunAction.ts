@@ -7,7 +7,7 @@ import {failureText} from '../utils';
  * Returns a function that runs `action`, shows any error in a dialog, and resolves true on success.
  * `offlineMessage` replaces the generic message for an unreachable server.
  */
-export function useAttempt() {
+export function useRunAction() {
   const {t} = useTranslation('app');
   const dialogs = useDialogs();
   return async function runAction(
