@@ -6,13 +6,13 @@ import type {Schema} from './schema';
 /** The pool, or an open transaction. */
 export type Database = Kysely<Schema>;
 
-// The last keeps a frozen process from holding the clock, and with it every write, for ever.
+// The timeout releases the write lock if the process that holds it freezes or loses its connection.
 const SESSION_SETTINGS = `
   set time zone 'UTC';
   set datestyle = iso;
   set jit = off;
   set default_transaction_isolation = 'read committed';
-  set idle_in_transaction_session_timeout = '60s'`;
+  set idle_in_transaction_session_timeout = '20s'`;
 
 const UTC_TIMESTAMP = /^(\d{4}-\d\d-\d\d) (\d\d:\d\d:\d\d\.\d{3})\d*\+00$/;
 

@@ -36,8 +36,7 @@ type Tombstone = Pick<Schema['tombstones'], 'stamp' | 'recordId'>;
 function buildPageRange({after, until, query}: Pull) {
   // Before the horizon, a scan in stamp order would read the whole archive to skip it. Ordering by
   // an expression makes PostgreSQL use the horizon filter's indexes and sort the result.
-  const crossesArchive = query.horizon && after < Date.parse(query.horizon);
-  const order = crossesArchive ? sql`stamp + 0` : sql`stamp`;
+  const order = query.horizon ? sql`stamp + 0` : sql`stamp`;
   return sql`stamp > ${after} and stamp <= ${until} order by ${order} limit ${Limits.pageRecords + 1}`;
 }
 
@@ -92,16 +91,18 @@ export async function readPage(
   if ((clock.latest[entity] ?? 0) <= after) {
     return {records: [], removed: [], cursor: cursorAt(clock.stamp), more: false};
   }
-  const whole = {db, actor, entity, query, after, until: clock.stamp};
-  const pull = entity === 'timesheets' ? await cutToLength(whole) : whole;
+  // No change after the horizon is archived, so a later cursor needs no horizon filter.
+  const horizon = query.horizon && after < Date.parse(query.horizon) ? query.horizon : undefined;
+  const fullPull = {db, actor, entity, query: {...query, horizon}, after, until: clock.stamp};
+  const pull = entity === 'timesheets' ? await cutToLength(fullPull) : fullPull;
   const [rows, tombstones] = await Promise.all([
     changedRecords(pull),
     query.since ? newTombstones(pull) : [],
   ]);
 
   const stamps = [...rows, ...tombstones].map(row => row.stamp).sort((a, b) => a - b);
-  const firstLeftOut = stamps[Limits.pageRecords];
-  const end = firstLeftOut ? firstLeftOut - 1 : pull.until;
+  const nextPageStamp = stamps[Limits.pageRecords];
+  const end = nextPageStamp ? nextPageStamp - 1 : pull.until;
   const isOnPage = ({stamp}: {stamp: Stamp}) => stamp <= end;
   return {
     records: rows.filter(isOnPage).map(({stamp, ...record}) => viewOf(actor, entity, record)),
