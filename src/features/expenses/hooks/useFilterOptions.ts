@@ -3,6 +3,7 @@ import {eachMonthOfInterval} from 'date-fns/eachMonthOfInterval';
 import {lightFormat} from 'date-fns/lightFormat';
 import {parseISO} from 'date-fns/parseISO';
 import sortBy from 'lodash/sortBy';
+import uniqBy from 'lodash/uniqBy';
 import {useDeferredValue, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Option} from '../../../shared/components';
@@ -12,8 +13,15 @@ import {selectUnloadedProjects, useAppSelector, useTable} from '../../../store';
 import {getMonth} from '../filters';
 import {selectExpenses} from '../selectors';
 
+/** Many projects span the same months, and only one of them needs its dates parsed. */
+const getMonthRangeKey = ({startDate, closedAt}: Project) =>
+  `${getMonth(startDate)} ${getMonth(closedAt ?? startDate)}`;
+
 function listProjectMonths({startDate, closedAt}: Project): string[] {
-  const interval = {start: parseISO(startDate), end: parseISO(closedAt ?? startDate)};
+  const interval = {
+    start: parseISO(getMonth(startDate)),
+    end: parseISO(getMonth(closedAt ?? startDate)),
+  };
   return eachMonthOfInterval(interval).map(month => lightFormat(month, 'yyyy-MM'));
 }
 
@@ -45,7 +53,7 @@ export function useFilterOptions(): Record<'projects' | 'users' | 'months', Opti
   const months = useMemo(() => {
     const uniqueMonths = new Set([
       ...expenses.map(({date}) => getMonth(date)),
-      ...unloadedProjects.flatMap(listProjectMonths),
+      ...uniqBy(unloadedProjects, getMonthRangeKey).flatMap(listProjectMonths),
     ]);
     const options = [...uniqueMonths]
       .sort()
