@@ -18,11 +18,24 @@ export interface TourStep {
   expectedText: string | RegExp;
 }
 
+/** Runs in the page. */
+function isFullyOpaque(element: Element): boolean {
+  for (let node: Element | null = element; node; node = node.parentElement) {
+    if (getComputedStyle(node).opacity !== '1') {
+      return false;
+    }
+  }
+  return true;
+}
+
 export async function openScreen({actions, expectedText}: TourStep, context: TourContext) {
   for (const runAction of actions) {
     await runAction(context);
   }
-  await expect(getVisibleText(context.phone, expectedText).first()).toBeVisible();
+  const text = getVisibleText(context.phone, expectedText).first();
+  await expect(text).toBeVisible();
+  // A dialog that is still fading in would fail the contrast check.
+  await expect.poll(() => text.evaluate(isFullyOpaque)).toBe(true);
 }
 
 export function signIn(person: Person): TourAction {
