@@ -6,7 +6,9 @@ import http from 'node:http';
 import path from 'node:path';
 import {createThrowawayDatabase, withDatabaseName} from '../../dev/localDatabase';
 import {connectTo, Person} from '../contract/support/person';
-import {installServer, runNpm} from './support/installation';
+import {installServer} from './support/installation';
+import {getLoginStatus} from './support/login';
+import {getLastLine, runNpm} from './support/npm';
 import {buildSpawnOptions, runCommand, spawnServer} from './support/processes';
 import {waitUntil} from './support/waitUntil';
 
@@ -18,8 +20,6 @@ function runScript(name, options) {
   const {env} = buildSpawnOptions(database.url);
   return runNpm(directory, ['run', name, '--', ...options], env);
 }
-
-const getLastLine = ({stdout}) => stdout.trimEnd().split('\n').at(-1);
 
 const getHealthStatus = ({url}) =>
   fetch(`${url}/health`).then(
@@ -59,8 +59,8 @@ describe('the first administrator', () => {
 
   beforeAll(async () => {
     const options = ['--email', ' Sean@Example.com ', '--name', "Seán O'Brien"];
-    const result = await runScript('create-admin', options);
-    admin = await new Person().signIn(email, getLastLine(result));
+    const output = await runScript('create-admin', options);
+    admin = await new Person().signIn(email, getLastLine(output));
   });
 
   test('signs in with the last line of create-admin as a temporary password', async () => {
@@ -91,9 +91,9 @@ describe('the first administrator', () => {
   });
 
   test('gets a new temporary password from reset-password', async () => {
-    const result = await runScript('reset-password', ['--email', email]);
+    const output = await runScript('reset-password', ['--email', email]);
 
-    expect(await new Person().signIn(email, getLastLine(result))).toMatchObject({id: admin.id});
+    expect(await new Person().signIn(email, getLastLine(output))).toMatchObject({id: admin.id});
   });
 });
 
@@ -118,14 +118,10 @@ describe('startup fails and names the setting', () => {
 });
 
 test('X-Forwarded-For does not affect the sign-in throttle without TRUST_PROXY', async () => {
+  const credentials = {email: 'unknown@example.com', password: 'wrong password'};
   const statuses = [];
   for (let index = 1; index <= 11; index++) {
-    const response = await new Person().fetch('/auth/login', {
-      method: 'POST',
-      headers: {'Content-Type': 'application/json', 'X-Forwarded-For': `203.0.113.${index}`},
-      body: JSON.stringify({email: 'unknown@example.com', password: 'wrong password'}),
-    });
-    statuses.push(response.status);
+    statuses.push(await getLoginStatus(credentials, `203.0.113.${index}`));
   }
 
   expect(statuses.slice(-2)).toEqual([401, 429]);

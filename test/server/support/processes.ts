@@ -4,7 +4,7 @@ import path from 'node:path';
 import {promisify} from 'node:util';
 import {ROOT} from '../../../dev/settings';
 
-export const FIRM = {name: 'Fathom Marine Surveys', address: '4 Harbour Road, Aberdeen'};
+const FIRM = {name: 'Fathom Marine Surveys', address: '4 Harbour Road, Aberdeen'};
 
 export type Variables = Record<string, string>;
 
@@ -38,7 +38,7 @@ export const buildSpawnOptions = (
   },
 });
 
-/** The production entry point as a process, on a free port. */
+/** Starts `server/src/main.ts` on a free port, and resolves once it is listening. */
 export async function spawnServer(
   databaseUrl: string,
   variables?: Variables,
@@ -72,9 +72,10 @@ export async function spawnServer(
   };
 }
 
-/** Runs a file of `server/src/commands` and gives what it printed. */
+/** Runs `server/src/commands/<name>.ts` and returns its standard output. */
 export async function runCommand(databaseUrl: string, name: string, ...options: string[]) {
   const command = [...buildNodeArguments(`commands/${name}.ts`), ...options];
-  return (await promisify(execFile)(process.execPath, command, buildSpawnOptions(databaseUrl)))
-    .stdout;
+  const spawnOptions = buildSpawnOptions(databaseUrl);
+  const {stdout} = await promisify(execFile)(process.execPath, command, spawnOptions);
+  return stdout;
 }

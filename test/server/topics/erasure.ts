@@ -110,7 +110,7 @@ describe('after an erasure', () => {
         return manager.save(sheet, {status: 'void', statusReason: text, clearsSignatureIds});
       },
     ],
-  ])('%s does not bring them back', async (_title, sendWrite) => {
+  ])('%s does not store the erased terms again', async (_title, sendWrite) => {
     await sendWrite();
 
     expect(await searchAllTables(terms)).toEqual(['signed timesheets']);
@@ -161,7 +161,7 @@ describe('a search that resumes the one made before the write lock', () => {
     project = await activeProject();
   });
 
-  test('finds a record that was written between the two', async () => {
+  test('finds a record that was written between the searches', async () => {
     const previousSearch = await searchHistory(db, user.id);
     const report = await owner.save(newReport(project, {description: user.name}));
 
@@ -173,7 +173,7 @@ describe('a search that resumes the one made before the write lock', () => {
     ]);
   });
 
-  test('finds older records with a name that the person was given between the two', async () => {
+  test('finds older records with a name that the user was given between the searches', async () => {
     const report = await owner.save(newReport(project, {description: 'Met Ines Varga'}));
     const previousSearch = await searchHistory(db, user.id);
     await changeAccount(user, {name: 'Ines Varga'});

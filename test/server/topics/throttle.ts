@@ -1,6 +1,7 @@
-import {anonymous, colleague, hire} from '../../contract/support/firm';
+import {colleague, hire} from '../../contract/support/firm';
 import {newUser} from '../../contract/support/records';
 import {cluster, queryDatabase} from '../support/cluster';
+import {getLoginStatus} from '../support/login';
 import {startTlsProxy} from '../support/tlsProxy';
 
 const MAX_ATTEMPTS = 10;
@@ -8,15 +9,6 @@ const MAX_ATTEMPTS = 10;
 // Documentation addresses (RFC 5737), used only as header values.
 const THROTTLED_ADDRESS = '203.0.113.1';
 const OTHER_ADDRESS = '203.0.113.2';
-
-async function getLoginStatus({email, password}, address) {
-  const response = await anonymous.fetch('/auth/login', {
-    method: 'POST',
-    headers: {'Content-Type': 'application/json', 'X-Forwarded-For': address},
-    body: JSON.stringify({email, password}),
-  });
-  return response.status;
-}
 
 function sendWrongPasswords({email}, address, attemptCount) {
   const sendAttempt = () => getLoginStatus({email, password: 'wrong password'}, address);
