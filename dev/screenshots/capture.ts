@@ -1,10 +1,9 @@
 import {writeFile} from 'node:fs/promises';
 import path from 'node:path';
-import {test} from '../../test/browser/support';
-import {getButton} from '../../test/browser/support/timesheetSteps';
+import {getButton, openTab, test} from '../../test/browser/support';
 import {ROOT} from '../settings';
 import {composeStrip, saveImage} from './images';
-import {capturePdfPage, captureScreen, fillExpense, fillReport, openTab, signPad} from './steps';
+import {capturePdfPage, captureScreen, fillExpense, fillReport, signPad} from './steps';
 
 test.use({data: 'sample'});
 

@@ -1,5 +1,4 @@
-import {dateDaysAgo, drawReceipt, expect, type Phone} from '../../test/browser/support';
-import {getButton} from '../../test/browser/support/timesheetSteps';
+import {dateDaysAgo, drawReceipt, expect, getButton, type Phone} from '../../test/browser/support';
 import {traceSignature} from '../sample/drawSignature';
 
 /** Covers image decoding and a button's double-tap lock, neither of which emits an event. */
@@ -10,10 +9,6 @@ export async function captureScreen({page}: Phone): Promise<Buffer> {
   await expect(toasts).toHaveCount(0);
   await page.waitForTimeout(RENDER_DELAY_MS);
   return page.screenshot({animations: 'disabled'});
-}
-
-export async function openTab({page}: Phone, name: string): Promise<void> {
-  await page.getByRole('tab', {name}).click();
 }
 
 async function fillFields({page}: Phone, values: Record<string, string>): Promise<void> {

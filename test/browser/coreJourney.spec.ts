@@ -1,12 +1,21 @@
-import {dateDaysAgo, expect, test} from './support';
 import {
+  dateDaysAgo,
+  expect,
+  fillForm,
   getButton,
   getVisibleText,
+  openTab,
+  tapButton,
+  test,
+} from './support';
+import {
   openTimesheet,
   reloadTimesheet,
+  REPORT_DATES,
   sharePdf,
   signAsCustomer,
   signAsStaff,
+  startTimesheet,
 } from './support/timesheetSteps';
 
 test('daily reports become a signed PDF that survives a server restart', async ({
@@ -18,15 +27,17 @@ test('daily reports become a signed PDF that survives a server restart', async (
   const tom = await phone('tom');
 
   await test.step('a manager creates a project and assigns an engineer', async () => {
-    await tom.page.getByRole('tab', {name: 'Projects'}).click();
-    await getButton(tom, 'Add project').click();
-    await tom.page.getByRole('textbox', {name: 'Code'}).fill('MS-001');
-    await tom.page.getByRole('textbox', {name: 'Name'}).fill('Harbour approach survey');
-    await tom.page.getByRole('textbox', {name: 'Client'}).fill('Gulf Port Authority');
+    await openTab(tom, 'Projects');
+    await tapButton(tom, 'Add project');
+    await fillForm(tom, {
+      Code: 'MS-001',
+      Name: 'Harbour approach survey',
+      Client: 'Gulf Port Authority',
+    });
     await tom.pickDate(getButton(tom, /^Start date/), dateDaysAgo(10));
     await tom.page.getByRole('combobox', {name: 'Status'}).selectOption('active');
     await tom.page.getByRole('checkbox', {name: /Amira Haddad/}).click();
-    await getButton(tom, 'Save').click();
+    await tapButton(tom, 'Save');
     await expect.poll(() => api.list('projects')).toHaveLength(1);
   });
 
@@ -36,14 +47,14 @@ test('daily reports become a signed PDF that survives a server restart', async (
     await expect(getButton(amira, 'Active projects: 1')).toBeVisible();
     await amira.goOffline();
     for (const [index, hours] of ['8', '7,5', '6:00'].entries()) {
-      await getButton(amira, 'Write report').click();
-      await amira.pickDate(getButton(amira, /^Date/), dateDaysAgo(3 - index));
-      await amira.page.getByRole('textbox', {name: 'Hours worked'}).fill(hours);
-      await amira.page.getByRole('textbox', {name: 'Description'}).fill('Multibeam survey');
-      await amira.page
-        .getByRole('textbox', {name: 'Work summary'})
-        .fill(`Surveyed block ${index + 1}`);
-      await getButton(amira, 'Submit').click();
+      await tapButton(amira, 'Write report');
+      await amira.pickDate(getButton(amira, /^Date/), REPORT_DATES[index]);
+      await fillForm(amira, {
+        'Hours worked': hours,
+        Description: 'Multibeam survey',
+        'Work summary': `Surveyed block ${index + 1}`,
+      });
+      await tapButton(amira, 'Submit');
     }
     await expect(getVisibleText(amira, 'Offline – 3 changes pending')).toBeVisible();
     await amira.goOnline();
@@ -51,12 +62,9 @@ test('daily reports become a signed PDF that survives a server restart', async (
   });
 
   await test.step('the engineer builds the timesheet and signs', async () => {
-    await amira.page.getByRole('tab', {name: 'Timesheets'}).click();
-    await getButton(amira, 'Add timesheet').click();
-    await amira.pickDate(getButton(amira, /^First day/), dateDaysAgo(3));
-    await getButton(amira, 'Continue to entries').click();
-    await amira.page.getByRole('textbox', {name: 'Work summary'}).fill('Blocks 1 to 3 complete');
-    await getButton(amira, 'Save and continue').click();
+    await startTimesheet(amira);
+    await fillForm(amira, {'Work summary (optional)': 'Blocks 1 to 3 complete'});
+    await tapButton(amira, 'Save and continue');
     await signAsStaff(amira, 'Read and sign');
     await expect.poll(fetchSheet).toMatchObject({status: 'prepared'});
   });
@@ -83,7 +91,7 @@ test('daily reports become a signed PDF that survives a server restart', async (
     await server.start();
     const priya = await phone('priya');
     await openTimesheet(priya);
-    await getButton(priya, 'Open final PDF').click();
+    await tapButton(priya, 'Open final PDF');
     expect((await sharePdf(priya)).bytes.equals(customerPdf.bytes)).toBe(true);
     expect(await api.list('reports')).toHaveLength(3);
     expect(await api.list('signatures')).toHaveLength(3);

@@ -1,11 +1,18 @@
-import type {Locator, Page} from '@playwright/test';
+import type {Locator} from '@playwright/test';
 import sharp from 'sharp';
-import {dateDaysAgo, drawReceipt, expect, test, type TestServer} from './support';
-
-const getButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
-
-const openExpensesTab = (page: Page) => page.getByRole('tab', {name: 'Expenses'}).click();
+import {
+  dateDaysAgo,
+  drawReceipt,
+  expect,
+  fillForm,
+  getButton,
+  getField,
+  openTab,
+  tapButton,
+  test,
+  type Phone,
+  type TestServer,
+} from './support';
 
 async function createProject(server: TestServer) {
   const managerApi = await server.as('tom');
@@ -13,10 +20,10 @@ async function createProject(server: TestServer) {
   return {projectId, managerApi, engineerApi: await server.as('amira')};
 }
 
-async function submitAmount(page: Page, amount: string, currency: string) {
-  await page.getByRole('textbox', {name: 'Amount'}).fill(amount);
-  await page.getByRole('combobox', {name: 'Currency'}).selectOption(currency);
-  await getButton(page, 'Submit').click();
+async function submitAmount(phone: Phone, amount: string, currency: string) {
+  await fillForm(phone, {Amount: amount});
+  await phone.page.getByRole('combobox', {name: 'Currency'}).selectOption(currency);
+  await tapButton(phone, 'Submit');
 }
 
 function createTapCounter() {
@@ -47,25 +54,25 @@ test('acceptance check 4: an offline expense with a photo reaches the manager', 
 }) => {
   await createProject(server);
   const engineer = await phone('amira');
-  await getButton(engineer.page, 'Add expense').click();
+  await tapButton(engineer, 'Add expense');
   await engineer.goOffline();
 
-  await getButton(engineer.page, 'Add receipt').click();
-  await getButton(engineer.page, 'Take photo').click();
-  await getButton(engineer.page, 'Done').click();
-  await submitAmount(engineer.page, '84,5', 'AED');
-  await expect(getButton(engineer.page, /Offline – 1 change pending/)).toBeVisible();
+  await tapButton(engineer, 'Add receipt');
+  await tapButton(engineer, 'Take photo');
+  await tapButton(engineer, 'Done');
+  await submitAmount(engineer, '84,5', 'AED');
+  await expect(getButton(engineer, /Offline – 1 change pending/)).toBeVisible();
 
   await engineer.goOnline();
-  await openExpensesTab(engineer.page);
-  await expect(getButton(engineer.page, /AED 84\.50/)).not.toContainText('Waiting to send');
+  await openTab(engineer, 'Expenses');
+  await expect(getButton(engineer, /AED 84\.50/)).not.toContainText('Waiting to send');
   await engineer.goOffline();
-  await expect(getButton(engineer.page, /Offline – 0 changes pending/)).toBeVisible();
+  await expect(getButton(engineer, /Offline – 0 changes pending/)).toBeVisible();
 
-  const {page} = await phone('tom');
-  await openExpensesTab(page);
-  await getButton(page, /Amira Haddad.*AED 84\.50/).click();
-  await expect(getButton(page, 'Open receipt 1').locator('img')).toHaveJSProperty(
+  const manager = await phone('tom');
+  await openTab(manager, 'Expenses');
+  await tapButton(manager, /Amira Haddad.*AED 84\.50/);
+  await expect(getButton(manager, 'Open receipt 1').locator('img')).toHaveJSProperty(
     'naturalWidth',
     1600,
   );
@@ -77,37 +84,36 @@ test('acceptance check 5: a rejection needs a reason, which the engineer sees', 
 }) => {
   const {projectId, engineerApi} = await createProject(server);
   await engineerApi.addExpense(projectId);
-  const {page} = await phone('tom');
-  await openExpensesTab(page);
-  await getButton(page, /Taxi to the quay/).click();
+  const manager = await phone('tom');
+  await openTab(manager, 'Expenses');
+  await tapButton(manager, /Taxi to the quay/);
 
-  await getButton(page, 'Reject').click();
-  await getButton(page, 'Reject expense').click();
-  await expect(page.getByText('Give a reason.')).toBeVisible();
+  await tapButton(manager, 'Reject');
+  await tapButton(manager, 'Reject expense');
+  await expect(manager.page.getByText('Give a reason.')).toBeVisible();
   expect(await engineerApi.list('expenses')).toMatchObject([{status: 'submitted'}]);
 
-  await page.getByRole('textbox', {name: 'Reason'}).fill('The fare is not legible.');
-  await getButton(page, 'Reject expense').click();
+  await fillForm(manager, {Reason: 'The fare is not legible.'});
+  await tapButton(manager, 'Reject expense');
   await expect.poll(() => engineerApi.list('expenses')).toMatchObject([{status: 'rejected'}]);
 
   const engineer = await phone('amira');
-  await openExpensesTab(engineer.page);
-  await expect(getButton(engineer.page, /Taxi.*Rejected.*The fare is not legible/)).toBeVisible();
+  await openTab(engineer, 'Expenses');
+  await expect(getButton(engineer, /Taxi.*Rejected.*The fare is not legible/)).toBeVisible();
 });
 
 test('acceptance check 6: the library works when the camera is denied', async ({server, phone}) => {
   await createProject(server);
   const engineer = await phone('amira', {permissions: []});
-  const {page} = engineer;
-  await getButton(page, 'Add expense').click();
+  await tapButton(engineer, 'Add expense');
 
-  await getButton(page, 'Add receipt').click();
-  await expect(page.getByText(/not allowed to use the camera/)).toBeVisible();
-  await expect(getButton(page, 'Open Settings')).toBeVisible();
+  await tapButton(engineer, 'Add receipt');
+  await expect(engineer.page.getByText(/not allowed to use the camera/)).toBeVisible();
+  await expect(getButton(engineer, 'Open Settings')).toBeVisible();
 
   const photo = await drawReceipt({seller: 'Port Taxi', items: {Fare: 30}}, dateDaysAgo(0), 'AED');
-  await engineer.pickPhotos(getButton(page, 'From library'), photo);
-  await expect(getButton(page, 'Open receipt 1')).toBeVisible();
+  await engineer.pickPhotos(getButton(engineer, 'From library'), photo);
+  await expect(getButton(engineer, 'Open receipt 1')).toBeVisible();
 });
 
 test('photos are normalised before upload', async ({server, phone}) => {
@@ -119,9 +125,9 @@ test('photos are normalised before upload', async ({server, phone}) => {
   const smallPhoto = await createSplitPhoto(800, 600).toBuffer();
   const engineer = await phone('amira');
 
-  await getButton(engineer.page, 'Add expense').click();
-  await engineer.pickPhotos(getButton(engineer.page, 'From library'), rotatedPhoto, smallPhoto);
-  await submitAmount(engineer.page, '30', 'EUR');
+  await tapButton(engineer, 'Add expense');
+  await engineer.pickPhotos(getButton(engineer, 'From library'), rotatedPhoto, smallPhoto);
+  await submitAmount(engineer, '30', 'EUR');
 
   await expect.poll(() => managerApi.list('expenses')).toHaveLength(1);
   const [{receiptKeys}] = await managerApi.list('expenses');
@@ -144,27 +150,28 @@ test('photos are normalised before upload', async ({server, phone}) => {
   });
 });
 
-test('a claim with one photo takes at most six taps from Home', async ({server, phone}) => {
+test('an expense with one photo takes at most six taps from Home', async ({server, phone}) => {
   const {projectId, engineerApi} = await createProject(server);
   await engineerApi.addExpense(projectId, {currency: 'KWD'});
-  const {page} = await phone('amira');
+  const engineer = await phone('amira');
   const counter = createTapCounter();
+  const expectedDate = dateDaysAgo(0);
 
-  await counter.tap(getButton(page, 'Add expense'));
-  await counter.tap(getButton(page, 'Add receipt'));
-  await counter.tap(getButton(page, 'Take photo'));
-  await counter.tap(getButton(page, 'Done'));
-  await expect(page.getByRole('textbox', {name: 'Amount'})).toBeFocused();
-  await page.keyboard.type('12.345');
-  await counter.tap(page.getByRole('radio', {name: 'Meals'}));
-  await counter.tap(getButton(page, 'Submit'));
+  await counter.tap(getButton(engineer, 'Add expense'));
+  await counter.tap(getButton(engineer, 'Add receipt'));
+  await counter.tap(getButton(engineer, 'Take photo'));
+  await counter.tap(getButton(engineer, 'Done'));
+  await expect(getField(engineer, 'Amount')).toBeFocused();
+  await engineer.page.keyboard.type('12.345');
+  await counter.tap(engineer.page.getByRole('radio', {name: 'Meals'}));
+  await counter.tap(getButton(engineer, 'Submit'));
 
   await expect
     .poll(() => engineerApi.list('expenses'))
     .toContainEqual(
       expect.objectContaining({
         projectId,
-        date: dateDaysAgo(0),
+        date: expectedDate,
         category: 'meals',
         amount: 12.345,
         currency: 'KWD',
@@ -174,19 +181,21 @@ test('a claim with one photo takes at most six taps from Home', async ({server, 
   expect(counter.tapCount).toBeLessThanOrEqual(6);
 });
 
-test('a review takes one tap a claim', async ({server, phone}) => {
+test('a review takes one tap per expense', async ({server, phone}) => {
   const {projectId, engineerApi} = await createProject(server);
   const amounts = [31, 32, 33];
   for (const amount of amounts) {
     await engineerApi.addExpense(projectId, {amount});
   }
-  const {page} = await phone('tom');
-  await openExpensesTab(page);
-  await getButton(page, 'Review 3').click();
+  const manager = await phone('tom');
+  await openTab(manager, 'Expenses');
+  await tapButton(manager, 'Review 3');
 
   for (const amount of amounts) {
-    await expect(page.getByRole('main').getByText(`AED ${amount}.00`, {exact: true})).toBeVisible();
-    await getButton(page, 'Approve').click();
+    await expect(
+      manager.page.getByRole('main').getByText(`AED ${amount}.00`, {exact: true}),
+    ).toBeVisible();
+    await tapButton(manager, 'Approve');
   }
 
   await expect
@@ -202,12 +211,12 @@ test('a list stays virtualised while another screen covers it', async ({server, 
     body: {projectId, date: dateDaysAgo(1), category: 'fuel', amount: index + 1, currency: 'EUR'},
   }));
   await engineerApi.call('POST', '/batch', {calls});
-  const {page} = await phone('amira');
-  await openExpensesTab(page);
-  await expect(page.getByText('5,050.00')).toBeVisible();
+  const engineer = await phone('amira');
+  await openTab(engineer, 'Expenses');
+  await expect(engineer.page.getByText('5,050.00')).toBeVisible();
 
-  await getButton(page, 'Add expense').click();
-  await expect(getButton(page, 'Submit')).toBeEnabled();
+  await tapButton(engineer, 'Add expense');
+  await expect(getButton(engineer, 'Submit')).toBeEnabled();
 
-  expect(await page.getByText(/^EUR \d+\.00$/).count()).toBeLessThan(30);
+  expect(await engineer.page.getByText(/^EUR \d+\.00$/).count()).toBeLessThan(30);
 });

@@ -7,22 +7,33 @@ import {readPdf, type PdfPage} from './support/readPdf';
 
 const TABLE_HEADER = 'Date Person Work done Hours';
 
-/** Prints through the app's own entry point. The extra CSS stands for a printer that differs. */
-async function print(browser: Browser, changes: Parameters<typeof signedTimesheet>[0], css = '') {
-  const signed = signedTimesheet(changes);
-  for (const signature of signed.signatures) {
-    const ink = await drawSignature(signature.role);
-    signature.pngBase64 = ink.toString('base64');
+/** Prints a sample with `printTimesheet`. `css` simulates a renderer with a different layout. */
+async function printSample(
+  browser: Browser,
+  changes: Parameters<typeof signedTimesheet>[0],
+  css = '',
+) {
+  const timesheet = signedTimesheet(changes);
+  for (const signature of timesheet.signatures) {
+    const image = await drawSignature(signature.role);
+    signature.pngBase64 = image.toString('base64');
   }
-  const prints: {html: string; pages: PdfPage[]}[] = [];
-  const render = async (html: string) => {
+  const renderResults: {html: string; pages: PdfPage[]}[] = [];
+  const renderPdf = async (html: string) => {
     const bytes = await printPdf(browser, html.replace('</style>', `${css}</style>`));
     const pages = await readPdf(bytes);
-    return {uri: String(prints.push({html, pages}) - 1), pageCount: pages.length};
+    renderResults.push({html, pages});
+    return {uri: String(renderResults.length - 1), pageCount: pages.length};
   };
-  const services = {pdf: {render}, files: {discardTemporary: async () => {}}};
-  const {html, pages} = prints[Number(await printTimesheet(services, signed))]!;
-  return {html, pages, text: pages.map(page => page.text).join(' '), attempts: prints.length};
+  const services = {pdf: {render: renderPdf}, files: {discardTemporary: async () => {}}};
+  const resultIndex = Number(await printTimesheet(services, timesheet));
+  const {html, pages} = renderResults[resultIndex]!;
+  return {
+    html,
+    pages,
+    text: pages.map(page => page.text).join(' '),
+    renderCount: renderResults.length,
+  };
 }
 
 function expectWholeDocument(pages: PdfPage[], signatureCount: number) {
@@ -46,10 +57,10 @@ for (const {count, total, pageCount} of [
 ]) {
   test(`a final sheet of ${count} holds every entry and three signatures`, async ({browser}) => {
     const entries = entriesOf(count);
-    const {pages, text, attempts} = await print(browser, {entries});
+    const {pages, text, renderCount} = await printSample(browser, {entries});
 
     expectWholeDocument(pages, 3);
-    expect([pages.length, attempts]).toEqual([pageCount, 1]);
+    expect([pages.length, renderCount]).toEqual([pageCount, 1]);
     const rows = entries.map(
       ({personName, summary, kind, hours}) =>
         `${personName} ${summary} ${kind === 'work' ? '' : 'Standby '}${hours.toFixed(2)}`,
@@ -67,10 +78,10 @@ test('31 long entries with one signature have the watermark on every page', asyn
     ...entry,
     summary: filled(`${entry.summary} `, 900),
   }));
-  const {pages, text, attempts} = await print(browser, {entries, signed: 1});
+  const {pages, text, renderCount} = await printSample(browser, {entries, signed: 1});
 
   expectWholeDocument(pages, 1);
-  expect(attempts).toBe(1);
+  expect(renderCount).toBe(1);
   for (const page of pages) {
     expect(page.text).toContain('NOT FINAL');
     expect(page.text).toContain(TABLE_HEADER);
@@ -81,7 +92,11 @@ test('31 long entries with one signature have the watermark on every page', asyn
 });
 
 test('a void sheet says so on every page', async ({browser}) => {
-  const {pages, text} = await print(browser, {entries: entriesOf(31), signed: 0, status: 'void'});
+  const {pages, text} = await printSample(browser, {
+    entries: entriesOf(31),
+    signed: 0,
+    status: 'void',
+  });
 
   expectWholeDocument(pages, 0);
   expect(pages.map(page => occurrences(page.text, 'VOID'))).toEqual([1, 1]);
@@ -92,7 +107,7 @@ test('markup and names in any script are printed as typed', async ({browser}) =>
   const workSummary = '<b>depth</b> & "tide" < 2 m';
   const names = ['Łukasz', 'محمد', '佐藤'];
   const signers = names.map(signerName => ({signerName}));
-  const {text} = await print(browser, {workSummary, signers});
+  const {text} = await printSample(browser, {workSummary, signers});
 
   expect(text).toContain(workSummary);
   // A PDF holds Arabic as shaped glyphs, and a reader may list them from either end.
@@ -112,7 +127,7 @@ for (const [name, unit] of Object.entries({
 })) {
   test(`every field full of ${name} is printed whole`, async ({browser, page}) => {
     const [short, long] = [filled(unit, 200), filled(unit, 5000)];
-    const {html, pages, text} = await print(browser, {
+    const {html, pages, text} = await printSample(browser, {
       heading: {firmName: short, firmAddress: long, projectName: short, client: short, site: short},
       workSummary: long,
       entries: [
@@ -138,7 +153,7 @@ for (const [name, unit] of Object.entries({
 
 test('text after 2,000 line breaks is still printed', async ({browser}) => {
   const summary = `Cast off.${'\n'.repeat(2000)}Made fast.`;
-  const {pages} = await print(browser, {entries: [{...entriesOf(1)[0]!, summary}]});
+  const {pages} = await printSample(browser, {entries: [{...entriesOf(1)[0]!, summary}]});
 
   expectWholeDocument(pages, 3);
   expect(pages[0]!.text).toContain('Amira Haddad Cast off. 7.10');
@@ -150,9 +165,9 @@ for (const [difference, css] of Object.entries({
   'shorter pages': '@page {margin-bottom: 72px}',
 })) {
   test(`page numbers stay right on a printer with ${difference}`, async ({browser}) => {
-    const {pages, text, attempts} = await print(browser, {entries: entriesOf(62)}, css);
+    const {pages, text, renderCount} = await printSample(browser, {entries: entriesOf(62)}, css);
 
-    expect(attempts).toBeGreaterThan(1);
+    expect(renderCount).toBeGreaterThan(1);
     expectWholeDocument(pages, 3);
     expect(text.match(/(Mon|Tue|Wed|Thu|Fri|Sat|Sun) \d+ Dec/g)).toHaveLength(62);
   });

@@ -1,14 +1,22 @@
-import {createHash} from 'node:crypto';
 import {SIGNATURE_ROLES} from '@leadline/domain';
-import {dateDaysAgo, expect, test, type TestServer} from './support';
+import {sha256} from '../fakeDevice/files';
 import {
+  expect,
+  fillForm,
   getButton,
   getVisibleText,
+  tapButton,
+  test,
+  type TestServer,
+} from './support';
+import {
   openTimesheet,
   reloadTimesheet,
+  REPORT_DATES,
   sharePdf,
   signAsCustomer,
   signAsStaff,
+  startTimesheet,
 } from './support/timesheetSteps';
 
 /** A project with Amira's submitted reports of 8, 7.5 and 6 hours. */
@@ -17,7 +25,7 @@ async function seedReports(server: TestServer) {
   const project = await tom.addProject();
   const reports = await Promise.all(
     [8, 7.5, 6].map((hours, index) =>
-      amira.addReport(project.id, {hours, date: dateDaysAgo(3 - index)}),
+      amira.addReport(project.id, {hours, date: REPORT_DATES[index]}),
     ),
   );
   return {tom, amira, project, reports};
@@ -27,8 +35,8 @@ async function seedTimesheet(server: TestServer, signatureCount: number) {
   const {tom, amira, project, reports} = await seedReports(server);
   const sheet = await amira.put('timesheets', {
     projectId: project.id,
-    periodStart: dateDaysAgo(3),
-    periodEnd: dateDaysAgo(1),
+    periodStart: REPORT_DATES[0],
+    periodEnd: REPORT_DATES.at(-1),
     entries: reports.map(({id, date, hours, workSummary}) => ({
       reportId: id,
       date,
@@ -51,10 +59,7 @@ test('acceptance check 8: three reports give three entries with a total of 21.5'
   await seedReports(server);
   const amira = await phone('amira');
 
-  await amira.page.getByRole('tab', {name: 'Timesheets'}).click();
-  await getButton(amira, 'Add timesheet').click();
-  await amira.pickDate(getButton(amira, /^First day/), dateDaysAgo(3));
-  await getButton(amira, 'Continue to entries').click();
+  await startTimesheet(amira);
 
   await expect(getButton(amira, /Amira Haddad · Work/)).toHaveText([/8 h/, /7\.5 h/, /6 h/]);
   await expect(getVisibleText(amira, '21.5')).toBeVisible();
@@ -81,15 +86,15 @@ test('acceptance check 10: a confirmed edit clears all signatures and returns to
   const amira = await phone('amira');
   await openTimesheet(amira);
 
-  await getButton(amira, 'Edit timesheet').click();
-  await getButton(amira, /7\.5 h/).click();
-  await amira.page.getByRole('textbox', {name: 'Hours'}).fill('9');
-  await getButton(amira, 'Done').click();
-  await getButton(amira, 'Save and continue').click();
+  await tapButton(amira, 'Edit timesheet');
+  await tapButton(amira, /7\.5 h/);
+  await fillForm(amira, {Hours: '9'});
+  await tapButton(amira, 'Done');
+  await tapButton(amira, 'Save and continue');
   await expect(amira.page.getByLabel('Remove 3 signatures?').last()).toContainText(
     /Amira Haddad.*Tom Berg.*Chen Wei/,
   );
-  await getButton(amira, 'Remove and save').click();
+  await tapButton(amira, 'Remove and save');
 
   await expect(getVisibleText(amira, 'Draft')).toBeVisible();
   await expect.poll(fetchSheet).toMatchObject({status: 'draft', totalHours: 23});
@@ -104,7 +109,7 @@ test('acceptance check 11: with only the preparer signed, the PDF has the waterm
   const amira = await phone('amira');
   await openTimesheet(amira);
 
-  await getButton(amira, /^Preview PDF/).click();
+  await tapButton(amira, /^Preview PDF/);
   const pdf = await sharePdf(amira);
 
   expect(pdf.text).toContain('NOT FINAL');
@@ -119,7 +124,7 @@ test('acceptance check 11: fully signed, the PDF has three signatures and no wat
   const amira = await phone('amira');
   await openTimesheet(amira);
 
-  await getButton(amira, 'Open final PDF').click();
+  await tapButton(amira, 'Open final PDF');
   const pdf = await sharePdf(amira);
 
   expect(pdf.text).not.toContain('NOT FINAL');
@@ -133,8 +138,8 @@ test('rotating the phone does not crop the drawn signature', async ({server, pho
   const canvas = amira.page.getByTestId('signature-canvas');
   const readPixels = () => canvas.evaluate((element: HTMLCanvasElement) => element.toDataURL());
   await openTimesheet(amira);
-  await getButton(amira, 'Read and sign').click();
-  await getButton(amira, 'Continue to sign').click();
+  await tapButton(amira, 'Read and sign');
+  await tapButton(amira, 'Continue to sign');
   await amira.drawSignature();
   const expectedPixels = await readPixels();
 
@@ -153,9 +158,9 @@ test('a returned timesheet is signed again, approved, and signed by the customer
 
   await test.step('the manager returns it with a reason', async () => {
     await openTimesheet(tom);
-    await getButton(tom, 'Return').click();
-    await tom.page.getByRole('textbox', {name: 'Reason'}).fill('The last day was standby.');
-    await getButton(tom, 'Return timesheet').click();
+    await tapButton(tom, 'Return');
+    await fillForm(tom, {Reason: 'The last day was standby.'});
+    await tapButton(tom, 'Return timesheet');
     await expect.poll(fetchSheet).toMatchObject({status: 'draft', revision: 2});
   });
 
@@ -164,11 +169,11 @@ test('a returned timesheet is signed again, approved, and signed by the customer
   await test.step('the engineer corrects it and signs again', async () => {
     await openTimesheet(amira);
     await expect(getVisibleText(amira, 'The last day was standby.')).toBeVisible();
-    await getButton(amira, 'Edit timesheet').click();
-    await getButton(amira, /Work 6 h/).click();
+    await tapButton(amira, 'Edit timesheet');
+    await tapButton(amira, /Work 6 h/);
     await amira.page.getByRole('radio', {name: 'Standby'}).click();
-    await getButton(amira, 'Done').click();
-    await getButton(amira, 'Save and continue').click();
+    await tapButton(amira, 'Done');
+    await tapButton(amira, 'Save and continue');
     await signAsStaff(amira, 'Read and sign');
     await expect.poll(fetchSheet).toMatchObject({status: 'prepared'});
   });
@@ -194,7 +199,7 @@ test('a returned timesheet is signed again, approved, and signed by the customer
 
   await test.step('after reconnecting, the server has the same file', async () => {
     await amira.goOnline();
-    const pdfKey = `${createHash('sha256').update(pdf.bytes).digest('hex')}.pdf`;
+    const pdfKey = `${sha256(pdf.bytes)}.pdf`;
     await expect.poll(fetchSheet).toMatchObject({status: 'customer_signed', pdfKey});
   });
 });

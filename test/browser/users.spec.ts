@@ -1,31 +1,18 @@
-import {execFile} from 'node:child_process';
-import {promisify} from 'node:util';
 import type {Credentials} from '@leadline/domain';
 import {ROOT} from '../../dev/settings';
-import {expect, test, type Phone} from './support';
+import {getLastLine, runNpm} from '../server/support/npm';
+import {expect, fillForm, openTab, tapButton, test, type Phone} from './support';
 
 const NEW_PASSWORD = 'neap tide at noon';
 const TEMPORARY_PASSWORD_PATTERN = /^\w{4}(-\w{4}){3}$/;
 
 test.use({data: 'empty'});
 
-const clickButton = ({page}: Phone, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true}).click();
-
-async function fillForm({page}: Phone, values: Record<string, string>) {
-  for (const [label, text] of Object.entries(values)) {
-    await page.getByLabel(label, {exact: true}).fill(text);
-  }
-}
-
 async function createAdmin(databaseUrl: string): Promise<Credentials> {
   const email = 'ingrid@leadline.test';
-  const {stdout} = await promisify(execFile)(
-    'npm',
-    ['run', 'create-admin', '--', '--email', email, '--name', 'Ingrid Dahl'],
-    {cwd: ROOT, env: {...process.env, DATABASE_URL: databaseUrl}},
-  );
-  return {email, password: stdout.trim().split('\n').at(-1)!};
+  const npmArguments = ['run', 'create-admin', '--', '--email', email, '--name', 'Ingrid Dahl'];
+  const output = await runNpm(ROOT, npmArguments, {...process.env, DATABASE_URL: databaseUrl});
+  return {email, password: getLastLine(output)};
 }
 
 async function completeFirstSignIn(phone: Phone, credentials: Credentials) {
@@ -35,17 +22,17 @@ async function completeFirstSignIn(phone: Phone, credentials: Credentials) {
     'New password': NEW_PASSWORD,
     'Repeat new password': NEW_PASSWORD,
   });
-  await clickButton(phone, 'Save password');
+  await tapButton(phone, 'Save password');
   await expect(phone.page.getByRole('tab', {name: 'Home'})).toBeVisible();
 }
 
 async function addUser(admin: Phone, name: string, email: string, role: string) {
-  await clickButton(admin, 'Add user');
+  await tapButton(admin, 'Add user');
   await fillForm(admin, {'Full name': name, Email: email});
   await admin.page.getByRole('radio', {name: role}).click();
-  await clickButton(admin, 'Create account');
+  await tapButton(admin, 'Create account');
   const password = await admin.page.getByText(TEMPORARY_PASSWORD_PATTERN).innerText();
-  await clickButton(admin, 'OK');
+  await tapButton(admin, 'OK');
   return {email, password};
 }
 
@@ -57,7 +44,7 @@ test('from an empty database to an engineer’s first report and deactivation', 
 
   await test.step('create-admin creates the first administrator', async () => {
     await completeFirstSignIn(admin, await createAdmin(server.database.url));
-    await admin.page.getByRole('tab', {name: 'Users'}).click();
+    await openTab(admin, 'Users');
   });
 
   await test.step('the administrator adds an engineer', async () => {
@@ -73,33 +60,33 @@ test('from an empty database to an engineer’s first report and deactivation', 
   const managerApi = await server.as({email: 'rui@leadline.test', password: NEW_PASSWORD});
 
   await test.step('the manager assigns the engineer to a new project', async () => {
-    await manager.page.getByRole('tab', {name: 'Projects'}).click();
-    await clickButton(manager, 'Add project');
+    await openTab(manager, 'Projects');
+    await tapButton(manager, 'Add project');
     await fillForm(manager, {Code: 'MS-001', Name: 'Channel survey', Client: 'Port of Leith'});
     await manager.page.getByRole('combobox', {name: 'Status'}).selectOption('Active');
     await manager.page.getByRole('checkbox', {name: 'Chen Wei'}).click();
-    await clickButton(manager, 'Save');
+    await tapButton(manager, 'Save');
     await expect.poll(() => managerApi.list('projects')).toHaveLength(1);
   });
 
   await test.step('the engineer submits a report', async () => {
     await engineer.relaunch();
-    await clickButton(engineer, 'Write report');
+    await tapButton(engineer, 'Write report');
     await fillForm(engineer, {
       'Hours worked': '8',
       Description: 'Mobilised and calibrated the multibeam',
       'Work summary': 'Patch test complete',
     });
-    await clickButton(engineer, 'Submit');
+    await tapButton(engineer, 'Submit');
     await expect
       .poll(() => managerApi.list('reports'))
       .toMatchObject([{status: 'submitted', hours: 8, workSummary: 'Patch test complete'}]);
   });
 
   await test.step('the administrator deactivates the engineer', async () => {
-    await clickButton(admin, /Chen Wei.*Synced /);
-    await clickButton(admin, 'Deactivate');
-    await clickButton(admin, 'Deactivate account');
+    await tapButton(admin, /Chen Wei.*Synced /);
+    await tapButton(admin, 'Deactivate');
+    await tapButton(admin, 'Deactivate account');
     await expect(admin.page.getByRole('listitem').first()).toContainText(
       /Deactivated.*Ingrid Dahl/,
     );
@@ -112,7 +99,7 @@ test('from an empty database to an engineer’s first report and deactivation', 
 
   await test.step('the engineer cannot sign in again', async () => {
     await fillForm(engineer, {Email: 'chen@leadline.test', Password: NEW_PASSWORD});
-    await clickButton(engineer, 'Sign in');
+    await tapButton(engineer, 'Sign in');
     await expect(engineer.page.getByText('This account has been deactivated.')).toBeVisible();
   });
 });

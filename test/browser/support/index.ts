@@ -3,6 +3,7 @@ export {LOGINS} from '../../../dev/logins';
 export {drawReceipt} from '../../../dev/sample/drawReceipt';
 export {dateDaysAgo} from '../../../dev/sample/story';
 export type {Api} from './api';
+export {fillForm, getButton, getField, getVisibleText, openTab, tapButton} from './controls';
 export {test} from './fixtures';
 export type {Phone} from './phone';
 export {readPdf} from './readPdf';

@@ -1,18 +1,24 @@
 import {expect} from '@playwright/test';
+import {dateDaysAgo} from '../../../dev/sample/story';
+import {fillForm, getButton, openTab, tapButton} from './controls';
 import type {Phone} from './phone';
 import {readPdf} from './readPdf';
 
-export const getButton = ({page}: Phone, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true});
+/** Evaluated once, so that a test that runs past midnight keeps the same dates. */
+export const REPORT_DATES = [dateDaysAgo(3), dateDaysAgo(2), dateDaysAgo(1)] as const;
 
-/** Covered screens stay in the DOM, so only visible matches count. */
-export const getVisibleText = ({page}: Phone, text: string | RegExp) =>
-  page.getByText(text, {exact: true}).filter({visible: true});
+/** Starts from the tabs and ends on the entries of a new timesheet that covers `REPORT_DATES`. */
+export async function startTimesheet(phone: Phone) {
+  await openTab(phone, 'Timesheets');
+  await tapButton(phone, 'Add timesheet');
+  await phone.pickDate(getButton(phone, /^First day/), REPORT_DATES[0]);
+  await tapButton(phone, 'Continue to entries');
+}
 
 /** Opens the only timesheet in the list, starting from the tabs. */
 export async function openTimesheet(phone: Phone) {
-  await phone.page.getByRole('tab', {name: 'Timesheets'}).click();
-  await getButton(phone, /MS-\d+-\d{8}/).click();
+  await openTab(phone, 'Timesheets');
+  await tapButton(phone, /MS-\d+-\d{8}/);
 }
 
 /** Relaunches the app, which syncs, and opens the only timesheet. */
@@ -23,22 +29,22 @@ export async function reloadTimesheet(phone: Phone) {
 
 /** Starts on the Signatures screen and ends with the signature accepted. */
 export async function signAsStaff(phone: Phone, action: 'Read and sign' | 'Read and approve') {
-  await getButton(phone, action).click();
-  await getButton(phone, 'Continue to sign').click();
+  await tapButton(phone, action);
+  await tapButton(phone, 'Continue to sign');
   await phone.drawSignature();
-  await getButton(phone, 'Accept').click();
+  await tapButton(phone, 'Accept');
   await expect(getButton(phone, 'Hand to customer')).toBeVisible();
 }
 
 /** Starts on the Signatures screen and ends on the final PDF. */
 export async function signAsCustomer(phone: Phone, customerName: string) {
-  await getButton(phone, 'Hand to customer').click();
-  await getButton(phone, 'Continue to sign').click();
-  await phone.page.getByRole('textbox', {name: 'Full name'}).fill(customerName);
+  await tapButton(phone, 'Hand to customer');
+  await tapButton(phone, 'Continue to sign');
+  await fillForm(phone, {'Full name': customerName});
   await phone.drawSignature();
-  await getButton(phone, 'Accept').click();
-  await getButton(phone, 'Staff: continue').click();
-  await getButton(phone, 'I have the device back').click();
+  await tapButton(phone, 'Accept');
+  await tapButton(phone, 'Staff: continue');
+  await tapButton(phone, 'I have the device back');
 }
 
 /** Shares the PDF that is open and parses the shared file. */

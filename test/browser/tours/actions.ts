@@ -1,13 +1,21 @@
 import type {Person} from '../../../dev/logins';
-import {expect, LOGINS, type Phone, type TestServer} from '../support';
-import {getButton, getVisibleText} from '../support/timesheetSteps';
+import {
+  expect,
+  getButton,
+  getField,
+  getVisibleText,
+  LOGINS,
+  openTab,
+  type Phone,
+  type TestServer,
+} from '../support';
 
 export interface TourContext {
   phone: Phone;
   server: TestServer;
 }
 
-export type TourAction = (context: TourContext) => Promise<unknown>;
+type TourAction = (context: TourContext) => Promise<unknown>;
 
 export interface TourStep {
   /** A route name or the name of a screen without a route, optionally followed by `: state`. */
@@ -51,9 +59,8 @@ export function confirmDialog(name: string): TourAction {
   return ({phone}) => phone.page.getByRole('dialog').getByRole('button', {name}).click();
 }
 
-/** A tab of the tab bar or of the project screen. */
 export function tapTab(name: string): TourAction {
-  return ({phone}) => phone.page.getByRole('tab', {name}).click();
+  return ({phone}) => openTab(phone, name);
 }
 
 export function tapChip(name: string): TourAction {
@@ -61,7 +68,7 @@ export function tapChip(name: string): TourAction {
 }
 
 export function fillField(name: string, text: string): TourAction {
-  return ({phone}) => phone.page.getByRole('textbox', {name}).fill(text);
+  return ({phone}) => getField(phone, name).fill(text);
 }
 
 export const goBack = tap('Back');
