@@ -93,7 +93,7 @@ export class FaultyNetwork implements Transport {
     const {'Content-Encoding': encoding, ...headers} = init.headers;
     const {calls, compact} = JSON.parse(encoding ? gunzipSync(init.body).toString() : init.body);
     // An unknown path makes the backend skip the call and its dependants, as a 500 would.
-    const failedCall = fault === 'error_in_batch' ? random.pickOne(calls.slice(0, 8)) : undefined;
+    const failedCall = fault === 'error_in_batch' ? random.pickItem(calls.slice(0, 8)) : undefined;
     const sentCalls = calls.map(call => (call === failedCall ? {...call, path: '/unknown'} : call));
     const body = JSON.stringify({calls: sentCalls, compact});
     const response = await this.deliverJson(url, {method: 'POST', headers, body});
@@ -118,7 +118,7 @@ export class FaultyNetwork implements Transport {
     const {random, clock, logEvent} = this.environment;
     let fault: string | undefined;
     if (random.nextBoolean(this.faultRate)) {
-      fault = random.pickWeighted(NETWORK_FAULTS).name;
+      fault = random.pickWeightedItem(NETWORK_FAULTS).name;
       logEvent(`fault/${fault}`, this.deviceName);
     }
     const transferRequest = async () => {
@@ -154,14 +154,14 @@ export class FaultyNetwork implements Transport {
         throw createNetworkError();
       case 'error_status':
         return {
-          status: random.pickOne([408, 429, 500, 503]),
+          status: random.pickItem([408, 429, 500, 503]),
           content: JSON.stringify(SERVER_ERROR),
         };
       case 'error_status_after_commit':
         await deliverRequest();
         return {status: 504, content: '<h1>Gateway Timeout</h1>'};
       case 'captive_portal':
-        return {status: random.pickOne([200, 200, 403, 511]), content: PORTAL_PAGE};
+        return {status: random.pickItem([200, 200, 403, 511]), content: PORTAL_PAGE};
       default:
         return deliverRequest();
     }

@@ -27,11 +27,11 @@ export class Random {
   }
 
   /** Returns undefined when `values` is empty. */
-  pickOne<T>(values: readonly T[]): T {
+  pickItem<T>(values: readonly T[]): T {
     return values[this.nextInteger(0, values.length - 1)];
   }
 
-  pickWeighted<T extends {weight: number}>(values: readonly T[]): T {
+  pickWeightedItem<T extends {weight: number}>(values: readonly T[]): T {
     const totalWeight = values.reduce((sum, value) => sum + value.weight, 0);
     let remaining = this.nextFraction() * totalWeight;
     for (const value of values) {

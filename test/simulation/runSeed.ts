@@ -31,7 +31,7 @@ async function runScenario(environment: Environment): Promise<string[]> {
   const scenario = await createScenario(environment);
   const actions = pickActionMix(random);
   for (let index = 0; index < ACTIONS_PER_SEED; index++) {
-    await clock.sleep(random.nextInteger(0, random.pickOne(MAX_PAUSES_MS)));
+    await clock.sleep(random.nextInteger(0, random.pickItem(MAX_PAUSES_MS)));
     await performRandomAction(scenario, actions);
   }
   logEvent('action/clear_faults');
@@ -43,7 +43,7 @@ export async function runSeed(seed: number, options: SeedOptions): Promise<SeedR
   const result: SeedResult = {seed, violations: [], eventCounts: {}};
   const random = new Random(seed);
   const clock = new VirtualClock(options.backend ? Date.now() : START_TIME);
-  const pageSize = random.pickOne([3, 500, 500]);
+  const pageSize = random.pickItem([3, 500, 500]);
   const idPrefix = `s${seed}-`;
   let idCount = 0;
   const environment: Environment = {

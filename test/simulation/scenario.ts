@@ -36,7 +36,7 @@ export async function createScenario(environment: Environment): Promise<Scenario
   for (const device of devices) {
     await device.launchApp();
     await device.signIn(random.nextBoolean(0.7) ? device.logins[0] : device.logins.at(-1));
-    device.network.faultRate = random.pickOne([0, 0.15, 0.4]);
+    device.network.faultRate = random.pickItem([0, 0.15, 0.4]);
   }
   return {...environment, devices, staff, office};
 }

@@ -107,12 +107,12 @@ export class SimulatedDevice {
     const {process} = this;
     const device = {...this.phone.device};
     const wrapMethod = (service: string, method: string, beforeCall?: () => Promise<void>) => {
-      const original = device[service][method];
-      const wrapped = async (...parameters) => {
+      const originalMethod = device[service][method];
+      const callWhileAlive = async (...parameters) => {
         await beforeCall?.();
-        return process.isAlive ? original(...parameters) : waitForever();
+        return process.isAlive ? originalMethod(...parameters) : waitForever();
       };
-      device[service] = {...device[service], [method]: wrapped};
+      device[service] = {...device[service], [method]: callWhileAlive};
     };
 
     for (const [service, methods] of Object.entries(STORAGE_METHODS)) {

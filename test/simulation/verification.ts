@@ -10,6 +10,7 @@ import {readServerSnapshot} from './oracle/serverSnapshot';
 import type {SimulatedDevice} from './simulatedDevice';
 
 const POLL_INTERVAL_MS = 500;
+const SYNC_TIMEOUT_MS = 20 * 60_000;
 
 async function clearFaults(scenario: Scenario): Promise<void> {
   const {devices, staff, backend, clock} = scenario;
@@ -29,9 +30,9 @@ function isSyncPending(device: SimulatedDevice): boolean {
   return isSyncing || !isOnline || fault !== null || findStuckItems(device).length > 0;
 }
 
-/** Nobody taps "Sync now" here: the store's own retries must empty the outbox. */
+/** Does not call `syncNow`: the store's own retries must empty the outbox. */
 async function waitUntilSynced({clock}: Scenario, device: SimulatedDevice): Promise<void> {
-  const deadline = clock.now + 20 * 60_000;
+  const deadline = clock.now + SYNC_TIMEOUT_MS;
   while (isSyncPending(device)) {
     if (clock.now > deadline) {
       throw new Error(`sync timeout: ${device.name} ${findStuckItems(device).join()}`);

@@ -8,7 +8,7 @@ interface Timer {
   intervalMs?: number;
 }
 
-/** Runs timers in order without waiting for them. Virtual time stands still during real I/O. */
+/** Runs timers in order without waiting for them. Virtual time does not advance during real I/O. */
 export class VirtualClock {
   now: number;
   /** Sorted by `dueAt`, then by insertion. */

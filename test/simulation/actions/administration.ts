@@ -15,7 +15,7 @@ export const pickAssigneeIds = ({staff, random}: Scenario) =>
   staff.filter(() => random.nextBoolean(0.75)).map(user => user.id);
 
 export const pickNextStatus = ({random}: Scenario, project) =>
-  random.pickOne(projectStatusChoices(project.status).slice(1));
+  random.pickItem(projectStatusChoices(project.status).slice(1));
 
 /** One of a few codes, so that projects collide. */
 const pickProjectCode = ({idPrefix, random}: Scenario) => `${idPrefix}P${random.nextInteger(1, 5)}`;
@@ -64,7 +64,7 @@ export const ACCOUNT_ACTIONS: Action[] = [
     weight: 1,
     run: (scenario, device) =>
       saveContent(scenario, device, 'card-applications', undefined, {
-        type: scenario.random.pickOne(CARD_TYPES),
+        type: scenario.random.pickItem(CARD_TYPES),
         requestedLimit: 500,
         vehicleReg: 'AB12 CDE',
       }),
@@ -97,7 +97,7 @@ export const ACCOUNT_ACTIONS: Action[] = [
         .filter(card => isOpenApplication(card) && !isOwnCard(device, card)),
     run: (scenario, device, card) =>
       saveDecision(scenario, device, 'card-applications', card, {
-        status: scenario.random.pickOne(CARD_STEPS[card.status]),
+        status: scenario.random.pickItem(CARD_STEPS[card.status]),
         last4: '4821',
       }),
   },

@@ -5,7 +5,7 @@ import {ALL_PHASES, type Action, type Scenario} from './types';
 const YEAR_MS = 365 * DAY_MS;
 const CLOCK_ERRORS_MS = [0, 0, -3 * YEAR_MS, 4 * YEAR_MS, -3_600_000, 3_600_000];
 
-/** Writes directly to the backend, as someone in the office with a reliable connection. */
+/** Writes directly to the backend as one of the `office` users, without network faults. */
 export function writeFromOffice(scenario: Scenario, entity: 'users' | 'projects', fields) {
   const {office, journal, backend, clock, logEvent} = scenario;
   const userId = entity === 'users' ? office.adminId : office.managerId;
@@ -21,7 +21,7 @@ async function listServerProjects({backend, clock, idPrefix}: Scenario) {
 }
 
 function expireTokens({backend, clock, random, staff}: Scenario, kind: 'access' | 'refresh') {
-  return clock.trackIo(backend.expireTokens(kind, random.pickOne(staff).id));
+  return clock.trackIo(backend.expireTokens(kind, random.pickItem(staff).id));
 }
 
 const ACTIONS: Action[] = [
@@ -40,14 +40,14 @@ const ACTIONS: Action[] = [
     name: 'change_link_quality',
     weight: 2,
     run({random}, device) {
-      device.network.faultRate = random.pickOne([0, 0.2, 0.6]);
+      device.network.faultRate = random.pickItem([0, 0.2, 0.6]);
     },
   },
   {
     name: 'change_storage_reliability',
     weight: 2,
     run({random}, device) {
-      device.failureRates = {read: random.pickOne([0, 0.1]), write: random.pickOne([0, 0, 0.15])};
+      device.failureRates = {read: random.pickItem([0, 0.1]), write: random.pickItem([0, 0, 0.15])};
     },
   },
   {
@@ -61,7 +61,7 @@ const ACTIONS: Action[] = [
     name: 'set_device_clock',
     weight: 2,
     run({random, logEvent}, device) {
-      device.clockErrorMs = random.pickOne(CLOCK_ERRORS_MS);
+      device.clockErrorMs = random.pickItem(CLOCK_ERRORS_MS);
       if (Math.abs(device.clockErrorMs) > YEAR_MS) {
         logEvent('fault/clock_wrong_by_years', `${device.name} ${device.clockErrorMs}`);
       }
@@ -71,7 +71,7 @@ const ACTIONS: Action[] = [
     name: 'suspend_devices',
     weight: 0.7,
     run({clock, random}) {
-      clock.now += random.pickOne([20 * 60_000, DAY_MS, 8 * DAY_MS]);
+      clock.now += random.pickItem([20 * 60_000, DAY_MS, 8 * DAY_MS]);
     },
   },
   {name: 'expire_access_tokens', weight: 1.5, run: scenario => expireTokens(scenario, 'access')},
@@ -81,7 +81,7 @@ const ACTIONS: Action[] = [
     weight: 1,
     run(scenario) {
       const {random, staff} = scenario;
-      const fields = {id: random.pickOne(staff).id, role: random.pickOne(ROLES)};
+      const fields = {id: random.pickItem(staff).id, role: random.pickItem(ROLES)};
       return writeFromOffice(scenario, 'users', fields);
     },
   },
@@ -89,7 +89,7 @@ const ACTIONS: Action[] = [
     name: 'deactivate_user',
     weight: 0.3,
     run(scenario) {
-      const {id} = scenario.random.pickOne(scenario.staff);
+      const {id} = scenario.random.pickItem(scenario.staff);
       return writeFromOffice(scenario, 'users', {id, active: false});
     },
   },
@@ -109,7 +109,7 @@ const ACTIONS: Action[] = [
     name: 'change_assignments',
     weight: 2,
     async run(scenario) {
-      const {id} = scenario.random.pickOne(await listServerProjects(scenario));
+      const {id} = scenario.random.pickItem(await listServerProjects(scenario));
       await writeFromOffice(scenario, 'projects', {id, assigneeIds: pickAssigneeIds(scenario)});
     },
   },
@@ -117,7 +117,7 @@ const ACTIONS: Action[] = [
     name: 'change_project_status_from_office',
     weight: 0.5,
     async run(scenario) {
-      const project = scenario.random.pickOne(await listServerProjects(scenario));
+      const project = scenario.random.pickItem(await listServerProjects(scenario));
       if (isOpenProject(project)) {
         const status = pickNextStatus(scenario, project);
         await writeFromOffice(scenario, 'projects', {id: project.id, status});

@@ -27,13 +27,13 @@ const scaleWeight = (action: Action, factor: number) => ({
 
 /** Each seed stresses one workload and a few faults, which reaches deeper states than an even mix. */
 export function pickActionMix(random: Random): Action[] {
-  const mainWorkload = random.pickOne([...WORKLOADS, TIMESHEET_ACTIONS]);
+  const mainWorkload = random.pickItem([...WORKLOADS, TIMESHEET_ACTIONS]);
   return [
     ...WORKLOADS.flatMap(workload =>
       workload.map(action => scaleWeight(action, workload === mainWorkload ? 7 : 0.5)),
     ),
     ...SESSION_ACTIONS,
-    ...FAULT_ACTIONS.map(action => scaleWeight(action, random.pickOne([0.3, 0.6, 2.5]))),
+    ...FAULT_ACTIONS.map(action => scaleWeight(action, random.pickItem([0.3, 0.6, 2.5]))),
   ];
 }
 
@@ -62,9 +62,9 @@ export async function performRandomAction(scenario: Scenario, actions: Action[])
   const {random, logEvent} = scenario;
   let candidates = [];
   while (candidates.length === 0) {
-    candidates = listCandidates(scenario, random.pickWeighted(actions));
+    candidates = listCandidates(scenario, random.pickWeightedItem(actions));
   }
-  const {action, device, target} = random.pickOne(candidates);
+  const {action, device, target} = random.pickItem(candidates);
   logEvent(`action/${action.name}`, `${device.name} ${target?.id ?? ''}`);
   try {
     await device.runUnlessKilled(async () => action.run(scenario, device, target));

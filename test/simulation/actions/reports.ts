@@ -39,7 +39,7 @@ export const REPORT_ACTIONS: Action[] = [
     listTargets: listEditableReports,
     run: (scenario, device, report) =>
       saveContent(scenario, device, 'reports', report, {
-        projectId: scenario.random.pickOne(listOpenProjects(device))?.id ?? report.projectId,
+        projectId: scenario.random.pickItem(listOpenProjects(device))?.id ?? report.projectId,
         date: pickDate(scenario, device),
       }),
   },

@@ -71,36 +71,52 @@ export async function performSave(
   );
 }
 
-/** Creates a record, or edits `seen`, appending a new marker to its text. Returns the fields. */
+/** Creates a record, or edits `displayedRecord`, appending a new marker to its text. Returns the fields. */
 export async function saveContent(
   scenario: Scenario,
   device: SimulatedDevice,
   entity,
-  seen,
+  displayedRecord,
   changes,
 ) {
-  const id = seen?.id ?? scenario.createId();
+  const id = displayedRecord?.id ?? scenario.createId();
   const marker = createMarker(scenario);
   const textField = TEXT_FIELDS[entity];
-  const fields = {...changes, [textField]: (seen?.[textField] ?? 'Survey work') + marker};
-  const addedReceipts = (changes.receiptKeys ?? []).filter(key => !seen?.receiptKeys.includes(key));
+  const fields = {
+    ...changes,
+    [textField]: (displayedRecord?.[textField] ?? 'Survey work') + marker,
+  };
+  const addedReceipts = (changes.receiptKeys ?? []).filter(
+    key => !displayedRecord?.receiptKeys.includes(key),
+  );
   const markers = [marker, ...addedReceipts];
-  await performSave(scenario, device, {kind: 'content', entity, id, seen, fields, markers}, () =>
-    device.workspace.save(entity, {id, version: seen?.version, ...fields}),
+  const details = {entity, id, displayedRecord, fields, markers};
+  await performSave(scenario, device, {kind: 'content', ...details}, () =>
+    device.workspace.save(entity, {id, version: displayedRecord?.version, ...fields}),
   );
   return fields;
 }
 
-/** Changes the status, role or PDF of `seen`, and none of its content. */
-export function saveDecision(scenario: Scenario, device: SimulatedDevice, entity, seen, fields) {
-  const {id, version} = seen;
-  return performSave(scenario, device, {kind: 'decision', entity, id, seen, fields}, () =>
-    device.workspace.save(entity, {id, version, ...fields}),
+/** Changes the status, role or PDF of `displayedRecord`, and none of its content. */
+export function saveDecision(
+  scenario: Scenario,
+  device: SimulatedDevice,
+  entity,
+  displayedRecord,
+  fields,
+) {
+  const {id, version} = displayedRecord;
+  return performSave(
+    scenario,
+    device,
+    {kind: 'decision', entity, id, displayedRecord, fields},
+    () => device.workspace.save(entity, {id, version, ...fields}),
   );
 }
 
-export function deleteDraft(scenario: Scenario, device: SimulatedDevice, entity, seen) {
-  return performSave(scenario, device, {kind: 'deletion', entity, id: seen.id, seen}, () =>
-    device.workspace.deleteDraft(entity, seen.id),
+export function deleteDraft(scenario: Scenario, device: SimulatedDevice, entity, displayedRecord) {
+  const {id} = displayedRecord;
+  return performSave(scenario, device, {kind: 'deletion', entity, id, displayedRecord}, () =>
+    device.workspace.deleteDraft(entity, id),
   );
 }

@@ -127,7 +127,7 @@ export const SESSION_ACTIONS: Action[] = [
     phases: ['killed', 'unreadable'],
     async run({random, logEvent}, device) {
       const previousRate = device.failureRates.read;
-      device.failureRates.read = random.pickOne([0, 0.08]);
+      device.failureRates.read = random.pickItem([0, 0.08]);
       await device.runUnlessKilled(() => device.launchApp());
       device.failureRates.read = previousRate;
       logEvent(`launch/${device.phaseName}`, device.name);

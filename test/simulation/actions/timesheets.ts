@@ -34,7 +34,13 @@ async function signSheet(scenario, device, sheet, role: string) {
     signerName: 'Signer',
     imageKey: await captureFile(scenario, device, 'png'),
   };
-  const details = {entity: 'timesheets', id: sheet.id, seen: sheet, fields, markers: [fields.id]};
+  const details = {
+    entity: 'timesheets',
+    id: sheet.id,
+    displayedRecord: sheet,
+    fields,
+    markers: [fields.id],
+  };
   await performSave(scenario, device, {kind: 'signature', ...details}, () =>
     device.workspace.save('signatures', fields),
   );

@@ -32,7 +32,9 @@ export async function startRealBackend(): Promise<Backend & {close(): Promise<vo
     let page = {records: [], cursor: new Date(0).toISOString(), more: true};
     while (page.more) {
       page = await callApi(adminId, 'GET', `/${entity}?since=${page.cursor}`);
-      page.records.forEach(record => (table[record.id] = record));
+      for (const record of page.records) {
+        table[record.id] = record;
+      }
     }
     return table;
   }

@@ -23,16 +23,16 @@ function isValidExpenseTransition({previous, entry, saves}: Transition): boolean
       return false;
     case 'submitted':
       return saves.some(
-        ({kind, seen, fields}) =>
+        ({kind, displayedRecord, fields}) =>
           kind === 'decision' &&
-          seen.description === description &&
+          displayedRecord.description === description &&
           fields.status === entry.record.status,
       );
     case 'rejected':
       return saves.some(
-        ({seen, fields}) =>
-          seen?.rejectReason === rejectReason &&
-          (fields.description ?? seen.description) === entry.record.description,
+        ({displayedRecord, fields}) =>
+          displayedRecord?.rejectReason === rejectReason &&
+          (fields.description ?? displayedRecord.description) === entry.record.description,
       );
     default:
       return true;
@@ -46,7 +46,8 @@ function isValidTimesheetTransition({previous, entry, saves}: Transition): boole
     saves.some(({fields}) => fields.clearsSignatureIds?.includes(id));
   const isContentAsSigned = id =>
     saves.some(
-      ({markers, seen}) => markers[0] === id && seen.workSummary === entry.record.workSummary,
+      ({markers, displayedRecord}) =>
+        markers[0] === id && displayedRecord.workSummary === entry.record.workSummary,
     );
   return (
     previousIds.filter(id => !currentIds.includes(id)).every(isRemovalConfirmed) &&
@@ -68,7 +69,10 @@ export function findUndoneDecisions(journal: Journal, {histories}: ServerSnapsho
   const violations = [];
   for (const [id, {entity, entries}] of histories) {
     const isValidTransition = VALIDATORS[entity];
-    for (let index = 1; isValidTransition && index < entries.length; index++) {
+    if (!isValidTransition) {
+      continue;
+    }
+    for (let index = 1; index < entries.length; index++) {
       const entry = entries[index];
       const saves = journal.listSaves(id).filter(save => save.userId === entry.byUserId);
       if (!isValidTransition({previous: entries[index - 1], entry, saves})) {

@@ -8,24 +8,24 @@ function isVisible(entity: string, record, user, tables: Tables): boolean {
   if (user.role === 'none') {
     return entity === 'users' && record.id === user.id;
   }
-  const isOffice = user.role === 'manager' || user.role === 'admin';
+  const canReadAll = user.role === 'manager' || user.role === 'admin';
   const isAssigned = projectId => tables.projects[projectId].assigneeIds.includes(user.id);
   switch (entity) {
     case 'users':
       return true;
     case 'projects':
-      return isOffice || isAssigned(record.id);
+      return canReadAll || isAssigned(record.id);
     case 'reports': {
       const isShared = record.status !== 'draft' && isAssigned(record.projectId);
-      return isOffice || isShared || record.authorId === user.id;
+      return canReadAll || isShared || record.authorId === user.id;
     }
     case 'expenses':
-      return isOffice || record.userId === user.id;
+      return canReadAll || record.userId === user.id;
     case 'card-applications':
     case 'deletion-requests':
       return user.role === 'admin' || record.userId === user.id;
     default:
-      return isOffice || isAssigned(record.projectId);
+      return canReadAll || isAssigned(record.projectId);
   }
 }
 

@@ -3,14 +3,17 @@ import type {ServerSnapshot} from './serverSnapshot';
 
 const DECISION_FIELDS = ['status', 'role', 'pdfKey', 'rejectReason', 'statusReason'];
 
+function isDeletedByOwner(save: Save, journal: Journal): boolean {
+  return journal.listSaves(save.id).some(({kind}) => kind === 'deletion');
+}
+
 function isContentKept(save: Save, journal: Journal, server: ServerSnapshot): boolean {
   const copies = [
     JSON.stringify(server.tables[save.entity][save.id] ?? null),
     JSON.stringify(journal.listUnacknowledgedWrites(save.id).map(write => write.replaced)),
     ...journal.problems.filter(({id}) => id === save.id).map(problem => problem.content),
   ].join();
-  const isDeletedByOwner = journal.listSaves(save.id).some(({kind}) => kind === 'deletion');
-  return isDeletedByOwner || save.markers.every(marker => copies.includes(marker));
+  return isDeletedByOwner(save, journal) || save.markers.every(marker => copies.includes(marker));
 }
 
 function isSignatureKept(save: Save, journal: Journal, server: ServerSnapshot): boolean {
@@ -36,11 +39,10 @@ function isDecisionKept(save: Save, journal: Journal, server: ServerSnapshot): b
     ?.entries.some(
       ({byUserId, record}) =>
         byUserId === save.userId &&
-        record.version > save.seen.version &&
+        record.version > save.displayedRecord.version &&
         fieldNames.every(name => record[name] === save.fields[name]),
     );
-  const isDeletedByOwner = journal.listSaves(save.id).some(({kind}) => kind === 'deletion');
-  return isApplied || isDeletedByOwner || isFailureReported(save, journal);
+  return isApplied || isDeletedByOwner(save, journal) || isFailureReported(save, journal);
 }
 
 function isDeletionKept(save: Save, journal: Journal, server: ServerSnapshot): boolean {

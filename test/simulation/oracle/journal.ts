@@ -22,7 +22,7 @@ export interface Save extends Author {
   entity: string;
   id: string;
   /** The record on screen when the user acted. */
-  seen?: object;
+  displayedRecord?: object;
   fields: object;
   /** The text markers, receipt keys or signature id that this save added. */
   markers: string[];
@@ -30,7 +30,7 @@ export interface Save extends Author {
 }
 
 /** A notice, or a stopped outbox item, that the app showed to a user. */
-export interface ShownProblem extends Author {
+interface ShownProblem extends Author {
   kind: 'lost' | 'replaced' | 'missing' | 'stopped';
   entity: string;
   id: string;
