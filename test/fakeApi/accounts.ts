@@ -70,7 +70,7 @@ function isCorrectPassword(db: Database, userId: string, password: string): bool
 
 export function login(db: Database, body: unknown): SignIn {
   const {email, password} = parseOrRefuse(credentialsSchema, body);
-  const user = Object.values(db.contents.tables.users).find(one => one.email === email);
+  const user = Object.values(db.contents.tables.users).find(account => account.email === email);
   if (!user || !isCorrectPassword(db, user.id, password)) {
     throw new Refusal(401, 'wrong_credentials');
   }

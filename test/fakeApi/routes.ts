@@ -92,14 +92,14 @@ async function answerSyncCall({db, faults}: Server, call: Call): Promise<Reply> 
   }
 }
 
-async function answerBatch(server: Server, {accessToken, body}: Call): Promise<Reply> {
+async function handleBatch(server: Server, {accessToken, body}: Call): Promise<Reply> {
   accounts.acceptToken(server.db, 'access', accessToken);
   const replies: Reply[] = [];
   const {calls, compact} = parseOrRefuse(batchSchema, body);
   for (const {after = [], ...call} of calls) {
-    const isClear = after.every(index => (replies[index]?.status ?? 424) < 400);
+    const canRun = after.every(index => (replies[index]?.status ?? 424) < 400);
     replies.push(
-      isClear
+      canRun
         ? await answerSyncCall(server, {...call, accessToken}).catch(replyToRefusal)
         : replyToRefusal(new Refusal(424, 'skipped')),
     );
@@ -141,7 +141,7 @@ export async function answer(server: Server, call: Call): Promise<Reply> {
     case 'GET /media/:id':
       return {status: 200, file: readFile(db, actor(), id)};
     case 'POST /batch':
-      return answerBatch(server, call);
+      return handleBatch(server, call);
     default:
       return answerSyncCall(server, call);
   }

@@ -32,31 +32,34 @@ function contextFor(db: Database, actor: Actor): WriteContext {
   return {actor, facts, firm, now, today: latestDateAt(now), sha256, newId};
 }
 
-async function storeOnce<E extends Entity>(db: Database, actor: Actor, write: Put<E>) {
+async function storeWrite<E extends Entity>(db: Database, actor: Actor, write: Put<E>) {
   const {entity, id, body} = write;
   const context = contextFor(db, actor);
   const key = parseOrRefuse(optionalKey, write.idempotencyKey);
-  const writeName = [actor.id, key, entity, id].join(' ');
-  const steps = () => db.historyOf(entity, id);
+  const fingerprint = [actor.id, key, entity, id].join(' ');
+  const getHistory = () => db.historyOf(entity, id);
 
-  const earlier = db.contents.writes[writeName];
-  if (earlier) {
+  const previousWrite = db.contents.writes[fingerprint];
+  if (previousWrite) {
     const current = await findVisible(entity, id, context);
-    const versionAt = (step: number) => steps()[step]?.record;
-    const replaced = earlier.wonConflict ? versionAt(earlier.step - 1) : undefined;
-    return {record: versionAt(earlier.step) ?? current!, replaced};
+    const getVersion = (index: number) => getHistory()[index]?.record;
+    const replaced = previousWrite.wonConflict ? getVersion(previousWrite.step - 1) : undefined;
+    return {record: getVersion(previousWrite.step) ?? current!, replaced};
   }
 
-  const unredacted = await judgeWrite(entity, id, body, context);
-  const verdict = await redactVerdict(entity, unredacted, db.contents.erasedTerms, context);
-  db.store(verdict.changes, actor.id);
-  if (verdict.changes.some(change => change.op === 'put' && change.event === 'erased')) {
+  const unredactedResult = await judgeWrite(entity, id, body, context);
+  const result = await redactVerdict(entity, unredactedResult, db.contents.erasedTerms, context);
+  db.store(result.changes, actor.id);
+  if (result.changes.some(change => change.op === 'put' && change.event === 'erased')) {
     eraseUser(db, db.contents.tables['deletion-requests'][id]!.userId, actor.id);
   }
   if (key) {
-    db.contents.writes[writeName] = {step: steps().length - 1, wonConflict: !!verdict.replaced};
+    db.contents.writes[fingerprint] = {
+      step: getHistory().length - 1,
+      wonConflict: !!result.replaced,
+    };
   }
-  return verdict;
+  return result;
 }
 
 export async function putRecord<E extends Entity>(
@@ -66,7 +69,7 @@ export async function putRecord<E extends Entity>(
 ): Promise<WriteReply<E>> {
   const view = (record: RecordOf<E>) => viewOf(actor, write.entity, record);
   try {
-    const {record, replaced} = await storeOnce(db, actor, write);
+    const {record, replaced} = await storeWrite(db, actor, write);
     return {...view(record), ...(replaced && {replaced: view(replaced)})};
   } catch (error) {
     if (error instanceof Refusal && error.body.record) {

@@ -4,7 +4,7 @@ import type {Files} from '../../src/services/device';
 export const sha256 = (data: string | Uint8Array) =>
   createHash('sha256').update(data).digest('hex');
 
-/** Files in memory, with a temporary folder that a test can empty as the system would. */
+/** An in-memory `Files`. Clearing `temporary` simulates the OS purging its cache directory. */
 export function createFakeFiles() {
   const kept = new Map<string, {bytes: Buffer; keptAt: number}>();
   const temporary = new Map<string, Buffer>();
@@ -35,9 +35,9 @@ export function createFakeFiles() {
       kept.set(name, {bytes: bytesAt(uri), keptAt: ++counter});
     },
     locate: async name => (kept.has(name) ? documentsUri + name : null),
-    list: async folder =>
+    list: async directory =>
       [...kept]
-        .filter(([name]) => name.startsWith(`${folder}/`))
+        .filter(([name]) => name.startsWith(`${directory}/`))
         .map(([name, {bytes, keptAt}]) => ({name, size: bytes.length, keptAt})),
     async remove(name) {
       kept.delete(name);

@@ -10,31 +10,31 @@ export type FakePhone = ReturnType<typeof createFakePhone>;
 
 type Server = Pick<FakeApi, 'url' | 'fetch' | 'upload' | 'download'>;
 
-/** A phone in memory. `device` goes to the app; the rest is for a test to set and look at. */
+/** An in-memory phone. The app receives `device`; tests set and inspect the other fields. */
 export function createFakePhone(server: Server, randomId: () => string = randomUUID) {
   const {files, ...disk} = createFakeFiles();
-  const watchers = new Set<(isConnected: boolean) => void>();
+  const listeners = new Set<(isConnected: boolean) => void>();
   const phone = {
     ...disk,
     stored: new Map<string, string>(),
     secret: null as string | null,
     isConnected: true,
     cameraAccess: 'granted' as CameraAccess,
-    /** What the user will choose from the library. */
+    /** The photos that `photos.pick` returns. */
     library: [] as Buffer[],
     /** The `YYYY-MM-DD` date that the date picker returns when it opens. Null leaves it open. */
     pickedDate: null as string | null,
-    /** What is on the signature pad. */
+    /** The drawing that the signature canvas returns. */
     drawing: null as Drawing | null,
     shared: [] as {fileName: string; bytes: Buffer}[],
     sharedTexts: [] as string[],
     setConnected(isConnected: boolean) {
       phone.isConnected = isConnected;
-      watchers.forEach(watcher => watcher(isConnected));
+      listeners.forEach(listener => listener(isConnected));
     },
   };
 
-  function reachServer(): Server {
+  function requireConnection(): Server {
     if (!phone.isConnected) {
       throw new TypeError('Network request failed');
     }
@@ -66,17 +66,18 @@ export function createFakePhone(server: Server, randomId: () => string = randomU
     },
     network: {
       serverUrl: server.url,
-      fetch: async (url, init) => reachServer().fetch(url, init),
-      watch(watcher) {
-        watchers.add(watcher);
-        watcher(phone.isConnected);
-        return () => watchers.delete(watcher);
+      fetch: async (url, init) => requireConnection().fetch(url, init),
+      watch(listener) {
+        listeners.add(listener);
+        listener(phone.isConnected);
+        return () => listeners.delete(listener);
       },
     },
     transfers: {
-      upload: async request => reachServer().upload({...request, bytes: disk.bytesAt(request.uri)}),
+      upload: async request =>
+        requireConnection().upload({...request, bytes: disk.bytesAt(request.uri)}),
       async download(request) {
-        const {status, bytes} = await reachServer().download(request);
+        const {status, bytes} = await requireConnection().download(request);
         return {status, uri: disk.addTemporary(bytes)};
       },
     },
@@ -95,8 +96,8 @@ export function createFakePhone(server: Server, randomId: () => string = randomU
         useImperativeHandle(ref, () => ({
           capture: async () => disk.addTemporary(fakeJpeg(randomId())),
         }));
-        const announce = useEffectEvent(() => onReady({hasTorch: true}));
-        useEffect(() => announce(), []);
+        const notifyReady = useEffectEvent(() => onReady({hasTorch: true}));
+        useEffect(() => notifyReady(), []);
         return null;
       },
     },
@@ -104,7 +105,7 @@ export function createFakePhone(server: Server, randomId: () => string = randomU
       pick: async limit => phone.library.slice(0, limit).map(disk.addTemporary),
       async resize(uri) {
         if (disk.bytesAt(uri)[0] !== 0xff) {
-          throw new Error('Not a photo');
+          throw new Error(`The file at ${uri} is not a JPEG.`);
         }
         return disk.addTemporary(disk.bytesAt(uri));
       },

@@ -121,16 +121,16 @@ describe('what each caller is shown', () => {
       }
     });
 
-    test('only its person and administrators see the password events of an account', async () => {
-      const shownTo = [];
+    test('only its user and administrators see the password events of an account', async () => {
+      const callerNames = [];
       for (const [name, caller] of Object.entries(CALLERS)) {
         const {entries = []} = await get(caller, `${pathOf(owner)}/history`);
         if (entries.some(({event}) => event.startsWith('password'))) {
-          shownTo.push(name);
+          callerNames.push(name);
         }
       }
 
-      expect(shownTo).toEqual(['owner', 'admin']);
+      expect(callerNames).toEqual(['owner', 'admin']);
     });
 
     test('a colleague’s history of a report leaves out its drafts', async () => {

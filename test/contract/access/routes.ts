@@ -8,20 +8,20 @@ const NAMES = Object.keys(CALLERS);
 
 const fitsInBatch = route => !/^POST|^GET \/(health|activity|media)/.test(route);
 
-async function collectStatuses(route, what, send) {
+async function collectStatuses(route, subject, send) {
   const statuses = {};
   let call;
   let clock;
   for (const [name, caller] of Object.entries(CALLERS)) {
     if (!call) {
-      call = await arrange(route, what);
+      call = await arrange(route, subject);
       clock = await syncClock();
     }
     const {status, body} = await call(caller, send);
     statuses[name] = status;
 
     if (status >= 400) {
-      expect({name, shown: 'record' in body}).toEqual({name, shown: status === 409});
+      expect({name, hasRecord: 'record' in body}).toEqual({name, hasRecord: status === 409});
       expect(body.code === 'deactivated').toBe(name === 'deactivated');
     }
     if (status === 409) {
@@ -29,7 +29,7 @@ async function collectStatuses(route, what, send) {
       expect(visibleRecords).toContainEqual(body.record);
     }
     if (!route.startsWith('GET') && (await syncClock()) !== clock) {
-      statuses[name] = status < 400 ? status : `${status}, yet something was stored`;
+      statuses[name] = status < 400 ? status : `${status} with a stored change`;
       call = undefined;
     }
   }
@@ -42,10 +42,10 @@ describe('the access table', () => {
   describe.each(Object.entries(WAYS))('%s', (way, send) => {
     const rows = ACCESS.filter(([route]) => way === 'directly' || fitsInBatch(route));
 
-    test.each(rows)('%s %s', async (route, what, ...statuses) => {
+    test.each(rows)('%s %s', async (route, subject, ...statuses) => {
       const expected = Object.fromEntries(NAMES.map((name, column) => [name, statuses[column]]));
 
-      expect(await collectStatuses(route, what, send)).toEqual(expected);
+      expect(await collectStatuses(route, subject, send)).toEqual(expected);
     });
   });
 

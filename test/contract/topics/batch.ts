@@ -70,17 +70,26 @@ describe('a batch', () => {
     ]);
   });
 
-  test('with compact set, does not return the text that it wrote', async () => {
-    const report = newReport(await activeProject(), {description: 'Ran 14 cross lines'});
-    const calls = [writeOf(report), reading(`/reports?projectId=${report.projectId}`)];
+  describe('with compact set', () => {
+    let report, calls, body;
 
-    const {body} = await owner.post('/batch', {calls, compact: true});
+    beforeAll(async () => {
+      report = newReport(await activeProject(), {description: 'Ran 14 cross lines'});
+      calls = [writeOf(report), reading(`/reports?projectId=${report.projectId}`)];
+      ({body} = await owner.post('/batch', {calls, compact: true}));
+    });
 
-    expect(JSON.stringify(body)).not.toContain(report.description);
-    const [writeReply, pageReply] = expandReplies(calls, body.replies);
-    const storedReport = await owner.find(report);
-    expect(writeReply.body).toEqual(storedReport);
-    expect(pageReply.body.records).toEqual([storedReport]);
+    test('does not return the text that it wrote', () => {
+      expect(JSON.stringify(body)).not.toContain(report.description);
+    });
+
+    test('returns replies that expand to the stored record', async () => {
+      const [writeReply, pageReply] = expandReplies(calls, body.replies);
+
+      const storedReport = await owner.find(report);
+      expect(writeReply.body).toEqual(storedReport);
+      expect(pageReply.body.records).toEqual([storedReport]);
+    });
   });
 
   test('of 201 calls is refused whole', async () => {
