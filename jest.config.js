@@ -39,8 +39,13 @@ module.exports = {
     {
       ...phone,
       testPathIgnorePatterns: ['/test/native/'],
-      // The store and the fake API need the real task queues.
-      fakeTimers: {enableGlobally: true, doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']},
+      fakeTimers: {
+        enableGlobally: true,
+        // Local noon, so that today's date is the same in every time zone.
+        now: Date.parse('2026-06-15T12:00:00'),
+        // The store and the fake API need the real task queues.
+        doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+      },
     },
     nativeOn('ios', 'android'),
     nativeOn('android', 'ios'),

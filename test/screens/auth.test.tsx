@@ -1,8 +1,16 @@
 import {DAY_MS} from '@leadline/domain';
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakePhone} from '../fakeDevice';
+import {readStoredText} from '../support/deviceSpies';
 import {aReport, createFirm} from '../support/firm';
-import {fillForm, pressText, setConnected, syncPhone} from '../support/interactions';
+import {
+  fillForm,
+  pressText,
+  setConnected,
+  submitCredentials,
+  syncPhone,
+} from '../support/interactions';
+import {setRole} from '../support/remoteEdits';
 import {launchApp, launchAppAs} from '../support/renderApp';
 import {signedInStore} from '../support/store';
 
@@ -14,13 +22,6 @@ let firm: Awaited<ReturnType<typeof createFirm>>;
 beforeEach(async () => {
   firm = await createFirm();
 });
-
-afterEach(() => jest.restoreAllMocks());
-
-async function submitCredentials({email, password}) {
-  fillForm({Email: email, Password: password});
-  await pressText('Sign in');
-}
 
 async function submitNewPassword(fields: Record<string, string>) {
   fillForm({'New password': NEW_PASSWORD, 'Repeat new password': NEW_PASSWORD, ...fields});
@@ -91,7 +92,7 @@ describe('with role none', () => {
 
   test('the tabs open once a role is assigned', async () => {
     await launchWithoutRole();
-    await firm.api.as('helen').put('users', {id: 'omar', role: 'engineer'});
+    await setRole(firm.api, 'omar', 'engineer');
     await pressText('Check again');
     expect(await screen.findByText(HOME_GREETING)).toBeOnTheScreen();
   });
@@ -166,8 +167,7 @@ describe('session', () => {
 
   test('a user who was offline for 60 days syncs without signing in', async () => {
     const phone = await createPhoneWithPendingReport();
-    const getRealTime = Date.now;
-    jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 60 * DAY_MS);
+    jest.setSystemTime(Date.now() + 60 * DAY_MS);
     await launchApp(phone);
     await setConnected(phone, true);
     expect(firm.api.tables.reports.report).toMatchObject({authorId: 'amira'});
@@ -176,7 +176,7 @@ describe('session', () => {
   test('tokens are stored only in the keychain', async () => {
     const phone = await createPhoneWithPendingReport();
     const {accessToken, refreshToken} = JSON.parse(phone.secret);
-    const storedText = [...phone.stored.values()].join();
+    const storedText = readStoredText(phone);
     expect(storedText).not.toContain(accessToken);
     expect(storedText).not.toContain(refreshToken);
   });

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {failStorage} from '../support/deviceSpies';
 import {createFirm} from '../support/firm';
 import {confirmDialog, fillForm, pressText, setConnected} from '../support/interactions';
 import {launchAppAs} from '../support/renderApp';
@@ -13,12 +14,12 @@ afterEach(() => jest.restoreAllMocks());
 
 const listApplications = () => Object.values(firm.api.tables['card-applications']);
 
-/** Stores a credit card application, then the administrator's `steps` on it. */
-async function addApplication(userId: string, steps: string[] = []) {
+/** Stores a credit card application, then moves it through `statuses` as the administrator. */
+async function addApplication(userId: string, statuses: string[] = []) {
   const id = `${userId}-card`;
   const fields = {id, type: 'credit', requestedLimit: 2000, justification: 'Hotels'};
   await firm.api.as(userId).put('card-applications', fields);
-  for (const status of steps) {
+  for (const status of statuses) {
     await firm.api.as('helen').put('card-applications', {id, status});
   }
 }
@@ -64,7 +65,7 @@ describe('an applicant', () => {
     await pressText('Add');
     fillForm({'Requested limit': '500', Justification: 'Port fees'});
     jest.spyOn(console, 'error').mockImplementation(() => {});
-    jest.spyOn(phone.device.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
+    failStorage(phone, 'setItem');
     await pressText('Submit');
     expect(screen.getByText(/^This device could not store it/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Justification')).toHaveDisplayValue('Port fees');
@@ -91,6 +92,15 @@ describe('an applicant', () => {
 });
 
 describe('an administrator', () => {
+  async function issueCard(digits: string) {
+    await addApplication('amira', ['under_review', 'approved']);
+    await openCountedList(firm.helen);
+    await pressText('Amira Haddad');
+    await pressText('Issue card');
+    fillForm({'Last four digits': digits});
+    await confirmDialog('Mark as issued');
+  }
+
   test('rejects with a note', async () => {
     await addApplication('amira');
     await openCountedList(firm.helen);
@@ -103,15 +113,13 @@ describe('an administrator', () => {
     ]);
   });
 
-  test('issues a card only with exactly four digits', async () => {
-    await addApplication('amira', ['under_review', 'approved']);
-    await openCountedList(firm.helen);
-    await pressText('Amira Haddad');
-    await pressText('Issue card');
-    fillForm({'Last four digits': '4111111111110932'});
-    await confirmDialog('Mark as issued');
+  test('cannot issue a card with a full card number', async () => {
+    await issueCard('4111111111110932');
     expect(screen.getByText('Enter exactly the last four digits.')).toBeOnTheScreen();
+  });
 
+  test('issues a card once the number is corrected to four digits', async () => {
+    await issueCard('932');
     fillForm({'Last four digits': '09 32 '});
     await confirmDialog('Mark as issued');
     expect(listApplications()).toMatchObject([{status: 'issued', last4: '0932'}]);

@@ -1,8 +1,10 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {fakeJpeg} from '../fakeDevice';
 import {tap} from '../setup/tap';
+import {readStoredText} from '../support/deviceSpies';
 import {createFirm} from '../support/firm';
-import {confirmDialog, flushPromises, pressText} from '../support/interactions';
+import {confirmDialog, fillForm, flushPromises, pressText} from '../support/interactions';
+import {setAssignees} from '../support/remoteEdits';
 import {launchApp} from '../support/renderApp';
 import {addExpense, launchExpenses, openExpensesTab} from './expenses.support';
 
@@ -19,7 +21,7 @@ const selectCurrency = currency =>
 
 async function enterAmount(amount, currency = 'EUR') {
   await selectCurrency(currency);
-  fireEvent.changeText(screen.getByLabelText('Amount'), amount);
+  fillForm({Amount: amount});
 }
 
 async function pickPhotos(phone, ...photos) {
@@ -71,7 +73,7 @@ test('changing the currency revalidates the amount', async () => {
   expect(screen.queryByText('This currency has no decimals.')).not.toBeOnTheScreen();
 });
 
-test('a phone without a camera says so', async () => {
+test('a phone without a camera shows an error', async () => {
   const {phone} = await openNewExpense();
   phone.cameraAccess = 'unavailable';
   await pressText('Add receipt');
@@ -93,7 +95,7 @@ test('the back swipe closes the camera and keeps the form', async () => {
 
 test('an undecodable photo is reported and the rest of the form is kept', async () => {
   const {phone} = await openNewExpense();
-  fireEvent.changeText(screen.getByLabelText('Amount'), '30');
+  fillForm({Amount: '30'});
   await pickPhotos(phone, Buffer.from('not a photo'), fakeJpeg('valid'));
 
   expect(screen.getByText(/^That photo could not be read/)).toBeOnTheScreen();
@@ -133,7 +135,7 @@ test('an unsaved form and its photo are restored after a relaunch', async () => 
   const {api, phone} = await openNewExpense();
   await pickPhotos(phone, fakeJpeg('receipt'));
   await enterAmount('47,25');
-  await waitFor(() => expect([...phone.stored.values()].join()).toContain('47,25'));
+  await waitFor(() => expect(readStoredText(phone)).toContain('47,25'));
 
   screen.unmount();
   phone.temporary.clear();
@@ -167,7 +169,7 @@ test('submitting a possible duplicate asks for confirmation first', async () => 
   await addExpense(firm.api, {id: 'original'});
   const {api, phone} = await openNewExpense(firm);
   await pickPhotos(phone, fakeJpeg('original'));
-  fireEvent.changeText(screen.getByLabelText('Amount'), '30');
+  fillForm({Amount: '30'});
 
   await pressText('Submit');
   expect(getStoredExpenses(api)).toHaveLength(1);
@@ -198,12 +200,12 @@ test('saving a refused expense again replaces the refused write', async () => {
   const {api} = await openNewExpense();
   await enterAmount('5');
   await pressText('Other');
-  await api.as('tom').put('projects', {id: 'harbour', assigneeIds: []});
+  await setAssignees(api, []);
   await pressText('Submit');
   await pressText('Not sent: needs attention');
   expect(screen.getByText('You are not assigned to this project.')).toBeOnTheScreen();
 
-  await api.as('tom').put('projects', {id: 'harbour', assigneeIds: ['amira']});
+  await setAssignees(api, ['amira']);
   await pressText('Submit');
 
   expect(getStoredExpenses(api)).toMatchObject([{amount: 5, status: 'submitted'}]);

@@ -1,8 +1,8 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {fakeJpeg} from '../fakeDevice';
 import {tap} from '../setup/tap';
 import {createFirm} from '../support/firm';
-import {flushPromises, pressText, syncPhone} from '../support/interactions';
+import {fillForm, flushPromises, pressText, setConnected, syncPhone} from '../support/interactions';
 import {addExpense, launchExpenses} from './expenses.support';
 
 /** Tom's list with two submitted expenses. "Ferry" was submitted before "Taxi". */
@@ -69,7 +69,7 @@ describe('the review queue', () => {
     await launchWithQueue();
     await pressText('Ferry');
     await pressText('Reject');
-    fireEvent.changeText(screen.getByLabelText('Reason'), '   ');
+    fillForm({Reason: '   '});
     await pressText('Reject expense');
 
     expect(screen.getByText('Give a reason.')).toBeOnTheScreen();
@@ -169,7 +169,7 @@ describe('bulk approval', () => {
 
 test('the export contains only the filtered rows', async () => {
   const {phone} = await launchWithQueue();
-  fireEvent.changeText(screen.getByLabelText('Search expenses'), 'ferry');
+  fillForm({'Search expenses': 'ferry'});
   await pressText('Export CSV');
 
   const [, ...rows] = phone.shared[0].bytes.toString().split('\r\n');
@@ -216,7 +216,7 @@ describe('the export, with an archived project', () => {
 
   test('asks before sharing an incomplete file offline', async () => {
     const phone = await launchWithArchive();
-    await act(async () => phone.setConnected(false));
+    await setConnected(phone, false);
 
     await pressText('Export CSV');
 
@@ -238,7 +238,7 @@ test('an opened receipt stays available offline', async () => {
   const {phone} = await launchWithQueue();
   await pressText('Ferry');
   await tap('Back');
-  await act(async () => phone.setConnected(false));
+  await setConnected(phone, false);
 
   await pressText('Ferry');
 

@@ -47,7 +47,7 @@ describe('the project list', () => {
     expect(listVisibleCodes()).toEqual(['MS-020']);
   });
 
-  test('searches whatever the letter case and spacing', async () => {
+  test('ignores letter case and spacing in a search', async () => {
     await openProjects(firm.tom);
     fillForm({'Search by code, name or client': ' ms-020  CABLE '});
     expect(listVisibleCodes()).toEqual(['MS-020']);

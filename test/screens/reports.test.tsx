@@ -2,6 +2,7 @@ import {shiftDate} from '@leadline/domain';
 import {screen} from '@testing-library/react-native';
 import {formatDate, today} from '../../src/shared/utils';
 import {tap} from '../setup/tap';
+import {failStorage} from '../support/deviceSpies';
 import {aReport, createFirm} from '../support/firm';
 import {
   advanceTime,
@@ -12,6 +13,7 @@ import {
   setConnected,
   syncPhone,
 } from '../support/interactions';
+import {setAssignees} from '../support/remoteEdits';
 import {launchApp, launchAppAs} from '../support/renderApp';
 import {settle} from '../support/store';
 
@@ -104,11 +106,9 @@ describe('a new report', () => {
 
   test('stores text that was typed while storage was full once there is space', async () => {
     const phone = await typeNewReport();
-    const setItem = jest
-      .spyOn(phone.device.storage, 'setItem')
-      .mockRejectedValue(new Error('ENOSPC'));
+    const writeSpy = failStorage(phone, 'setItem');
     await advanceTime(1000);
-    setItem.mockRestore();
+    writeSpy.mockRestore();
     await advanceTime(2000);
 
     await killAndRelaunch(phone);
@@ -117,7 +117,7 @@ describe('a new report', () => {
   });
 
   test('saving restored text reports a conflict with an edit made on another device', async () => {
-    await addReport({});
+    await addReport();
     const phone = await openSavedReport(firm.amira);
     fillForm(TYPED_VALUES);
     await firm.api.as('amira').put('reports', {id: 'report', workSummary: 'Edited on the tablet'});
@@ -148,7 +148,7 @@ describe('a new report', () => {
     const phone = await typeNewReport();
     await setConnected(phone, false);
     await pressText('Submit');
-    await firm.api.as('tom').put('projects', {id: 'harbour', assigneeIds: []});
+    await setAssignees(firm.api, []);
     await setConnected(phone, true);
     await pressText('1 change needs attention');
     await pressText('Open and fix');

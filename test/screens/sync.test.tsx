@@ -1,67 +1,36 @@
 import {screen} from '@testing-library/react-native';
 import {HIDE_DELAY_MS, SHOW_DELAY_MS} from '../../src/features/sync/hooks/useBannerStatus';
 import * as syncRows from '../../src/features/sync/syncRows';
-import {createFakePhone, fakeJpeg, fakePng} from '../fakeDevice';
-import {anExpense, aReport, aTimesheet, createFirm} from '../support/firm';
+import {anExpense, aReport} from '../support/firm';
 import {
   advanceTime,
   confirmDialog,
   fillForm,
   pressText,
   setConnected,
-  syncPhone,
+  submitCredentials,
 } from '../support/interactions';
+import {setAssignees} from '../support/remoteEdits';
 import {launchApp} from '../support/renderApp';
 import {signedInStore} from '../support/store';
+import {
+  fillStorage,
+  firm,
+  launchOnline,
+  openAttentionList,
+  phone,
+  queueExpenseWithPhoto,
+  queueOffline,
+  queueReport,
+  resetFixture,
+  stallUploads,
+} from './sync.support';
+// These tests run from this file, because each test file takes seconds to load the app.
+import './sync.conflicts';
 
-let firm;
-let phone;
-
-beforeEach(async () => {
-  firm = await createFirm();
-  phone = createFakePhone(firm.api);
-});
+beforeEach(() => resetFixture());
 
 afterEach(() => jest.restoreAllMocks());
-
-/** Runs `saveChanges` on the user's workspace without screens, and leaves the phone offline. */
-async function queueOffline(user, saveChanges) {
-  const {launcher, workspace} = await signedInStore(phone, user);
-  phone.setConnected(false);
-  await saveChanges(workspace);
-  await launcher.stop();
-}
-
-const queueReport = (fields = {}) =>
-  queueOffline(firm.amira, workspace => workspace.save('reports', aReport(fields)));
-
-const queueExpenseWithPhoto = () =>
-  queueOffline(firm.amira, async workspace => {
-    const key = await workspace.keepFile(phone.addTemporary(fakeJpeg('receipt')), 'jpg');
-    await workspace.save('expenses', anExpense({receiptKeys: [key]}));
-  });
-
-const setAssignees = (assigneeIds: string[]) =>
-  firm.api.as('tom').put('projects', {id: 'harbour', assigneeIds});
-
-async function launchOnline() {
-  phone.setConnected(true);
-  await launchApp(phone);
-}
-
-async function openAttentionList() {
-  await launchOnline();
-  await pressText('1 change needs attention');
-}
-
-function fillStorage() {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  jest.spyOn(phone.device.storage, 'setItem').mockRejectedValue(new Error('SQLITE_FULL'));
-}
-
-function stallUploads(fraction: number) {
-  phone.device.transfers.upload = ({onProgress}) => new Promise(() => onProgress(fraction));
-}
 
 describe('the banner', () => {
   test('stays hidden while a send is shorter than the delay', async () => {
@@ -91,8 +60,7 @@ describe('the banner', () => {
   });
 
   test('counts the records of an unfinished first sync', async () => {
-    firm = await createFirm({pageSize: 2});
-    phone = createFakePhone(firm.api);
+    await resetFixture({pageSize: 2});
     const {fetch} = phone.device.network;
     phone.device.network.fetch = async (url, init) => {
       const response = await fetch(url, init);
@@ -102,8 +70,7 @@ describe('the banner', () => {
       return response;
     };
     await launchApp(phone);
-    fillForm({Email: firm.amira.email, Password: firm.amira.password});
-    await pressText('Sign in');
+    await submitCredentials(firm.amira);
     await advanceTime(SHOW_DELAY_MS);
     // The first pages hold two users, the project and its status change.
     expect(screen.getByText('Loading your records – 4 so far')).toBeOnTheScreen();
@@ -153,7 +120,7 @@ describe('waiting changes', () => {
 describe('a refused change', () => {
   beforeEach(async () => {
     await queueExpenseWithPhoto();
-    await setAssignees([]);
+    await setAssignees(firm.api, []);
     await openAttentionList();
   });
 
@@ -168,7 +135,7 @@ describe('a refused change', () => {
   });
 
   test('is sent by Retry once its cause is removed', async () => {
-    await setAssignees(['amira']);
+    await setAssignees(firm.api, ['amira']);
     await pressText('Retry');
     expect(firm.api.tables.expenses.expense).toMatchObject({amount: 12.5});
   });
@@ -186,10 +153,10 @@ test('Retry all sends every refused change', async () => {
     await workspace.save('reports', aReport());
     await workspace.save('expenses', anExpense());
   });
-  await setAssignees([]);
+  await setAssignees(firm.api, []);
   await launchOnline();
   await pressText('2 changes need attention');
-  await setAssignees(['amira']);
+  await setAssignees(firm.api, ['amira']);
 
   await pressText('Retry all 2');
 
@@ -201,7 +168,7 @@ test('cancelling a card application that the server refused discards it', async 
   await queueOffline(firm.amira, workspace =>
     workspace.save('card-applications', {...card, projectId: 'harbour'}),
   );
-  await setAssignees([]);
+  await setAssignees(firm.api, []);
   await openAttentionList();
   await pressText('Open and fix');
 
@@ -228,112 +195,6 @@ test('a report waits until its project’s taken code is changed', async () => {
   expect(firm.api.tables.reports.report.projectId).toBe('berth');
 });
 
-describe('a conflict notice', () => {
-  async function openReportNotice(keptFields = {}) {
-    await queueReport({description: 'Written on the phone'});
-    const keptReport = aReport({id: 'kept', description: 'Written on the tablet', ...keptFields});
-    await firm.api.as('amira').put('reports', keptReport);
-    await openAttentionList();
-    await pressText('Daily report, 1 Mar 2025');
-  }
-
-  test('reapplies the losing text to the kept report', async () => {
-    await openReportNotice();
-    await pressText('Use my version');
-    await confirmDialog('Replace');
-    expect(Object.values(firm.api.tables.reports)).toMatchObject([
-      {id: 'kept', description: 'Written on the phone'},
-    ]);
-  });
-
-  test('only offers copying when the kept report is submitted', async () => {
-    await openReportNotice({status: 'submitted'});
-    expect(screen.getByText('Written on the phone')).toHaveProp('selectable', true);
-    expect(screen.queryByText(/^(Use my version|Keep both texts)$/)).toBeNull();
-  });
-
-  test('asks before Dismiss deletes the only copy of a text', async () => {
-    await openReportNotice();
-    await pressText('Dismiss');
-    expect(screen.getByText('Dismiss and delete your version?')).toBeOnTheScreen();
-  });
-
-  test('offers Save as new once the kept report has another date', async () => {
-    await openReportNotice();
-    await firm.api.as('amira').put('reports', {id: 'kept', date: '2025-02-28'});
-    await syncPhone(phone);
-
-    await pressText('Save as new');
-
-    expect(Object.values(firm.api.tables.reports)).toMatchObject([
-      {date: '2025-02-28', description: 'Written on the tablet'},
-      {date: '2025-03-01', description: 'Written on the phone'},
-    ]);
-  });
-
-  test('asks before Dismiss deletes a replaced text', async () => {
-    const {updatedAt} = await firm.api.as('amira').put('reports', aReport());
-    await queueReport({hours: 9});
-    await firm.api.as('amira').put('reports', {id: 'report', hours: 6, updatedAt});
-    await advanceTime(1000);
-    await openAttentionList();
-    await pressText('Daily report, 1 Mar 2025');
-
-    await pressText('Dismiss');
-
-    expect(screen.getByText('Dismiss the replaced version?')).toBeOnTheScreen();
-  });
-
-  test('opens the receipts of the losing version', async () => {
-    await firm.api.as('amira').put('expenses', anExpense());
-    await queueExpenseWithPhoto();
-    await firm.api.as('amira').delete('expenses', 'expense');
-    await openAttentionList();
-    await pressText('Expense, EUR 12.50');
-
-    await pressText('View the receipts');
-
-    const {uri} = screen.getByLabelText('Receipt 1 of 1').props.source;
-    expect(phone.bytesAt(uri)).toEqual(fakeJpeg('receipt'));
-  });
-
-  test('hides a colleague’s expense from a former manager', async () => {
-    await firm.api.as('amira').put('expenses', anExpense({status: 'submitted'}));
-    const approval = {id: 'expense', status: 'approved'};
-    await queueOffline(firm.tom, workspace => workspace.save('expenses', approval));
-    await firm.api
-      .as('priya')
-      .put('expenses', {id: 'expense', status: 'rejected', rejectReason: 'Personal'});
-    await openAttentionList();
-    await firm.api.as('helen').put('users', {id: 'tom', role: 'engineer'});
-    await syncPhone(phone);
-
-    await pressText('Expense, EUR 12.50');
-
-    expect(screen.getByText(/details are no longer shown/)).toBeOnTheScreen();
-    expect(screen.queryByText('Launch to the anchorage')).toBeNull();
-  });
-
-  test('asks before Dismiss deletes a signed copy', async () => {
-    const {contentHash} = await firm.api.as('amira').put('timesheets', aTimesheet());
-    await queueOffline(firm.amira, async workspace => {
-      const imageKey = await workspace.keepFile(phone.addTemporary(fakePng('signature')), 'png');
-      const signature = {id: 'signature', role: 'prepared_by', signerName: 'Amira Haddad'};
-      await workspace.save('signatures', {
-        ...signature,
-        timesheetId: 'sheet',
-        contentHash,
-        imageKey,
-      });
-    });
-    await firm.api.as('tom').put('timesheets', {id: 'sheet', workSummary: 'Edited ashore'});
-    await openAttentionList();
-    await pressText('Preparer’s signature');
-    await pressText('Dismiss');
-    expect(screen.getByText('Dismiss and delete the signed copy?')).toBeOnTheScreen();
-  });
-});
-
 test('a record that a restored server lacks can be sent again', async () => {
   const backup = firm.api.snapshot();
   await firm.api.as('amira').put('reports', aReport());
@@ -341,8 +202,7 @@ test('a record that a restored server lacks can be sent again', async () => {
   await launcher.stop();
   firm.api.restore(backup);
   await launchApp(phone);
-  fillForm({Email: firm.amira.email, Password: firm.amira.password});
-  await pressText('Sign in');
+  await submitCredentials(firm.amira);
 
   await pressText('1 change needs attention');
   await pressText('Send it again');

@@ -113,11 +113,9 @@ test('a timesheet comparison lists only the days that differ', async () => {
 
 test('an expense comparison reports different receipts of equal count', async () => {
   const uploadReceipt = (name: string) => firm.api.as('amira').upload(fakeJpeg(name));
-  await firm.api.as('amira').put('expenses', anExpense({receiptKeys: [await uploadReceipt('a')]}));
+  await firm.api.as('amira').put('expenses', anExpense({receiptKeys: [uploadReceipt('a')]}));
   await saveOffline(firm.amira, 'expenses', {id: 'expense', amount: 15});
-  await firm.api
-    .as('amira')
-    .put('expenses', {id: 'expense', receiptKeys: [await uploadReceipt('b')]});
+  await firm.api.as('amira').put('expenses', {id: 'expense', receiptKeys: [uploadReceipt('b')]});
 
   const {notice, kept} = await syncConflict();
   expect(compareVersions(notice, kept, getLookups())).toContainEqual({

@@ -1,5 +1,6 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {tap} from '../setup/tap';
+import {readStoredText} from '../support/deviceSpies';
 import {aReport} from '../support/firm';
 import {
   confirmDialog,
@@ -183,7 +184,7 @@ test('an offline edit does not remove an approval that its author has not seen',
 test('the timesheet offers its unsaved edits after the app is killed', async () => {
   const phone = await openEditor(await seedTimesheet(0));
   fillForm({[WORK_SUMMARY]: 'Typed before the crash'});
-  await waitFor(() => expect([...phone.stored.values()].join()).toContain('before the crash'));
+  await waitFor(() => expect(readStoredText(phone)).toContain('before the crash'));
 
   screen.unmount();
   await launchApp(phone);

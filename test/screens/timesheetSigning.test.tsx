@@ -10,10 +10,11 @@ import {
   setConnected,
   syncPhone,
 } from '../support/interactions';
+import {setAssignees} from '../support/remoteEdits';
 import {launchApp} from '../support/renderApp';
 import {DRAWING, openPad, openTimesheet, seedTimesheet} from './timesheets.support';
 
-const HAND_BACK = 'Please hand the device back to Amira Haddad.';
+const RETURN_DEVICE_PROMPT = 'Please hand the device back to Amira Haddad.';
 
 async function openCustomerPad(approvedFirm?) {
   const firm = approvedFirm ?? (await seedTimesheet(2));
@@ -22,6 +23,16 @@ async function openCustomerPad(approvedFirm?) {
   fillForm({'Full name': 'Chen Wei'});
   phone.drawing = DRAWING;
   return {api: firm.api, phone};
+}
+
+async function signOffline() {
+  const {api, phone} = await openCustomerPad();
+  await setConnected(phone, false);
+  await tap('Accept');
+  await tap('Staff: continue');
+  await tap('I have the device back');
+  await screen.findByText('Share or save');
+  return {api, phone};
 }
 
 function editAsManager(api) {
@@ -70,7 +81,7 @@ describe('customer mode', () => {
       await act(async () => expect(handleBackPress()).toBe(true));
     }
 
-    expect(screen.getByText(HAND_BACK)).toBeOnTheScreen();
+    expect(screen.getByText(RETURN_DEVICE_PROMPT)).toBeOnTheScreen();
   });
 
   test('iOS’s swipe-back is disabled on its native screen', async () => {
@@ -99,25 +110,21 @@ describe('customer mode', () => {
 describe('the final PDF', () => {
   test('is attached at the next launch if the app was killed before it was printed', async () => {
     const {api, phone} = await openCustomerPad();
-    const render = jest.spyOn(phone.device.pdf, 'render').mockRejectedValue(new Error('Killed'));
+    const renderSpy = jest.spyOn(phone.device.pdf, 'render').mockRejectedValue(new Error('Killed'));
     await tap('Accept');
     await waitFor(() => expect(api.tables.timesheets.sheet.status).toBe('customer_signed'));
     screen.unmount();
     expect(api.tables.timesheets.sheet.pdfKey).toBeNull();
 
-    render.mockRestore();
+    renderSpy.mockRestore();
     await launchApp(phone);
 
     await waitFor(() => expect(api.tables.timesheets.sheet.pdfKey).not.toBeNull());
     expect(api.files.get(api.tables.timesheets.sheet.pdfKey).toString()).toContain('Chen Wei');
   });
 
-  test('stays on the device when the timesheet was changed ashore meanwhile', async () => {
-    const {api, phone} = await openCustomerPad();
-    await setConnected(phone, false);
-    await tap('Accept');
-    await tap('Staff: continue');
-    await tap('I have the device back');
+  test('stays on the device when the timesheet was changed on the server meanwhile', async () => {
+    const {api, phone} = await signOffline();
     await tap('Share or save');
     await tap('Back');
 
@@ -172,16 +179,6 @@ describe('the final PDF', () => {
 });
 
 describe('a customer signature that the server does not accept', () => {
-  async function signOffline() {
-    const {api, phone} = await openCustomerPad();
-    await setConnected(phone, false);
-    await tap('Accept');
-    await tap('Staff: continue');
-    await tap('I have the device back');
-    await screen.findByText('Share or save');
-    return {api, phone};
-  }
-
   async function shareSignedCopy(phone) {
     await tap(/^View the signed copy/);
     await tap('Share or save');
@@ -202,7 +199,7 @@ describe('a customer signature that the server does not accept', () => {
   test('opens from the Sync screen after the user’s assignment was removed', async () => {
     const {api, phone} = await signOffline();
 
-    await api.as('tom').put('projects', {id: 'harbour', assigneeIds: ['joel']});
+    await setAssignees(api, ['joel']);
     await setConnected(phone, true);
     await tap(/needs attention/);
 

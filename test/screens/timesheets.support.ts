@@ -3,6 +3,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {fakePng} from '../fakeDevice';
 import {tap} from '../setup/tap';
 import {aReport, aTimesheet, createFirm} from '../support/firm';
+import {signOnServer} from '../support/remoteEdits';
 import {launchAppAs} from '../support/renderApp';
 
 const SIGNERS = {
@@ -21,13 +22,9 @@ export const DRAWING = {
   ],
 };
 
-export async function signTimesheet(api, role) {
-  const {contentHash} = api.tables.timesheets.sheet;
+export function signTimesheet(api, role) {
   const {userId, signerName} = SIGNERS[role];
-  const imageKey = api.as(userId).upload(fakePng(role));
-  await api
-    .as(userId)
-    .put('signatures', {id: role, timesheetId: 'sheet', contentHash, role, signerName, imageKey});
+  return signOnServer(api, userId, role, {signerName});
 }
 
 /** Amira's timesheet `sheet`, with one 8-hour entry from the report `report`. */

@@ -1,7 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {tap} from '../setup/tap';
+import {readStoredText} from '../support/deviceSpies';
 import {anExpense, aReport, createFirm} from '../support/firm';
 import {confirmDialog, fillForm, pressText, setConnected, syncPhone} from '../support/interactions';
+import {setRole} from '../support/remoteEdits';
 import {launchAppAs} from '../support/renderApp';
 
 const TEMPORARY_PASSWORD = /^temporary-/;
@@ -88,7 +90,7 @@ describe('managing a user', () => {
     const phone = await openUser('Amira Haddad');
     await tap('Edit name and email');
     fillForm({'Full name': 'Amira Lind'});
-    await firm.api.as('helen').put('users', {id: 'amira', role: 'manager'});
+    await setRole(firm.api, 'amira', 'manager');
     await syncPhone(phone);
     await pressText('Save');
     expect(firm.api.tables.users.amira).toMatchObject({name: 'Amira Lind', role: 'manager'});
@@ -122,7 +124,7 @@ describe('managing a user', () => {
     await confirmDialog('Reset password');
     const password = (await screen.findByText(TEMPORARY_PASSWORD)).props.children;
     await syncPhone(phone);
-    expect([...phone.stored.values()].join()).not.toContain(password);
+    expect(readStoredText(phone)).not.toContain(password);
   });
 
   test('a lost reset response warns that the old password may be invalid', async () => {
@@ -166,7 +168,7 @@ describe('a role change', () => {
 
   test('removes other users’ emails from device storage', async () => {
     const phone = await demoteCurrentAdmin('engineer');
-    const storedText = [...phone.stored.values()].join();
+    const storedText = readStoredText(phone);
     expect(storedText).toContain(firm.amira.name);
     expect(storedText).not.toContain(firm.amira.email);
   });
@@ -177,7 +179,7 @@ describe('a role change', () => {
     await pressText('Expenses');
     await pressText('Review 1');
 
-    await firm.api.as('helen').put('users', {id: 'tom', role: 'engineer'});
+    await setRole(firm.api, 'tom', 'engineer');
     await syncPhone(phone);
 
     expect(screen.queryByText(anExpense().description)).toBeNull();
@@ -189,7 +191,7 @@ describe('a role change', () => {
     await pressText('Expenses');
     await pressText(anExpense().description);
 
-    await firm.api.as('helen').put('users', {id: 'tom', role: 'engineer'});
+    await setRole(firm.api, 'tom', 'engineer');
     await syncPhone(phone);
 
     expect(screen.queryByText(anExpense().description, {includeHiddenElements: true})).toBeNull();
@@ -233,7 +235,7 @@ describe('a role change', () => {
     await pressText('Profile');
     await pressText('Change password');
     fillForm({'New password': 'partial input'});
-    await firm.api.as('helen').put('users', {id: 'amira', role: 'admin'});
+    await setRole(firm.api, 'amira', 'admin');
     await syncPhone(phone);
     expect(screen.getByLabelText('New password')).toHaveDisplayValue('partial input');
   });

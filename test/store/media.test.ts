@@ -1,8 +1,9 @@
 import {DOWNLOADS_CAP_BYTES} from '../../src/store/media';
 import {fakeJpeg, fakePng} from '../fakeDevice';
 import {anExpense, aReport, aTimesheet} from '../support/firm';
+import {signOnServer} from '../support/remoteEdits';
 import {settle} from '../support/store';
-import {createFixture, listRequests, signOnServer} from './support';
+import {advanceClock, createFixture, listRequests} from './support';
 
 let app;
 
@@ -81,7 +82,7 @@ describe('uploads', () => {
     expect(app.outbox.items.map(item => item.entity)).toEqual(['expenses']);
   });
 
-  test('a signature overtakes queued photos', async () => {
+  test('a signature is uploaded before queued photos', async () => {
     interceptUploads(() => sleep(10_000));
     await app.saveExpenseWithPhotos(['1', '2', '3', '4', '5']);
     await settle();
@@ -92,7 +93,7 @@ describe('uploads', () => {
     expect(app.api.tables.expenses).toEqual({});
   });
 
-  test('a file that always fails does not hold back other files', async () => {
+  test('a file that always fails does not block other files', async () => {
     app.phone.setConnected(false);
     const [failingKey] = await app.saveExpenseWithPhotos(['failing']);
     await app.saveExpenseWithPhotos(['1', '2', '3'], {id: 'other'});
@@ -113,7 +114,7 @@ describe('uploads', () => {
   });
 
   test('a file that the server rejects stops its record with the reason', async () => {
-    const key = await app.workspace.keepFile(app.phone.addTemporary(Buffer.from('text')), 'jpg');
+    const key = await app.keepFile(Buffer.from('text'), 'jpg');
     await app.save('expenses', anExpense({receiptKeys: [key]}));
     await app.syncNow();
     expect(app.outbox.items).toMatchObject([{refusal: {code: 'file_type'}}]);
@@ -133,7 +134,7 @@ describe('uploads', () => {
     await app.api.as('amira').put('expenses', {id: 'remote', receiptKeys: []});
     const {version, receiptKeys} = app.getTable('expenses').remote;
     await app.syncNow();
-    jest.setSystemTime(Date.now() + 1000);
+    advanceClock(1000);
     await app.save('expenses', {id: 'remote', version, receiptKeys, amount: 15});
     await app.syncNow();
     expect(app.api.tables.expenses.remote).toMatchObject({receiptKeys, amount: 15});
@@ -151,7 +152,7 @@ describe('uploads', () => {
 });
 
 describe('downloads', () => {
-  test('signature images are fetched ahead for offline signing', async () => {
+  test('signature images are prefetched for offline signing', async () => {
     await app.api.as('joel').put('timesheets', aTimesheet());
     const {imageKey} = await signOnServer(app.api, 'joel', 'prepared_by');
     await app.syncNow();

@@ -2,8 +2,9 @@ import {DAY_MS, shiftDate} from '@leadline/domain';
 import {selectDeliveries} from '../../src/store';
 import {fakePdf} from '../fakeDevice';
 import {anExpense, aReport, aTimesheet} from '../support/firm';
+import {signOnServer} from '../support/remoteEdits';
 import {settle} from '../support/store';
-import {createFixture, failPages, listRequests, signOnServer} from './support';
+import {advanceClock, createFixture, failPages, listRequests} from './support';
 
 let app;
 
@@ -78,7 +79,7 @@ describe('writes made offline', () => {
     app.phone.setConnected(false);
     await app.signSheet('approved_by');
     await app.signSheet('customer');
-    const pdfKey = await app.workspace.keepFile(app.phone.addTemporary(fakePdf('final')), 'pdf');
+    const pdfKey = await app.keepFile(fakePdf('final'), 'pdf');
     await app.save('timesheets', {id: 'sheet', pdfKey});
     await app.reconnect();
     expect(listEvents('timesheets', 'sheet')).toEqual([
@@ -141,12 +142,12 @@ describe('writes on an unreliable connection', () => {
 });
 
 describe('conflicting edits', () => {
-  const editHere = workSummary => app.save('reports', {id: 'report', workSummary});
+  const editOnDevice = workSummary => app.save('reports', {id: 'report', workSummary});
 
-  async function editElsewhere(workSummary) {
-    jest.setSystemTime(Date.now() + 1000);
+  async function editOnServer(workSummary) {
+    advanceClock(1000);
     await app.api.as('amira').put('reports', {id: 'report', workSummary});
-    jest.setSystemTime(Date.now() + 1000);
+    advanceClock(1000);
   }
 
   describe.each([
@@ -162,16 +163,16 @@ describe('conflicting edits', () => {
     });
 
     test('an older edit loses and is kept in a notice', async () => {
-      await editHere('Older');
-      await editElsewhere('Newer');
+      await editOnDevice('Older');
+      await editOnServer('Newer');
       await app.reconnect();
       expect(app.getTable('reports').report.workSummary).toBe('Newer');
       expect(app.outbox.notices).toMatchObject([{kind: 'lost', record: {workSummary: 'Older'}}]);
     });
 
     test('a newer edit wins and the replaced text is kept in a notice', async () => {
-      await editElsewhere('Older');
-      await editHere('Newer');
+      await editOnServer('Older');
+      await editOnDevice('Newer');
       await app.reconnect();
       expect(app.api.tables.reports.report.workSummary).toBe('Newer');
       expect(app.outbox.notices).toMatchObject([
@@ -204,9 +205,9 @@ describe('conflicting edits', () => {
     await app.syncNow();
     app.phone.setConnected(false);
     await app.save('timesheets', {id: 'sheet', workSummary: 'Older'});
-    jest.setSystemTime(Date.now() + 1000);
+    advanceClock(1000);
     await app.api.as('priya').put('timesheets', {id: 'sheet', workSummary: 'Newer'});
-    jest.setSystemTime(Date.now() + 1000);
+    advanceClock(1000);
     await app.save('timesheets', {id: 'sheet', status: 'void', statusReason: 'Wrong period'});
     await app.reconnect();
     expect(app.outbox.notices).toMatchObject([{kind: 'lost', record: {workSummary: 'Older'}}]);

@@ -1,17 +1,11 @@
 import {DAY_MS, shiftDate} from '@leadline/domain';
 import {selectIsFirstLoad, selectUnloadedProjects} from '../../src/store';
 import {fakeJpeg} from '../fakeDevice';
+import {failStorage, interceptRequests, readStoredText} from '../support/deviceSpies';
 import {anExpense, aReport, aTimesheet} from '../support/firm';
+import {setAssignees, setRole, signOnServer} from '../support/remoteEdits';
 import {settle} from '../support/store';
-import {
-  createFixture,
-  failPages,
-  failStorage,
-  listRequests,
-  setAssignees,
-  setRole,
-  signOnServer,
-} from './support';
+import {advanceClock, createFixture, failPages, listRequests} from './support';
 
 let app;
 
@@ -24,16 +18,13 @@ async function addSubmittedReports(count: number) {
   }
 }
 
-/** Lets `count` more batches through. Later ones fail until the returned spy is restored. */
-function failAfterBatches(count: number) {
-  const {network} = app.phone.device;
-  const {fetch} = network;
-  let remainingCount = count;
-  return jest.spyOn(network, 'fetch').mockImplementation(async (url, init) => {
+/** Lets `batchCount` more batches through. Later ones fail until the returned spy is restored. */
+function failAfterBatches(batchCount: number) {
+  let remainingCount = batchCount;
+  return interceptRequests(app.phone, url => {
     if (url.endsWith('/batch') && remainingCount-- <= 0) {
       throw new TypeError('Network request failed');
     }
-    return fetch(url, init);
   });
 }
 
@@ -60,15 +51,12 @@ describe('a first sync of four pages', () => {
     app = await createFixture('amira', {pageSize: 2});
     await app.launcher.signOut();
     await addSubmittedReports(8);
-    const {network} = app.phone.device;
-    const {fetch} = network;
     const reportCounts = [];
-    jest.spyOn(network, 'fetch').mockImplementation(async (url, init) => {
+    interceptRequests(app.phone, url => {
       if (url.endsWith('/batch')) {
         reportCounts.push(listIds('reports').length);
-        jest.setSystemTime(Date.now() + latencyMs);
+        advanceClock(latencyMs);
       }
-      return fetch(url, init);
     });
     await app.signIn();
     return reportCounts.slice(0, 4);
@@ -117,12 +105,18 @@ describe('a change of scope', () => {
     expect(listIds('reports')).toEqual(['own']);
   });
 
-  test('losing every role drops the cache and keeps the outbox', async () => {
+  test('losing every role drops the cache', async () => {
     await setRole(app.api, 'amira', 'none');
     await app.save('reports', {id: 'own', hours: 9});
     await app.syncNow();
     expect(app.state.stored.cache.tables.reports).toEqual({});
     expect(listIds('users')).toEqual(['amira']);
+  });
+
+  test('losing every role keeps the outbox', async () => {
+    await setRole(app.api, 'amira', 'none');
+    await app.save('reports', {id: 'own', hours: 9});
+    await app.syncNow();
     expect(app.outbox.items).toMatchObject([
       {record: {hours: 9}, refusal: {code: 'awaiting_access'}},
     ]);
@@ -147,8 +141,6 @@ describe('an erasure', () => {
     await app.syncNow();
   }
 
-  const readStoredText = () => [...app.phone.stored.values()].join();
-
   beforeEach(async () => {
     app = await createFixture('helen');
     const card = {id: 'card', type: 'petrol', requestedLimit: 300, justification: 'Site visits'};
@@ -156,10 +148,10 @@ describe('an erasure', () => {
     await app.syncNow();
   });
 
-  test('removes the person’s details from storage', async () => {
-    expect(readStoredText()).toContain('SV21 XYZ');
+  test('removes the user’s details from storage', async () => {
+    expect(readStoredText(app.phone)).toContain('SV21 XYZ');
     await eraseJoel();
-    expect(readStoredText()).not.toMatch(/Joel Santos|joel@|SV21 XYZ/);
+    expect(readStoredText(app.phone)).not.toMatch(/Joel Santos|joel@|SV21 XYZ/);
   });
 
   test('removes the downloaded receipts of erased expenses', async () => {
@@ -171,22 +163,22 @@ describe('an erasure', () => {
     expect(app.phone.kept.size).toBe(0);
   });
 
-  test('removes the notices that hold the person’s records', async () => {
+  test('removes the notices that hold the user’s records', async () => {
     await app.api.as('joel').put('card-applications', {id: 'card', status: 'cancelled'});
     await app.save('card-applications', {id: 'card', status: 'under_review'});
     await app.syncNow();
     expect(app.outbox.notices).toHaveLength(1);
     await eraseJoel();
-    expect(readStoredText()).not.toContain('SV21 XYZ');
+    expect(readStoredText(app.phone)).not.toContain('SV21 XYZ');
   });
 
-  test('removes the refused writes that hold the person’s records', async () => {
+  test('removes the refused writes that hold the user’s records', async () => {
     app.api.addUser({role: 'engineer', email: 'taken@leadline.test'});
     await app.save('users', {id: 'joel', email: 'taken@leadline.test'});
     await app.syncNow();
     expect(app.outbox.items).toMatchObject([{refusal: {code: 'email_taken'}}]);
     await eraseJoel();
-    expect(readStoredText()).not.toContain('Joel Santos');
+    expect(readStoredText(app.phone)).not.toContain('Joel Santos');
   });
 });
 
@@ -212,7 +204,7 @@ describe('a project closed more than 90 days ago', () => {
     await app.save('projects', {id: 'harbour', status: 'completed'});
     await app.syncNow();
     for (let month = 0; month < 4; month++) {
-      jest.setSystemTime(Date.now() + 30 * DAY_MS);
+      advanceClock(30 * DAY_MS);
       await app.syncNow();
     }
   });

@@ -1,7 +1,8 @@
 import {selectDeliveries} from '../../src/store';
 import {fakePdf} from '../fakeDevice';
 import {anExpense, aReport, aTimesheet} from '../support/firm';
-import {createFixture, setAssignees, setRole, signOnServer} from './support';
+import {setAssignees, setRole, signOnServer} from '../support/remoteEdits';
+import {advanceClock, createFixture} from './support';
 
 let app;
 
@@ -148,7 +149,7 @@ test('a sheet is not shown as final when its approval was refused', async () => 
   app.phone.setConnected(false);
   await app.signSheet('approved_by');
   await app.signSheet('customer');
-  const pdfKey = await app.workspace.keepFile(app.phone.addTemporary(fakePdf('final')), 'pdf');
+  const pdfKey = await app.keepFile(fakePdf('final'), 'pdf');
   await app.save('timesheets', {id: 'sheet', pdfKey});
   await setRole(app.api, 'tom', 'admin');
   await app.reconnect();
@@ -159,9 +160,9 @@ test('a sheet is not shown as final when its approval was refused', async () => 
 
 describe('an account edit made offline', () => {
   async function editOnServer(fields) {
-    jest.setSystemTime(Date.now() + 1000);
+    advanceClock(1000);
     await app.api.as('helen').put('users', {id: 'tom', ...fields});
-    jest.setSystemTime(Date.now() + 1000);
+    advanceClock(1000);
   }
 
   beforeEach(async () => {

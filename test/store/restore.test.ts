@@ -1,7 +1,8 @@
 import {fakeJpeg} from '../fakeDevice';
 import {aReport, aTimesheet} from '../support/firm';
+import {setAssignees} from '../support/remoteEdits';
 import {settle} from '../support/store';
-import {createFixture, setAssignees} from './support';
+import {advanceClock, createFixture} from './support';
 
 let app, backup;
 
@@ -10,7 +11,7 @@ beforeEach(async () => {
   await app.save('reports', aReport({id: 'backed-up', date: '2025-02-01'}));
   await app.syncNow();
   backup = app.api.snapshot();
-  jest.setSystemTime(Date.now() + 60_000);
+  advanceClock(60_000);
 });
 
 /** A restore ends every sign-in. */

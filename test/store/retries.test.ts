@@ -1,4 +1,5 @@
 import {selectIsOnline} from '../../src/store';
+import {interceptRequests} from '../support/deviceSpies';
 import {aReport} from '../support/firm';
 import {createFixture} from './support';
 
@@ -12,12 +13,7 @@ beforeEach(async () => {
 function recordRequestTimes() {
   const startTime = Date.now();
   const times = [];
-  const {network} = app.phone.device;
-  const {fetch} = network;
-  network.fetch = (url, init) => {
-    times.push((Date.now() - startTime) / 1000);
-    return fetch(url, init);
-  };
+  interceptRequests(app.phone, () => times.push((Date.now() - startTime) / 1000));
   return times;
 }
 
@@ -31,10 +27,15 @@ describe.each(['no_connection', 'captive_portal', 408, 429, 500, 503])('fault %s
     expect(times).toEqual([0, 1, 6, 36, 96, 156]);
   });
 
-  test('counts as offline and refuses nothing', async () => {
+  test('counts as offline', async () => {
     await app.save('reports', aReport());
     await app.syncNow();
     expect(selectIsOnline(app.state)).toBe(false);
+  });
+
+  test('leaves the write queued without a refusal', async () => {
+    await app.save('reports', aReport());
+    await app.syncNow();
     expect(app.outbox.items.map(item => item.refusal)).toEqual([undefined]);
   });
 });

@@ -1,9 +1,10 @@
 import {DAY_MS} from '@leadline/domain';
 import {StorageFailure} from '../../src/services/storage';
 import {selectChangeCounts} from '../../src/store';
+import {failStorage, interceptRequests} from '../support/deviceSpies';
 import {aReport, aTimesheet} from '../support/firm';
 import {settle} from '../support/store';
-import {createFixture, failStorage, listRequests} from './support';
+import {advanceClock, createFixture, listRequests} from './support';
 
 let app;
 
@@ -53,19 +54,19 @@ test('a sign-out that cannot be stored is reported and leaves the user signed in
 });
 
 describe('five calls that get 401 at once', () => {
-  const makeCalls = () => Promise.allSettled(Array.from({length: 5}, () => app.workspace.api.me()));
+  const sendCalls = () => Promise.allSettled(Array.from({length: 5}, () => app.workspace.api.me()));
 
   beforeEach(() => app.api.expireTokens('access'));
 
   test('share one refresh and are retried', async () => {
-    const results = await makeCalls();
+    const results = await sendCalls();
     expect(results.map(result => result.status)).toEqual(Array(5).fill('fulfilled'));
     expect(listRequests(app.api, '/auth/refresh')).toHaveLength(1);
   });
 
   test('leave the user signed in when the refresh reply is lost', async () => {
     app.api.fail('lost_reply', {times: 1, on: 'POST /auth/refresh'});
-    await makeCalls();
+    await sendCalls();
     expect(listRequests(app.api, '/auth/refresh')).toHaveLength(1);
     await expect(app.workspace.api.me()).resolves.toMatchObject({user: {id: 'amira'}});
   });
@@ -73,14 +74,11 @@ describe('five calls that get 401 at once', () => {
 
 test('a refreshed token that expires before its request arrives signs nobody out', async () => {
   app.api.expireTokens('access');
-  const {network} = app.phone.device;
-  const {fetch} = network;
-  network.fetch = (url, init) => {
+  interceptRequests(app.phone, url => {
     if (url.endsWith('/batch')) {
-      jest.setSystemTime(Date.now() + 20 * 60_000);
+      advanceClock(20 * 60_000);
     }
-    return fetch(url, init);
-  };
+  });
   await app.syncNow();
   await settle();
   expect(app.phase.name).toBe('signedIn');
@@ -99,16 +97,16 @@ test('tokens are stored in the keychain only', async () => {
   app.api.expireTokens('access');
   await app.syncNow();
   const {accessToken, refreshToken} = JSON.parse(app.phone.secret);
-  const everythingElse = JSON.stringify([[...app.phone.stored], app.state]);
-  expect(everythingElse).not.toContain(accessToken);
-  expect(everythingElse).not.toContain(refreshToken);
+  const storageAndState = JSON.stringify([[...app.phone.stored], app.state]);
+  expect(storageAndState).not.toContain(accessToken);
+  expect(storageAndState).not.toContain(refreshToken);
 });
 
 test('60 days of offline work sync without another sign-in', async () => {
   app.phone.setConnected(false);
   for (let day = 1; day <= 60; day++) {
     const date = new Date().toISOString().slice(0, 10);
-    jest.setSystemTime(Date.now() + DAY_MS);
+    advanceClock(DAY_MS);
     await app.relaunch();
     await app.save('reports', aReport({id: `report-${day}`, date}));
   }
@@ -127,8 +125,11 @@ describe.each([
     await settle();
   });
 
-  test('signs the user out and clears the tokens and the cache', () => {
+  test('signs the user out with that reason', () => {
     expect(app.phase).toEqual({name: 'signedOut', reason});
+  });
+
+  test('clears the tokens and the cache', () => {
     expect(app.phone.secret).toBeNull();
     expect([...app.phone.stored.keys()].sort()).toEqual(['forms/amira', 'outbox/amira']);
   });
@@ -141,8 +142,7 @@ describe.each([
 });
 
 describe('an erased user’s unsent work', () => {
-  const eraseAmira = () =>
-    app.api.as('helen').put('deletion-requests', {id: 'request', status: 'done'});
+  const listKeysAndFiles = () => [...app.phone.stored.keys(), ...app.phone.kept.keys()];
 
   beforeEach(async () => {
     await app.api.as('amira').put('deletion-requests', {id: 'request'});
@@ -150,7 +150,7 @@ describe('an erased user’s unsent work', () => {
     await app.saveExpenseWithPhotos(['taxi']);
     // This length makes storage split the value into part keys.
     await app.workspace.keepFormDraft('reports/new', {values: 'x'.repeat(250_000), mediaKeys: []});
-    await eraseAmira();
+    await app.api.as('helen').put('deletion-requests', {id: 'request', status: 'done'});
   });
 
   test('is deleted from their device at its next sync', async () => {
@@ -158,7 +158,7 @@ describe('an erased user’s unsent work', () => {
     await settle();
 
     expect(app.phase).toEqual({name: 'signedOut', reason: 'erased'});
-    expect([...app.phone.stored.keys(), ...app.phone.kept.keys()]).toEqual([]);
+    expect(listKeysAndFiles()).toEqual([]);
   });
 
   test('is deleted on retry after a storage failure', async () => {
@@ -167,7 +167,7 @@ describe('an erased user’s unsent work', () => {
     await app.reconnect();
     await settle();
 
-    expect([...app.phone.stored.keys(), ...app.phone.kept.keys()]).toEqual([]);
+    expect(listKeysAndFiles()).toEqual([]);
   });
 
   test('is deleted from a shared device when another user syncs', async () => {
@@ -176,7 +176,7 @@ describe('an erased user’s unsent work', () => {
 
     await app.signIn('joel');
 
-    expect([...app.phone.stored.keys(), ...app.phone.kept.keys()].join()).not.toContain('amira');
+    expect(listKeysAndFiles().join()).not.toContain('amira');
   });
 });
 

@@ -3,10 +3,11 @@ import {StorageFailure} from '../../src/services/storage';
 import {FORMAT_VERSION} from '../../src/services/storage/migrations';
 import {selectDeliveries} from '../../src/store';
 import {createFakePhone, fakeJpeg, fakePng} from '../fakeDevice';
+import {failStorage} from '../support/deviceSpies';
 import {aReport, createFirm} from '../support/firm';
 import {launchStore} from '../support/store';
 import formatVersion1 from './fixtures/formatVersion1.json';
-import {createFixture, failStorage} from './support';
+import {createFixture} from './support';
 
 let app;
 
@@ -27,8 +28,11 @@ describe.each(['session', 'outbox/amira', 'forms/amira', 'cache/amira/projects']
       await app.relaunch();
     });
 
-    test('is reported and overwrites nothing', () => {
+    test('is reported', () => {
       expect(app.phase).toEqual({name: 'unreadable'});
+    });
+
+    test('overwrites nothing', () => {
       expect(app.phone.stored).toEqual(storedBefore);
     });
 
@@ -131,17 +135,26 @@ describe('state stored in format version 1', () => {
     store = await launchStore(phone);
   });
 
-  test('opens with its cache, outbox, notices and form drafts', () => {
+  test('opens with its cache', () => {
     expect(store.table('projects').harbour.code).toBe('MS-014');
+  });
+
+  test('opens with its outbox', () => {
     expect(selectDeliveries(store.state)).toEqual({
       'reports/refused': 'refused',
       'expenses/expense': 'waiting',
       'timesheets/sheet': 'waiting',
       'signatures/prepared_by': 'waiting',
     });
+  });
+
+  test('opens with its notices', () => {
     expect(store.outbox.notices).toMatchObject([
       {kind: 'lost', record: {workSummary: 'Written at sea'}},
     ]);
+  });
+
+  test('opens with its form drafts', () => {
     expect(store.state.stored.forms.drafts['report/new'].values).toEqual({hours: '7,5'});
   });
 

@@ -1,5 +1,6 @@
 import {createFakePhone, fakeJpeg, fakePng} from '../fakeDevice';
 import {anExpense, createFirm} from '../support/firm';
+import {buildSignature} from '../support/remoteEdits';
 import {launchStore, signedInStore} from '../support/store';
 
 // redux-persist logs each failed write outside production builds.
@@ -15,6 +16,9 @@ export async function createFixture(userId: string, settings = {}) {
   const firm = await createFirm(settings);
   const phone = createFakePhone(firm.api);
   let app = await signedInStore(phone, firm[userId]);
+
+  const keepFile = (bytes: Buffer, extension: string) =>
+    app.workspace.keepFile(phone.addTemporary(bytes), extension);
 
   return {
     api: firm.api,
@@ -34,6 +38,7 @@ export async function createFixture(userId: string, settings = {}) {
     get outbox() {
       return app.outbox;
     },
+    keepFile,
     getTable: entity => app.table(entity),
     save: (entity, edit) => app.workspace.save(entity, edit),
     syncNow: () => app.workspace.syncNow(),
@@ -58,48 +63,24 @@ export async function createFixture(userId: string, settings = {}) {
     async saveExpenseWithPhotos(labels: string[], fields = {}) {
       const receiptKeys = [];
       for (const label of labels) {
-        receiptKeys.push(await app.workspace.keepFile(phone.addTemporary(fakeJpeg(label)), 'jpg'));
+        receiptKeys.push(await keepFile(fakeJpeg(label), 'jpg'));
       }
       await app.workspace.save('expenses', anExpense({receiptKeys, ...fields}));
       return receiptKeys;
     },
 
     async signSheet(role: string, id = role) {
-      const imageKey = await app.workspace.keepFile(phone.addTemporary(fakePng(id)), 'png');
+      const imageKey = await keepFile(fakePng(id), 'png');
       const signature = buildSignature(app.table('timesheets').sheet, {id, role, imageKey});
       return app.workspace.save('signatures', signature);
     },
   };
 }
 
-function buildSignature({id: timesheetId, contentHash, revision}, fields) {
-  return {timesheetId, contentHash, revision, signerName: 'Signer', ...fields};
-}
-
-/** Signs from another device. */
-export function signOnServer(api, userId: string, role: string) {
-  const imageKey = api.as(userId).upload(fakePng(role));
-  const signature = buildSignature(api.tables.timesheets.sheet, {id: role, role, imageKey});
-  return api.as(userId).put('signatures', signature);
-}
-
-export const setRole = (api, id: string, role: string) => api.as('helen').put('users', {id, role});
-
-export const setAssignees = (api, assigneeIds: string[]) =>
-  api.as('priya').put('projects', {id: 'harbour', assigneeIds});
+/** Moves the clock without firing timers. */
+export const advanceClock = (durationMs: number) => jest.setSystemTime(Date.now() + durationMs);
 
 export const listRequests = (api, path: string) => api.requests.filter(call => call.path === path);
-
-/** Makes `method` reject for keys that match `pattern`, until the returned spy is restored. */
-export function failStorage(phone, method: string, pattern = /./) {
-  const original = phone.device.storage[method];
-  return jest.spyOn(phone.device.storage, method).mockImplementation(async (key, value) => {
-    if (pattern.test(key)) {
-      throw new Error(`Injected failure of ${method} for key ${key}.`);
-    }
-    return original(key, value);
-  });
-}
 
 /** Replaces the response to each later pull of `entity` with a 500. */
 export function failPages(app, entity: string) {

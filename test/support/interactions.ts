@@ -1,3 +1,4 @@
+import type {Credentials} from '@leadline/domain';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import type {FakePhone} from '../fakeDevice';
 import {settle} from './store';
@@ -6,9 +7,9 @@ const DIALOG_ANIMATION_MS = 500;
 
 export const flushPromises = () => act(settle);
 
-export async function advanceTime(ms: number) {
+export async function advanceTime(durationMs: number) {
   await act(async () => {
-    jest.advanceTimersByTime(ms);
+    jest.advanceTimersByTime(durationMs);
     await settle();
   });
 }
@@ -25,6 +26,11 @@ export async function pressText(text: string | RegExp) {
   await waitFor(() => expect(screen.getByText(text)).toBeEnabled(), {interval: 200});
   fireEvent.press(screen.getByText(text));
   await flushPromises();
+}
+
+export async function submitCredentials({email, password}: Credentials) {
+  fillForm({Email: email, Password: password});
+  await pressText('Sign in');
 }
 
 /** A dialog resolves only after its opening and closing animations have finished. */
