@@ -23,8 +23,8 @@ export interface Erasure {
   identity: Identity;
   /** What a version in the history becomes. */
   scrub<E extends Entity>(entity: E, record: RecordOf<E>): RecordOf<E>;
-  /** What happens to a stored record, if anything. A removed one takes its history with it. */
-  changeTo<E extends Entity>(entity: E, record: RecordOf<E>): Change | undefined;
+  /** The change to a stored `record`, if any. A removal also deletes its history. */
+  getChange<E extends Entity>(entity: E, record: RecordOf<E>): Change | undefined;
 }
 
 interface Scrubbing extends Pick<ErasureSubject, 'sha256'> {
@@ -132,7 +132,7 @@ export function planErasure(subject: ErasureSubject): Erasure {
   return {
     identity,
     scrub,
-    changeTo(entity, record) {
+    getChange(entity, record) {
       if (isRemovedByErasure(entity, record, userId)) {
         return removal(entity, record);
       }
@@ -140,7 +140,7 @@ export function planErasure(subject: ErasureSubject): Erasure {
       if (JSON.stringify(scrubbed) === JSON.stringify(record)) {
         return undefined;
       }
-      // As the newest version, it beats a queued edit that still holds the old text.
+      // A newer `updatedAt` wins the conflict with a queued edit that has the unredacted text.
       const next = {...scrubbed, version: record.version + 1, updatedAt: now};
       return put(entity, entity === 'users' ? {...next, active: false} : next, 'erased');
     },

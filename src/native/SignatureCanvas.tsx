@@ -1,8 +1,9 @@
 import {useImperativeHandle, useRef, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import SignatureView, {type SignatureViewRef} from 'react-native-signature-canvas';
+import {createQueue} from '../services/concurrency';
 import type {Drawing, SignatureCanvasProps} from '../services/device';
-import {createQueue, withDeadline} from './support/promises';
+import {withDeadline} from './support/promises';
 
 const BARE_PAD = `
   .m-signature-pad, .m-signature-pad--body, .m-signature-pad--body canvas {

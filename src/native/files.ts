@@ -11,10 +11,10 @@ import {
   touch,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import {createQueue} from '../services/concurrency';
 import type {Files, KeptFile} from '../services/device';
 import {toPath, toUri} from './support/fileUri';
 import {removeIfPresent, temporaryPath} from './support/paths';
-import {createQueue} from './support/promises';
 
 const STAGING_PATH = `${DocumentDirectoryPath}/staging`;
 const withStaging = createQueue();

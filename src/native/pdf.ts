@@ -1,8 +1,9 @@
 import {generatePDF} from 'react-native-html-to-pdf';
+import {createQueue} from '../services/concurrency';
 import type {Pdf} from '../services/device';
 import {PdfViewer} from './PdfViewer';
 import {toUri} from './support/fileUri';
-import {createQueue, withDeadline} from './support/promises';
+import {withDeadline} from './support/promises';
 
 // A4 in points, rounded down, as 842 can add blank pages. iOS would pad the paper and tint it beige.
 const PAPER = {width: 595, height: 841, padding: 0, bgColor: '#FFFFFF'};

@@ -2,7 +2,7 @@ import {isErased, type Credentials, type Refusal} from '@leadline/domain';
 import {requestSignIn, storeTokens} from '../services/api';
 import {createQueue, finishAll} from '../services/concurrency';
 import type {Device} from '../services/device';
-import {orStorageFailure, storedValue} from '../services/storage';
+import {createStoredValue, orStorageFailure} from '../services/storage';
 import {CACHE_ROOT, SESSION_KEY} from './persistence/keys';
 import {deleteUserData} from './persistence/userData';
 import {newSession, type Session} from './slices/session';
@@ -24,10 +24,10 @@ function getSignOutReason({body: {code, user}}: Refusal): SignOutReason {
   return user && isErased(user) ? 'erased' : 'deactivated';
 }
 
-/** Takes the app from launch to a workspace, and from one person's sign-in to the next. */
+/** Manages the app's `Phase`: opens a workspace at launch or sign-in, and closes it at sign-out. */
 export function createLauncher(device: Device, now: () => number = () => Date.now()) {
   const {storage, keychain, network} = device;
-  const storedSession = storedValue<Session>(device, SESSION_KEY);
+  const storedSession = createStoredValue<Session>(device, SESSION_KEY);
   const listeners = new Set<() => void>();
   const runExclusive = createQueue();
   let phase: Phase = {name: 'loading'};

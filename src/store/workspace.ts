@@ -2,7 +2,7 @@ import type {Refusal} from '@leadline/domain';
 import {createApi} from '../services/api';
 import type {Device} from '../services/device';
 import {createMedia} from './media';
-import {outboxActions} from './outbox/actions';
+import {createOutboxActions} from './outbox/actions';
 import {createOwnVersions} from './outbox/ownVersions';
 import {openLedger} from './persistence/ledger';
 import {draftDropped, draftKept, type FormDraft} from './slices/forms';
@@ -31,7 +31,7 @@ export async function openWorkspace({device, session, now, onSignInEnded}: Works
   async function suspend(): Promise<void> {
     stop();
     await ledger.close();
-    await api.leaveKeychain();
+    await api.releaseKeychain();
   }
 
   return {
@@ -41,7 +41,7 @@ export async function openWorkspace({device, session, now, onSignInEnded}: Works
     loadOldProjects,
     fetchOldExpenses: (projectIds: string[]) => fetchOldExpenses(context, projectIds),
     suspend,
-    ...outboxActions(context, media, ownVersions, syncNow),
+    ...createOutboxActions(context, media, ownVersions, syncNow),
     keepFile: media.keep,
     openFile: media.openFile,
     keepFormDraft: (key: string, draft: FormDraft) => ledger.commit(draftKept({key, ...draft})),

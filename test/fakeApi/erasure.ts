@@ -23,7 +23,7 @@ export function eraseUser(db: Database, userId: string, byUserId: string): void 
     }
     const records = Object.values<AnyRecord>(tables[entity]);
     db.store(
-      records.flatMap(record => erasure.changeTo(entity, record) ?? []),
+      records.flatMap(record => erasure.getChange(entity, record) ?? []),
       byUserId,
     );
   }

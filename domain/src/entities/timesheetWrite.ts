@@ -109,9 +109,9 @@ function attachPdf(write: Revise, isSameContent: boolean): Change[] {
   if (current.pdfKey) {
     throw conflict('pdf_attached', current);
   }
-  // The file shows exactly this revision, so no clock has a say.
-  const stamp = nextVersion({...write, input: {...input, baseVersion: current.version}});
-  const sheet = {...current, ...stamp, pdfKey: input.pdfKey};
+  // The PDF is tied to `revision`, so `updatedAt` must not decide a conflict.
+  const versionFields = nextVersion({...write, input: {...input, baseVersion: current.version}});
+  const sheet = {...current, ...versionFields, pdfKey: input.pdfKey};
   return [{...put('timesheets', sheet, 'pdf_attached'), signatures: signaturesOn(sheet, held)}];
 }
 

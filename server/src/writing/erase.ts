@@ -54,7 +54,7 @@ export async function eraseUser(
       );
     }
     const records = await ledger.facts.getMany(batch.entity, batch.ids);
-    const changes = records.flatMap(record => erasure.changeTo(batch.entity, record) ?? []);
+    const changes = records.flatMap(record => erasure.getChange(batch.entity, record) ?? []);
     await ledger.add(changes, author);
     await ledger.flush();
   }

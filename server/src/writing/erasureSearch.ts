@@ -123,7 +123,7 @@ async function selectAffected(db: Database, erasure: Erasure, batch: RecordBatch
   const scrubbedIds = new Set(scrubbedRows.map(row => row.recordId));
   const records = await createStoredFacts(db).getMany(entity, ids);
   return records
-    .filter(record => scrubbedIds.has(record.id) || erasure.changeTo(entity, record))
+    .filter(record => scrubbedIds.has(record.id) || erasure.getChange(entity, record))
     .map(record => ({entity, recordId: record.id}));
 }
 

@@ -1,6 +1,6 @@
-import {accountEndpoints} from './endpoints/accounts';
-import {mediaEndpoints} from './endpoints/media';
-import {recordEndpoints} from './endpoints/records';
+import {createAccountEndpoints} from './endpoints/accounts';
+import {createMediaEndpoints} from './endpoints/media';
+import {createRecordEndpoints} from './endpoints/records';
 import {request, type Send} from './request';
 import {createAuthorizer, type AuthorizerOptions} from './tokens';
 
@@ -13,13 +13,13 @@ export {requestSignIn, storeTokens} from './tokens';
 /** The server, as one signed-in user reaches it. */
 export function createApi(options: AuthorizerOptions) {
   const {device} = options;
-  const {authorized, leaveKeychain} = createAuthorizer(options);
+  const {authorized, releaseKeychain} = createAuthorizer(options);
   const send: Send = call => authorized(headers => request(device.network, {...call, headers}));
   return {
-    ...accountEndpoints(send),
-    ...recordEndpoints(send),
-    ...mediaEndpoints(device, authorized),
-    leaveKeychain,
+    ...createAccountEndpoints(send),
+    ...createRecordEndpoints(send),
+    ...createMediaEndpoints(device, authorized),
+    releaseKeychain,
   };
 }
 

@@ -48,40 +48,40 @@ export interface AuthorizerOptions {
 type AuthorizedCall<T> = (headers: Record<string, string>) => Promise<T>;
 
 export function createAuthorizer({device, userId, now, onSignInEnded}: AuthorizerOptions) {
-  let held: Tokens | undefined;
-  let refreshing: Promise<Tokens> | undefined;
+  let cachedTokens: Tokens | undefined;
+  let pendingRefresh: Promise<Tokens> | undefined;
   let ownsKeychain = true;
 
   async function loadTokens(): Promise<Tokens> {
-    if (!held) {
+    if (!cachedTokens) {
       const stored: Tokens | null = JSON.parse(
         (await orStorageFailure(device.keychain.read())) ?? 'null',
       );
-      // On a shared tablet the keychain may by now hold the next person's tokens.
+      // On a shared device, the keychain may already store another user's tokens.
       if (stored?.userId !== userId) {
         throw new Refusal(401, 'signed_out');
       }
-      held ??= stored;
+      cachedTokens ??= stored;
     }
-    return held;
+    return cachedTokens;
   }
 
-  async function rotate({refreshToken}: Tokens): Promise<Tokens> {
+  async function rotateTokens({refreshToken}: Tokens): Promise<Tokens> {
     const signIn = await requestSignIn(device.network, '/auth/refresh', {refreshToken});
-    // Stored before first use, because that use ends the old refresh token.
+    // Stored before first use, because that use revokes the previous refresh token.
     if (ownsKeychain) {
       await storeTokens(device.keychain, signIn, now());
     }
-    held = tokensOf(signIn, now());
-    return held;
+    cachedTokens = tokensOf(signIn, now());
+    return cachedTokens;
   }
 
-  async function successorOf(spent: Tokens): Promise<Tokens> {
-    if (held && held !== spent) {
-      return refreshing ?? held;
+  async function getRefreshedTokens(staleTokens: Tokens): Promise<Tokens> {
+    if (cachedTokens && cachedTokens !== staleTokens) {
+      return pendingRefresh ?? cachedTokens;
     }
-    return (refreshing ??= rotate(spent).finally(() => {
-      refreshing = undefined;
+    return (pendingRefresh ??= rotateTokens(staleTokens).finally(() => {
+      pendingRefresh = undefined;
     }));
   }
 
@@ -90,7 +90,7 @@ export function createAuthorizer({device, userId, now, onSignInEnded}: Authorize
   async function callWithRefresh<T>(call: AuthorizedCall<T>): Promise<T> {
     const callWith = ({accessToken}: Tokens) => call({Authorization: `Bearer ${accessToken}`});
     const storedTokens = await loadTokens();
-    const tokens = isExpired(storedTokens) ? await successorOf(storedTokens) : storedTokens;
+    const tokens = isExpired(storedTokens) ? await getRefreshedTokens(storedTokens) : storedTokens;
     try {
       return await callWith(tokens);
     } catch (error) {
@@ -98,11 +98,11 @@ export function createAuthorizer({device, userId, now, onSignInEnded}: Authorize
         throw error;
       }
     }
-    const refreshedTokens = await successorOf(tokens);
+    const refreshedTokens = await getRefreshedTokens(tokens);
     try {
       return await callWith(refreshedTokens);
     } catch (error) {
-      // A token can expire during a slow upload or while the app is suspended. That ends no sign-in.
+      // Expiry during a slow upload or a suspension of the app must not end the session.
       if (isTokenRejected(error) && isExpired(refreshedTokens)) {
         throw new Unreachable('The refreshed access token expired before the request arrived.');
       }
@@ -122,8 +122,8 @@ export function createAuthorizer({device, userId, now, onSignInEnded}: Authorize
       }
     },
 
-    /** Keeps the tokens in memory alone from now on, for the one call that ends them. */
-    async leaveKeychain(): Promise<void> {
+    /** Stops writing to the keychain. The tokens stay in memory for the `logOut` request. */
+    async releaseKeychain(): Promise<void> {
       ownsKeychain = false;
       await loadTokens().catch(() => {});
     },

@@ -1,2 +1,2 @@
 export {isPartKey} from './jsonStorage';
-export {orStorageFailure, StorageFailure, storedValue} from './storedValue';
+export {createStoredValue, orStorageFailure, StorageFailure} from './storedValue';

@@ -17,10 +17,10 @@ function split(text: string): string[] {
 }
 
 /**
- * Stores JSON of any size. A long value goes into new parts before its key is pointed at them, so
- * a kill between two writes leaves the old value whole.
+ * Stores JSON of any size. A long value is written as new parts before its key refers to them, so
+ * an interrupted write leaves the previous value intact.
  */
-export function jsonStorage({storage, crypto}: Device) {
+export function createJsonStorage({storage, crypto}: Device) {
   const keysWithParts = new Set<string>();
 
   async function removeOldParts(key: string, liveParts: string[]) {
@@ -62,7 +62,7 @@ export function jsonStorage({storage, crypto}: Device) {
       }
       await storage.setItem(key, partKeys.length ? PARTS_PREFIX + JSON.stringify(partKeys) : json);
       if (keysWithParts.has(key)) {
-        // The value is safe by now. What this misses goes with the next write.
+        // `value` is already stored, and the next write retries this after a failure.
         await removeOldParts(key, partKeys).catch(() => {});
       }
     },

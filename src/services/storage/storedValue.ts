@@ -1,6 +1,6 @@
 import {createMigrate, createPersistoid, getStoredState, type PersistedState} from 'redux-persist';
 import type {Device} from '../device';
-import {jsonStorage} from './jsonStorage';
+import {createJsonStorage} from './jsonStorage';
 import {FORMAT_VERSION, migrations} from './migrations';
 
 /** The device's storage refused a read or a write, most often because it is full. */
@@ -20,8 +20,8 @@ const migrate = createMigrate(migrations);
  * One versioned value under one key. It uses redux-persist's parts rather than `persistReducer`,
  * which overwrites a key after failing to read it and hides a failed write.
  */
-export function storedValue<T extends object>(device: Device, key: string) {
-  const storage = jsonStorage(device);
+export function createStoredValue<T extends object>(device: Device, key: string) {
+  const storage = createJsonStorage(device);
   const config = {key, keyPrefix: '', storage, serialize: false, deserialize: false};
 
   async function read(): Promise<T | undefined> {

@@ -16,20 +16,20 @@ const IMAGE_BASE64 = /^(\/9j\/|iVBOR)/;
 /** One user's files on the device, by media key. */
 export function createMedia({device: {files}, ledger, api}: Context) {
   const directory = getMediaDirectory(ledger.stored().session.user.id);
-  const nameOf = (key: string, size: MediaSize = 'full') =>
+  const getFileName = (key: string, size: MediaSize = 'full') =>
     `${directory}/${size === 'thumb' ? THUMB_PREFIX : ''}${key}`;
-  const keyIn = (name: string) => name.slice(directory.length + 1).replace(THUMB_PREFIX, '');
+  const getMediaKey = (name: string) => name.slice(directory.length + 1).replace(THUMB_PREFIX, '');
 
-  // In use by a screen, though no stored record refers to them (yet).
-  const loose = new Set<string>();
+  // Keys that a screen uses, which no stored record refers to yet.
+  const pinnedKeys = new Set<string>();
   const downloads = new Map<string, Promise<FileUri>>();
-  const inTurn = createQueue();
+  const runExclusive = createQueue();
 
   const locate = (key: string, size?: MediaSize) =>
-    orStorageFailure(files.locate(nameOf(key, size)));
+    orStorageFailure(files.locate(getFileName(key, size)));
 
-  async function moveIn(uri: FileUri, name: string): Promise<void> {
-    await orStorageFailure(inTurn(() => files.keep(uri, name)));
+  async function storeFile(uri: FileUri, name: string): Promise<void> {
+    await orStorageFailure(runExclusive(() => files.keep(uri, name)));
     await files.discardTemporary(uri);
   }
 
@@ -40,7 +40,7 @@ export function createMedia({device: {files}, ledger, api}: Context) {
         ? key.startsWith((await files.measure(uri)).sha256)
         : IMAGE_BASE64.test(await files.readBase64(uri));
     if (isValid && !ledger.isClosed()) {
-      await moveIn(uri, nameOf(key, size));
+      await storeFile(uri, getFileName(key, size));
     } else {
       await files.discardTemporary(uri);
     }
@@ -57,7 +57,7 @@ export function createMedia({device: {files}, ledger, api}: Context) {
     if (localUri) {
       return localUri;
     }
-    const name = nameOf(key, size);
+    const name = getFileName(key, size);
     const download =
       downloads.get(name) ?? downloadFile(key, size).finally(() => downloads.delete(name));
     downloads.set(name, download);
@@ -68,7 +68,7 @@ export function createMedia({device: {files}, ledger, api}: Context) {
   function openFile(key: string, size?: MediaSize): Promise<FileUri> {
     const state = ledger.store.getState();
     if (!selectCachedKeys(state).has(key) && !selectUnsentKeys(state).has(key)) {
-      loose.add(key);
+      pinnedKeys.add(key);
     }
     return fetchFile(key, size);
   }
@@ -79,7 +79,7 @@ export function createMedia({device: {files}, ledger, api}: Context) {
     let downloadedBytes = 0;
     for (const {name, size} of newestFirst) {
       const state = ledger.store.getState();
-      const key = keyIn(name);
+      const key = getMediaKey(name);
       if (isInUse(key) || selectUnsentKeys(state).has(key)) {
         continue;
       }
@@ -93,40 +93,46 @@ export function createMedia({device: {files}, ledger, api}: Context) {
 
   // A sync can outlast its workspace, whose state does not know the next workspace's files.
   const isKeyInUse = (key: string) =>
-    ledger.isClosed() || loose.has(key) || selectSigningKeys(ledger.store.getState()).includes(key);
+    ledger.isClosed() ||
+    pinnedKeys.has(key) ||
+    selectSigningKeys(ledger.store.getState()).includes(key);
 
   return {
     locate,
     openFile,
     removeUnusedFiles: () =>
-      orStorageFailure(inTurn(() => evictFiles(DOWNLOADS_CAP_BYTES, isKeyInUse))),
+      orStorageFailure(runExclusive(() => evictFiles(DOWNLOADS_CAP_BYTES, isKeyInUse))),
 
-    /** Takes over a temporary file, and gives the key for a record to refer to it by. */
+    /** Moves the temporary file at `uri` into storage, and returns its media key. */
     async keep(uri: FileUri, extension: MediaExtension): Promise<string> {
       const {size, sha256} = await orStorageFailure(files.measure(uri));
       if (size === 0 || size > Limits.fileBytes) {
         throw new Refusal(422, size === 0 ? 'file_empty' : 'file_too_large');
       }
       const key = mediaKeyFor(sha256, extension);
-      loose.add(key);
-      await moveIn(uri, nameOf(key));
+      pinnedKeys.add(key);
+      await storeFile(uri, getFileName(key));
       return key;
     },
 
-    /** From now on these stay only while something stored refers to them. */
-    release: (keys: string[]) => keys.forEach(key => loose.delete(key)),
+    /** Unpins `keys`, so that they are evicted unless stored data refers to them. */
+    release: (keys: string[]) => keys.forEach(key => pinnedKeys.delete(key)),
 
     /** One at a time, so that the downloads do not starve the records on a slow connection. */
     async prefetchSignatures(): Promise<void> {
       for (const key of selectSigningKeys(ledger.store.getState())) {
-        await fetchFile(key).catch(error =>
-          error instanceof Refusal ? null : Promise.reject(error),
-        );
+        try {
+          await fetchFile(key);
+        } catch (error) {
+          if (!(error instanceof Refusal)) {
+            throw error;
+          }
+        }
       }
     },
 
     /** At sign-out only unsent work stays. */
-    close: () => inTurn(() => evictFiles(0, () => false)),
+    close: () => runExclusive(() => evictFiles(0, () => false)),
   };
 }
 

@@ -20,10 +20,10 @@ const isAuthoring = ({deed}: OutboxItem) =>
   deed === 'created' || deed === 'edited' || deed === 'submitted';
 
 /**
- * What screens do to the outbox. Each resolves once the change has reached storage, and rejects
- * with a `Refusal` or a `StorageFailure`, having changed nothing.
+ * The outbox operations. Each resolves once its change is stored, or rejects with a `Refusal` or a
+ * `StorageFailure` and changes nothing.
  */
-export function outboxActions(
+export function createOutboxActions(
   context: Context,
   media: Media,
   ownVersions: OwnVersions,
@@ -31,23 +31,23 @@ export function outboxActions(
 ) {
   const {ledger} = context;
 
-  const queued = (item: OutboxItem) =>
+  const buildQueueAction = (item: OutboxItem) =>
     writeQueued({item, isOnServer: item.record.id in ledger.stored().cache.tables[item.entity]});
 
-  async function changeAndSync(decide: Parameters<typeof ledger.transact>[0]) {
-    await ledger.transact(decide);
+  async function commitAndSync(buildActions: Parameters<typeof ledger.transact>[0]) {
+    await ledger.transact(buildActions);
     void syncNow();
   }
 
-  // A file left behind now goes at the next sync.
-  const dropUnusedFiles = () => media.removeUnusedFiles().catch(() => {});
+  // The next sync retries this after a failure.
+  const removeUnusedFiles = () => media.removeUnusedFiles().catch(() => {});
 
   return {
     async save<E extends WritableEntity>(entity: E, edit: Edit<E>): Promise<RecordOf<E>> {
-      let saved!: RecordOf<E>;
-      await changeAndSync(async state => {
+      let savedRecord!: RecordOf<E>;
+      await commitAndSync(async state => {
         const {record, item} = await validateEdit(context, ownVersions, entity, edit);
-        saved = record;
+        savedRecord = record;
         const actions = item
           ? buildQueueActions(state, item)
           : buildRetryActions(state, recordKey(entity, edit.id));
@@ -56,8 +56,8 @@ export function outboxActions(
         }
         return actions;
       });
-      media.release(mediaKeysOf(saved));
-      return saved;
+      media.release(mediaKeysOf(savedRecord));
+      return savedRecord;
     },
 
     /**
@@ -66,7 +66,7 @@ export function outboxActions(
      */
     async saveBatch<E extends WritableEntity>(entity: E, edits: Edit<E>[]): Promise<Refusal[]> {
       const refusals: Refusal[] = [];
-      await changeAndSync(async state => {
+      await commitAndSync(async state => {
         const items: (OutboxItem | undefined)[] = [];
         for (const edit of edits) {
           try {
@@ -84,7 +84,7 @@ export function outboxActions(
       return refusals;
     },
 
-    /** Whether the rules would let `save` through. */
+    /** Whether `edit` passes the validation in `save`. */
     canSave: <E extends WritableEntity>(entity: E, edit: Edit<E>): Promise<boolean> =>
       validateEdit(context, ownVersions, entity, edit).then(
         () => true,
@@ -92,38 +92,38 @@ export function outboxActions(
       ),
 
     async deleteDraft(entity: WritableEntity, id: string): Promise<void> {
-      await changeAndSync(async state => {
+      await commitAndSync(async state => {
         const facts = localFacts(state);
         const removals = await judgeDelete(entity, id, {actor: selectActor(state), facts});
         return removals.map(({record}) =>
-          queued(newItem(context, {entity, record} as Subject, 'deleted')),
+          buildQueueAction(newItem(context, {entity, record} as Subject, 'deleted')),
         );
       });
-      await dropUnusedFiles();
+      await removeUnusedFiles();
     },
 
     /** Deletes the files that a closed form had added, unless stored data refers to them. */
     async releaseFiles(mediaKeys: string[]): Promise<void> {
       media.release(mediaKeys);
-      await dropUnusedFiles();
+      await removeUnusedFiles();
     },
 
-    retry: (itemIds: string[]) => changeAndSync(() => [writesRetried(itemIds)]),
+    retry: (itemIds: string[]) => commitAndSync(() => [writesRetried(itemIds)]),
 
-    /** Gives up a refused item, with what `withFollowers` says was built on it. */
+    /** Removes the refused item `itemId` and the items that depend on it. */
     async discard(itemId: string): Promise<void> {
-      await changeAndSync(() => [writeDiscarded(itemId)]);
-      await dropUnusedFiles();
+      await commitAndSync(() => [writeDiscarded(itemId)]);
+      await removeUnusedFiles();
     },
 
     async dismissNotices(noticeIds: string[]): Promise<void> {
       await ledger.commit(noticesDismissed(noticeIds));
-      await dropUnusedFiles();
+      await removeUnusedFiles();
     },
 
     /** Queues the records of the `missing` notices for a restored server. */
     resendMissing: () =>
-      changeAndSync(state => {
+      commitAndSync(state => {
         const {outbox, cache} = state.stored;
         // A queued write is newer than the notice's copy and must not be overwritten by it.
         const queuedKeys = new Set(outbox.items.map(keyOf));
@@ -134,10 +134,10 @@ export function outboxActions(
           const version = notice.kept?.version ?? 0;
           const record = {...resendable(notice, cache.tables, selectActor(state)), version};
           const item = newItem(context, {entity: notice.entity, record} as Subject, 'resent');
-          // The server took these once, so their project was open when they were saved.
+          // The server accepted this record before, so its project was open when it was saved.
           return {...item, projectVersion: 0};
         });
-        return [...items.map(queued), noticesDismissed(missing.map(notice => notice.id))];
+        return [...items.map(buildQueueAction), noticesDismissed(missing.map(notice => notice.id))];
       }),
   };
 }

@@ -10,7 +10,7 @@ function sheetIdOf({entity, record}: OutboxItem): string | undefined {
   return entity === 'timesheets' ? record.id : undefined;
 }
 
-function mustFollow(item: OutboxItem, earlier: OutboxItem): boolean {
+function dependsOnItem(item: OutboxItem, earlier: OutboxItem): boolean {
   if (keyOf(item) === keyOf(earlier)) {
     return true;
   }
@@ -30,7 +30,7 @@ export interface QueuedWrite {
 
 function appendItem(items: OutboxItem[], item: OutboxItem, hiddenIds: string[]): OutboxItem[] {
   const dependsOn = items
-    .filter(earlier => mustFollow(item, earlier) && !hiddenIds.includes(earlier.id))
+    .filter(earlier => dependsOnItem(item, earlier) && !hiddenIds.includes(earlier.id))
     .map(({id}) => id);
   return [...items, {...item, dependsOn}];
 }

@@ -61,7 +61,7 @@ function listUnchangedAccessFields(previous: AnyRecord | undefined, record: AnyR
   return (['role', 'active'] as const).filter(name => previous[name] === record[name]);
 }
 
-/** Runs the server's own rules on the device's copy. There is no item when nothing would change. */
+/** Validates `edit` with the domain rules and local data. `item` is absent if nothing changes. */
 export async function validateEdit<E extends WritableEntity>(
   context: Context,
   ownVersions: OwnVersions,
@@ -77,7 +77,7 @@ export async function validateEdit<E extends WritableEntity>(
     currentVersion,
     ownVersions.latestFrom(key, edit.version ?? currentVersion),
   );
-  // Whatever the clock says, this edit comes after the version that the device has seen.
+  // `updatedAt` must be later than that of `current`, even if the device clock is wrong.
   const earliestTime = current ? Date.parse(current.updatedAt) + 1 : 0;
   const now = new Date(Math.max(serverNow(context), earliestTime)).toISOString();
 

@@ -11,18 +11,18 @@ import {
 import {isContentWrite, keyOf, type OutboxItem, type Subject} from './types';
 
 /**
- * What screens show for a refused write: the user's own text, back in a status where they can fix
- * it. Undefined when there is nothing to fix, as with a decision on someone else's record.
+ * The refused write's `record`, reset to a status in which `actor` can edit it. Undefined when
+ * the write has no editable content, such as a review of another user's record.
  */
-export function editableForm(
+export function getEditableRecord(
   {entity, record}: Subject,
   tables: Tables,
   actor: Actor,
 ): AnyRecord | undefined {
   switch (entity) {
     case 'projects': {
-      const first = record.status === 'planned' ? 'planned' : 'active';
-      const status = tables.projects[record.id]?.status ?? first;
+      const initialStatus = record.status === 'planned' ? 'planned' : 'active';
+      const status = tables.projects[record.id]?.status ?? initialStatus;
       return {...record, status, closedAt: null, closedVersion: null};
     }
     case 'reports': {
@@ -71,7 +71,7 @@ export function findHiddenItemIds(items: OutboxItem[], tables: Tables, actor: Ac
   const hiddenIds = new Set<string>();
   for (const item of items) {
     const isHidden = refusedKeys.has(keyOf(item))
-      ? !isContentWrite(item) || !editableForm(item, tables, actor)
+      ? !isContentWrite(item) || !getEditableRecord(item, tables, actor)
       : item.signedCopy && item.dependsOn.some(id => hiddenIds.has(id));
     if (isHidden) {
       hiddenIds.add(item.id);
@@ -99,7 +99,9 @@ export function applyOverlay<E extends Entity>(
     if (item.entity === entity && item.deed === 'deleted') {
       delete table[item.record.id];
     } else if (item.entity === entity) {
-      const editable = refusedKeys.has(keyOf(item)) ? editableForm(item, tables, actor) : undefined;
+      const editable = refusedKeys.has(keyOf(item))
+        ? getEditableRecord(item, tables, actor)
+        : undefined;
       table[item.record.id] = editable ?? item.record;
     } else if (item.entity === 'signatures') {
       const sheet = result.timesheets[item.record.timesheetId];

@@ -2,7 +2,7 @@ import {emptyTables, ENTITIES, type AnyRecord, type Entity} from '@leadline/doma
 import groupBy from 'lodash/groupBy';
 import {finishAll} from '../../services/concurrency';
 import type {Device} from '../../services/device';
-import {isPartKey, orStorageFailure, storedValue} from '../../services/storage';
+import {createStoredValue, isPartKey, orStorageFailure} from '../../services/storage';
 import {cacheSlice, type Cache} from '../slices/cache';
 import {cacheKey} from './keys';
 
@@ -28,23 +28,24 @@ function listChangedIds(previous: Record<string, AnyRecord>, current: Record<str
   ];
 }
 
-export function cacheStorage(device: Device, userId: string) {
+export function createCacheStorage(device: Device, userId: string) {
   const prefix = `${cacheKey(userId)}/`;
-  const progress = storedValue<Omit<Cache, 'tables'>>(device, cacheKey(userId));
-  const shards: Record<string, ReturnType<typeof storedValue<Shard>>> = {};
-  const shardAt = (key: string) => (shards[key] ??= storedValue<Shard>(device, key));
-  // Kept across a failed write, which may have left some of these ahead of what is in memory.
-  const unsettled = new Map(ENTITIES.map(entity => [entity, new Set<number>()]));
+  const storedMetadata = createStoredValue<Omit<Cache, 'tables'>>(device, cacheKey(userId));
+  const storedShards: Record<string, ReturnType<typeof createStoredValue<Shard>>> = {};
+  const getStoredShard = (key: string) =>
+    (storedShards[key] ??= createStoredValue<Shard>(device, key));
+  // Kept after a failed write, which may have stored shards that are newer than the state.
+  const dirtyShardsByEntity = new Map(ENTITIES.map(entity => [entity, new Set<number>()]));
 
   /** Rewrites `dirtyShards` of `entity`, after adding the shards whose records have changed. */
   async function writeShards(
     entity: Entity,
     dirtyShards: Set<number>,
-    before: Cache,
-    after: Cache,
+    previous: Cache,
+    current: Cache,
   ) {
-    const table = after.tables[entity];
-    for (const id of listChangedIds(before.tables[entity], table)) {
+    const table = current.tables[entity];
+    for (const id of listChangedIds(previous.tables[entity], table)) {
       dirtyShards.add(shardOf(entity, id));
     }
     if (dirtyShards.size === 0) {
@@ -54,7 +55,7 @@ export function cacheStorage(device: Device, userId: string) {
     // One at a time, so that input is handled between the shards instead of after all of them.
     for (const shardIndex of dirtyShards) {
       const records = recordsByShard[shardIndex] ?? [];
-      await shardAt(`${prefix}${entity}/${shardIndex}`).write({entity, records});
+      await getStoredShard(`${prefix}${entity}/${shardIndex}`).write({entity, records});
     }
   }
 
@@ -63,31 +64,31 @@ export function cacheStorage(device: Device, userId: string) {
       const keys = await orStorageFailure(device.storage.getAllKeys());
       const shardKeys = keys.filter(key => key.startsWith(prefix) && !isPartKey(key));
       const tables = emptyTables();
-      for (const shard of await Promise.all(shardKeys.map(key => shardAt(key).read()))) {
+      for (const shard of await Promise.all(shardKeys.map(key => getStoredShard(key).read()))) {
         shard?.records.forEach(record => {
           (tables[shard.entity] as Record<string, AnyRecord>)[record.id] = record;
         });
       }
-      return {...cacheSlice.getInitialState(), ...(await progress.read()), tables};
+      return {...cacheSlice.getInitialState(), ...(await storedMetadata.read()), tables};
     },
 
     /** Cursors are written last, because records ahead of their cursor are only pulled again. */
-    async write(before: Cache, after: Cache): Promise<void> {
-      const {tables, ...metadata} = after;
+    async write(previous: Cache, current: Cache): Promise<void> {
+      const {tables, ...metadata} = current;
       // A new scope drops records. If the app is killed and the previous scope returns, the previous
       // cursors would never pull those records again.
-      if (before.scope !== null && before.scope !== after.scope) {
-        await progress.write({...metadata, scope: null, cursors: {}});
+      if (previous.scope !== null && previous.scope !== current.scope) {
+        await storedMetadata.write({...metadata, scope: null, cursors: {}});
       }
       await finishAll(
-        [...unsettled].map(([entity, dirtyShards]) =>
-          writeShards(entity, dirtyShards, before, after),
+        [...dirtyShardsByEntity].map(([entity, dirtyShards]) =>
+          writeShards(entity, dirtyShards, previous, current),
         ),
       );
-      await progress.write(metadata);
+      await storedMetadata.write(metadata);
     },
 
-    /** Memory now holds what was last written. */
-    settle: () => unsettled.forEach(numbers => numbers.clear()),
+    /** Call it once the whole transaction is stored. */
+    clearDirtyShards: () => dirtyShardsByEntity.forEach(dirtyShards => dirtyShards.clear()),
   };
 }

@@ -1,14 +1,14 @@
 import {configureStore, createAction, type UnknownAction} from '@reduxjs/toolkit';
 import {createQueue} from '../../services/concurrency';
 import type {Device} from '../../services/device';
-import {StorageFailure, storedValue} from '../../services/storage';
+import {createStoredValue, StorageFailure} from '../../services/storage';
 import type {Outbox} from '../outbox/types';
 import {formsSlice, type Forms} from '../slices/forms';
 import {linkSlice} from '../slices/link';
 import {outboxSlice} from '../slices/outbox';
 import type {Session} from '../slices/session';
 import {storedReducer, type RootState, type StoredState} from '../state';
-import {cacheStorage} from './cacheStorage';
+import {createCacheStorage} from './cacheStorage';
 import {formsKey, outboxKey, SESSION_KEY} from './keys';
 
 const committed = createAction<StoredState>('ledger/committed');
@@ -21,21 +21,25 @@ type Actions = UnknownAction[];
  */
 export async function openLedger(device: Device, session: Session) {
   const userId = session.user.id;
-  const cache = cacheStorage(device, userId);
-  const outbox = storedValue<Outbox>(device, outboxKey(userId));
-  const forms = storedValue<Forms>(device, formsKey(userId));
-  const sessionValue = storedValue<Session>(device, SESSION_KEY);
+  const cache = createCacheStorage(device, userId);
+  const outbox = createStoredValue<Outbox>(device, outboxKey(userId));
+  const forms = createStoredValue<Forms>(device, formsKey(userId));
+  const sessionValue = createStoredValue<Session>(device, SESSION_KEY);
 
-  const [cached, queued, typed] = await Promise.all([cache.read(), outbox.read(), forms.read()]);
-  const opened: StoredState = {
+  const [storedCache, storedOutbox, storedForms] = await Promise.all([
+    cache.read(),
+    outbox.read(),
+    forms.read(),
+  ]);
+  const initialState: StoredState = {
     session,
-    cache: cached,
-    outbox: {...outboxSlice.getInitialState(), ...queued},
-    forms: {...formsSlice.getInitialState(), ...typed},
+    cache: storedCache,
+    outbox: {...outboxSlice.getInitialState(), ...storedOutbox},
+    forms: {...formsSlice.getInitialState(), ...storedForms},
   };
   const store = configureStore({
     reducer: {
-      stored: (state: StoredState = opened, action: UnknownAction) =>
+      stored: (state: StoredState = initialState, action: UnknownAction) =>
         committed.match(action) ? action.payload : state,
       link: linkSlice.reducer,
     },
@@ -43,40 +47,40 @@ export async function openLedger(device: Device, session: Session) {
     middleware: defaults => defaults({immutableCheck: false, serializableCheck: false}),
   });
 
-  async function write(before: StoredState, after: StoredState) {
-    if (after.session !== before.session) {
-      await sessionValue.write(after.session);
+  async function write(previous: StoredState, next: StoredState) {
+    if (next.session !== previous.session) {
+      await sessionValue.write(next.session);
     }
     // The cache precedes the outbox, so that an accepted record is never in neither.
-    if (after.cache !== before.cache) {
-      await cache.write(before.cache, after.cache);
+    if (next.cache !== previous.cache) {
+      await cache.write(previous.cache, next.cache);
     }
-    if (after.forms !== before.forms) {
-      await forms.write(after.forms);
+    if (next.forms !== previous.forms) {
+      await forms.write(next.forms);
     }
     // The outbox goes last, so that a save which reports failure has queued nothing.
-    if (after.outbox !== before.outbox) {
-      await outbox.write(after.outbox);
+    if (next.outbox !== previous.outbox) {
+      await outbox.write(next.outbox);
     }
-    if (after.cache !== before.cache) {
-      cache.settle();
+    if (next.cache !== previous.cache) {
+      cache.clearDirtyShards();
     }
   }
 
-  const inTurn = createQueue();
+  const runExclusive = createQueue();
   let isClosed = false;
 
-  /** Nothing else changes the stored state between `decide` reading it and its actions landing. */
-  const transact = (decide: (state: RootState) => Actions | Promise<Actions>) =>
-    inTurn(async () => {
+  /** No other transaction runs between the call to `buildActions` and the commit of its result. */
+  const transact = (buildActions: (state: RootState) => Actions | Promise<Actions>) =>
+    runExclusive(async () => {
       if (isClosed) {
         throw new StorageFailure('The user has signed out.');
       }
-      const before = store.getState().stored;
-      const actions = await decide(store.getState());
-      const after = actions.reduce((state, action) => storedReducer(state, action), before);
-      await write(before, after);
-      store.dispatch(committed(after));
+      const previous = store.getState().stored;
+      const actions = await buildActions(store.getState());
+      const next = actions.reduce((state, action) => storedReducer(state, action), previous);
+      await write(previous, next);
+      store.dispatch(committed(next));
     });
 
   return {
@@ -85,9 +89,9 @@ export async function openLedger(device: Device, session: Session) {
     commit: (...actions: Actions) => transact(() => actions),
     stored: () => store.getState().stored,
     isClosed: () => isClosed,
-    /** Lets what is under way finish, and refuses everything after it. */
+    /** Waits for pending transactions, and rejects later ones. */
     close: () =>
-      inTurn(async () => {
+      runExclusive(async () => {
         isClosed = true;
       }),
   };

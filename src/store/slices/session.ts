@@ -19,7 +19,7 @@ export const sessionSlice = createSlice({
   // A store is only ever made for someone who is signed in, with their session preloaded.
   initialState: {} as Session,
   reducers: {
-    serverHeard(session, {payload}: PayloadAction<Omit<Session, 'lastSyncedAt'>>) {
+    sessionUpdated(session, {payload}: PayloadAction<Omit<Session, 'lastSyncedAt'>>) {
       // Role `none` pulls no work records, so the first role starts a first sync.
       if (session.user.role === 'none' && payload.user.role !== 'none') {
         session.lastSyncedAt = null;
@@ -37,4 +37,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const {serverHeard, syncCompleted} = sessionSlice.actions;
+export const {sessionUpdated, syncCompleted} = sessionSlice.actions;

@@ -10,7 +10,7 @@ import type {RootState} from '../state';
 const isErasedColleague = (user?: User) => user?.name === FORMER_STAFF_NAME && !user.active;
 
 /** Notices and refused writes hold a copy of a record, which must not outlive its erased owner. */
-export function dismissErasedNotices({stored: {outbox, cache}}: RootState): UnknownAction[] {
+export function buildErasureActions({stored: {outbox, cache}}: RootState): UnknownAction[] {
   function hasErasedOwner({entity, record}: Subject): boolean {
     const {ownerId = ''} = audienceOf(entity, record);
     return isErasedColleague(cache.tables.users[ownerId]);

@@ -6,16 +6,16 @@ import type {OwnVersions} from '../outbox/ownVersions';
 import type {OutboxItem} from '../outbox/types';
 import {linkChanged} from '../slices/link';
 import {writesRetried, writesSent} from '../slices/outbox';
-import {dismissErasedNotices} from './erasure';
+import {buildErasureActions} from './erasure';
 import {bufferAndStorePages} from './pageBuffer';
 import {MAX_PULL_CALLS, parsePullReplies, planPull, type PullProgress} from './pull';
 import {
   buildAcceptanceActions,
+  buildWriteCalls,
+  classifyReplies,
   fitInBatch,
   isAboutTheWrite,
   refusalActions,
-  sortReplies,
-  writeCalls,
 } from './push';
 import {noticeMissing} from './recovery';
 
@@ -27,14 +27,14 @@ const MAX_WRITES_PER_BATCH = Limits.batchCalls - MAX_PULL_CALLS;
 /** The server answered, but could not finish some of the calls. */
 export class PartlyFailed extends Error {}
 
-/** Sends what is ready and pulls what is new, in as few round trips as the order allows. */
+/** Returns a function that pushes the sendable outbox items and pulls changes, in shared batches. */
 export function createExchange(context: Context, ownVersions: OwnVersions) {
   const {api, ledger, device, now} = context;
-  // A reply shows no progress, so a slow link earns more time with each failure.
+  // A response has no progress events, so the timeout doubles after each failure.
   let timeoutMs = TIMEOUT_MS;
   const reuploadedIds = new Set<string>();
 
-  async function send(calls: BatchCall[]): Promise<BatchReply[]> {
+  async function sendBatch(calls: BatchCall[]): Promise<BatchReply[]> {
     const isFirstPull = ledger.stored().session.lastSyncedAt === null;
     try {
       return await api.batch(calls, isFirstPull ? Math.max(timeoutMs, 4 * TIMEOUT_MS) : timeoutMs);
@@ -44,25 +44,28 @@ export function createExchange(context: Context, ownVersions: OwnVersions) {
     }
   }
 
-  /** Returns the items that the server stumbled on. */
-  async function settle(items: OutboxItem[], replies: BatchReply[]): Promise<OutboxItem[]> {
-    const {accepted, refused, failed} = sortReplies(items, replies);
+  /** Returns the items that failed with a retryable error. */
+  async function storeWriteReplies(
+    items: OutboxItem[],
+    replies: BatchReply[],
+  ): Promise<OutboxItem[]> {
+    const {accepted, refused, failed} = classifyReplies(items, replies);
     // The server drops an upload that waits too long for its record, so send it again, once.
-    const lackingFiles = refused.flatMap(({item, refusal}) =>
+    const missingFileIds = refused.flatMap(({item, refusal}) =>
       refusal.body.code === 'file_missing' && !reuploadedIds.has(item.id) ? item.id : [],
     );
     accepted.forEach(({item, reply}) => reply && ownVersions.note(item, reply.version));
     await ledger.transact(({stored}) => [
       ...buildAcceptanceActions(accepted, stored.cache.tables),
       ...refused.flatMap(({item, refusal}) => refusalActions(item, refusal)),
-      writesRetried(lackingFiles),
+      writesRetried(missingFileIds),
     ]);
-    lackingFiles.forEach(id => reuploadedIds.add(id));
+    missingFileIds.forEach(id => reuploadedIds.add(id));
     return failed;
   }
 
-  return async function exchange(): Promise<void> {
-    // A small call first, so that a dead link does not mark writes as sent and stop them merging.
+  return async function exchangeRecords(): Promise<void> {
+    // Probe the connection first: a write whose `attempts` is above 0 can no longer be merged.
     if (!ledger.store.getState().link.isOnline) {
       await api.me();
     }
@@ -84,24 +87,29 @@ export function createExchange(context: Context, ownVersions: OwnVersions) {
       const requestTime = now();
       let replies: BatchReply[];
       try {
-        replies = await send([...writeCalls(items), ...pull.calls]);
+        replies = await sendBatch([...buildWriteCalls(items), ...pull.calls]);
       } catch (error) {
-        const [first, second] = items;
-        if (!(error instanceof Refusal && isAboutTheWrite(error) && first)) {
+        const [firstItem] = items;
+        if (!(error instanceof Refusal && isAboutTheWrite(error) && firstItem)) {
           throw error;
         }
-        // The whole request was rejected, e.g. for its size: halve it to isolate the failing write.
-        maxWriteCount = second ? Math.ceil(items.length / 2) : MAX_WRITES_PER_BATCH;
-        await ledger.commit(...(second ? [] : refusalActions(first, error)));
+        if (items.length > 1) {
+          // The whole request was rejected, e.g. for its size: halve it to find the failing write.
+          maxWriteCount = Math.ceil(items.length / 2);
+        } else {
+          maxWriteCount = MAX_WRITES_PER_BATCH;
+          await ledger.commit(...refusalActions(firstItem, error));
+        }
         continue;
       }
       const response = parsePullReplies(pull, replies.slice(items.length), now());
       ledger.store.dispatch(linkChanged({isOnline: true}));
       if (items.length > 0) {
-        (await settle(items, replies)).forEach(item => failedIds.add(item.id));
+        const failedItems = await storeWriteReplies(items, replies);
+        failedItems.forEach(item => failedIds.add(item.id));
       }
       progress = response
-        ? await bufferAndStorePages(context, response, requestTime, send)
+        ? await bufferAndStorePages(context, response, requestTime, sendBatch)
         : 'failed';
     }
 
@@ -110,6 +118,6 @@ export function createExchange(context: Context, ownVersions: OwnVersions) {
     }
     timeoutMs = TIMEOUT_MS;
     await ledger.transact(state => noticeMissing(state, () => device.crypto.randomId()));
-    await ledger.transact(dismissErasedNotices);
+    await ledger.transact(buildErasureActions);
   };
 }

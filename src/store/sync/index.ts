@@ -10,19 +10,25 @@ import {cacheOldProjects} from './oldProjects';
 import {startScheduler} from './scheduler';
 import {uploadFiles} from './uploads';
 
-/** Records and files travel in separate lanes, so that no record waits behind another's photos. */
+/** Records and files are sent independently, so that uploads never delay an unrelated record. */
 export function startSync(context: Context, media: Media, ownVersions: OwnVersions) {
-  const inRecordLane = createQueue();
+  const runExclusive = createQueue();
   const exchange = createExchange(context, ownVersions);
-  const exchangeRecords = coalesce(() => inRecordLane(exchange));
+  const exchangeRecords = coalesce(() => runExclusive(exchange));
   const sendFiles = coalesce(() => uploadFiles(context, media, exchangeRecords));
   const prefetchSignatures = coalesce(media.prefetchSignatures);
 
   const scheduler = startScheduler(context, async () => {
-    const exchanged = exchangeRecords();
-    // One write that the server stumbles on must not hold back every file.
-    await exchanged.catch(error => (error instanceof PartlyFailed ? undefined : exchanged));
-    await finishAll([exchanged, sendFiles(), prefetchSignatures()]);
+    const pendingExchange = exchangeRecords();
+    try {
+      await pendingExchange;
+    } catch (error) {
+      // A single failed write must not block the uploads.
+      if (!(error instanceof PartlyFailed)) {
+        throw error;
+      }
+    }
+    await finishAll([pendingExchange, sendFiles(), prefetchSignatures()]);
     await media.removeUnusedFiles();
     await orStorageFailure(deleteErasedUsersData(context));
   });
@@ -34,7 +40,7 @@ export function startSync(context: Context, media: Media, ownVersions: OwnVersio
         .map(({id}) => id)
         .filter(id => requestedIds.has(id));
     while (listUnloadedIds().length > 0) {
-      await inRecordLane(() => cacheOldProjects(context, listUnloadedIds()));
+      await runExclusive(() => cacheOldProjects(context, listUnloadedIds()));
     }
   }
 

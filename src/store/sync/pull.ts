@@ -14,7 +14,7 @@ import type {UnknownAction} from '@reduxjs/toolkit';
 import {isSuccess, pageCall} from '../../services/api';
 import {selectActor} from '../selectors';
 import {freshPullStarted, horizonMoved, pageReceived} from '../slices/cache';
-import {serverHeard, syncCompleted} from '../slices/session';
+import {sessionUpdated, syncCompleted} from '../slices/session';
 import type {RootState, StoredState} from '../state';
 
 // The horizon moves in steps, so that an old project stays on the device for a while once opened.
@@ -101,7 +101,7 @@ export function buildPullActions(
 ): {actions: UnknownAction[]; progress: PullProgress} {
   const {cache, session} = state.stored;
   const {user, firm, scope, epoch, serverTime} = me;
-  const actions: UnknownAction[] = [serverHeard({user, firm, clockOffsetMs})];
+  const actions: UnknownAction[] = [sessionUpdated({user, firm, clockOffsetMs})];
   const serverHorizon = horizonAt(serverTime);
   const horizonLagMs = Date.parse(serverHorizon) - Date.parse(horizon);
   const isAccessUnchanged =

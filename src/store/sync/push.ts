@@ -26,7 +26,7 @@ export function fitInBatch(items: OutboxItem[]): OutboxItem[] {
   });
 }
 
-export function writeCalls(items: OutboxItem[]): BatchCall[] {
+export function buildWriteCalls(items: OutboxItem[]): BatchCall[] {
   const indexes = new Map(items.map((item, index) => [item.id, index]));
   return items.map(item => {
     const {idempotencyKey, projectVersion, clearsSignatureIds, omittedFields = []} = item;
@@ -36,7 +36,7 @@ export function writeCalls(items: OutboxItem[]): BatchCall[] {
     }
     const {id, version: baseVersion, ...fields} = item.record;
     const body = {...omit(fields, omittedFields), baseVersion, projectVersion, clearsSignatureIds};
-    const after = item.dependsOn.flatMap(earlier => indexes.get(earlier) ?? []);
+    const after = item.dependsOn.flatMap(dependencyId => indexes.get(dependencyId) ?? []);
     return {method: 'PUT', path, body, idempotencyKey, after};
   });
 }
@@ -49,11 +49,11 @@ interface Accepted {
 export interface Outcomes {
   accepted: Accepted[];
   refused: {item: OutboxItem; refusal: Refusal}[];
-  /** The server stumbled on these, and they are worth sending again later. */
+  /** Items that failed with a retryable error. */
   failed: OutboxItem[];
 }
 
-export function sortReplies(items: OutboxItem[], replies: BatchReply[]): Outcomes {
+export function classifyReplies(items: OutboxItem[], replies: BatchReply[]): Outcomes {
   const outcomes: Outcomes = {accepted: [], refused: [], failed: []};
   replies.forEach(({status, body}, index) => {
     const item = items[index];
@@ -96,7 +96,7 @@ export function buildAcceptanceActions(accepted: Accepted[], tables: Tables): Un
       continue;
     }
     const {replaced, ...record} = reply;
-    // A replay answers with the version that it first stored, which a pull may have passed.
+    // A replayed write returns its original version, which can be older than the cached one.
     if (record.version > (tables[item.entity][record.id]?.version ?? 0)) {
       getTableChange(item.entity).records.push(record);
     }

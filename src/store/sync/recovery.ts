@@ -8,7 +8,7 @@ import {
 } from '@leadline/domain';
 import type {UnknownAction} from '@reduxjs/toolkit';
 import {isArchived} from '../archive';
-import {editableForm} from '../outbox/overlay';
+import {getEditableRecord} from '../outbox/overlay';
 import {keyOf, type Notice, type Subject} from '../outbox/types';
 import {selectActor} from '../selectors';
 import {noticesAdded, toVerifyChanged} from '../slices/outbox';
@@ -63,7 +63,7 @@ export function noticeMissing(state: RootState, newId: () => string): UnknownAct
     const {entity, record} = subject;
     const kept = tables[entity][record.id];
     const isMissing = kept
-      ? kept.updatedAt < record.updatedAt && editableForm(subject, tables, actor)
+      ? kept.updatedAt < record.updatedAt && getEditableRecord(subject, tables, actor)
       : !isArchived(entity, record, tables, horizon);
     return isMissing ? {...subject, id: newId(), kind: 'missing', kept} : [];
   });
@@ -73,7 +73,7 @@ export function noticeMissing(state: RootState, newId: () => string): UnknownAct
 /** The record as its owner may send it: other people's decisions on it must be made again. */
 export function resendable(subject: Subject, tables: Tables, actor: Actor): AnyRecord {
   const {entity, record} = subject;
-  const editable = editableForm(subject, tables, actor) ?? record;
+  const editable = getEditableRecord(subject, tables, actor) ?? record;
   if (entity === 'signatures') {
     return {...record, revision: tables.timesheets[record.timesheetId]?.revision ?? 1};
   }

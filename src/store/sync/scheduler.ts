@@ -25,28 +25,28 @@ export function startScheduler({device, ledger}: Context, sync: () => Promise<vo
   let isRetryScheduled = false;
   let isStopped = false;
 
-  function wakeIn(ms: number) {
+  function scheduleSync(delayMs: number) {
     clearTimeout(timer);
-    timer = isStopped ? undefined : setTimeout(syncNow, ms);
+    timer = isStopped ? undefined : setTimeout(syncNow, delayMs);
   }
 
   /** Overlapping runs that fail together count as one failure. */
   function scheduleRetry() {
     if (!isRetryScheduled) {
       isRetryScheduled = true;
-      wakeIn(RETRY_DELAYS_MS[retryCount] ?? HEARTBEAT_MS);
+      scheduleSync(RETRY_DELAYS_MS[retryCount] ?? HEARTBEAT_MS);
       retryCount++;
     }
   }
 
-  /** Never rejects: the result is in `state.link`. Runs overlap, so that a save overtakes uploads. */
+  /** Never rejects: the result is in `state.link`. Runs overlap, so uploads delay no save. */
   async function syncNow(): Promise<void> {
     if (isStopped) {
       return;
     }
     runningCount++;
     isRetryScheduled = false;
-    wakeIn(HEARTBEAT_MS);
+    scheduleSync(HEARTBEAT_MS);
     dispatch(linkChanged({isSyncing: true}));
     try {
       await sync();

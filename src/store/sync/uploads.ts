@@ -11,7 +11,7 @@ import {isAboutTheWrite} from './push';
 // half-sent bytes to a dropout.
 const PARALLEL_UPLOADS = 2;
 
-/** Uploads until no file waits, calling `sendRecords` each time that a record has all of its own. */
+/** Uploads every pending file, and calls `sendRecords` after the last file of each record. */
 export async function uploadFiles(
   {api, ledger}: Context,
   media: Media,
@@ -21,17 +21,17 @@ export async function uploadFiles(
   const claimedKeys = new Set<string>();
   const recordRequests: Promise<void>[] = [];
 
-  function itemsAwaiting(key: string) {
+  function listItemsWithFile(key: string) {
     const {outbox, cache} = ledger.stored();
     return outbox.items
-      .map(item => ({id: item.id, unsent: unsentFilesOf(item, outbox, cache.tables)}))
-      .filter(({unsent}) => unsent.includes(key));
+      .map(item => ({id: item.id, unsentKeys: unsentFilesOf(item, outbox, cache.tables)}))
+      .filter(({unsentKeys}) => unsentKeys.includes(key));
   }
 
-  function nextFile(): string | undefined {
+  function findNextKey(): string | undefined {
     const {outbox, cache, session} = ledger.stored();
-    const waiting = session.user.mustChangePassword ? [] : filesToSend(outbox, cache.tables);
-    return waiting.find(key => !claimedKeys.has(key));
+    const pendingKeys = session.user.mustChangePassword ? [] : filesToSend(outbox, cache.tables);
+    return pendingKeys.find(key => !claimedKeys.has(key));
   }
 
   async function uploadFile(key: string): Promise<void> {
@@ -42,7 +42,7 @@ export async function uploadFiles(
     }
     let completesRecord = false;
     await ledger.transact(() => {
-      completesRecord = itemsAwaiting(key).some(({unsent}) => unsent.length === 1);
+      completesRecord = listItemsWithFile(key).some(({unsentKeys}) => unsentKeys.length === 1);
       return [fileUploaded(key)];
     });
     if (completesRecord) {
@@ -54,7 +54,7 @@ export async function uploadFiles(
   }
 
   async function runWorker(): Promise<void> {
-    for (let key = nextFile(); key; key = nextFile()) {
+    for (let key = findNextKey(); key; key = findNextKey()) {
       claimedKeys.add(key);
       try {
         await uploadFile(key);
@@ -62,7 +62,7 @@ export async function uploadFiles(
         if (!(error instanceof Refusal && isAboutTheWrite(error))) {
           throw error;
         }
-        const ids = itemsAwaiting(key).map(({id}) => id);
+        const ids = listItemsWithFile(key).map(({id}) => id);
         await ledger.commit(writesRefused({ids, reason: error.body}));
       } finally {
         dispatch(uploadEnded(key));

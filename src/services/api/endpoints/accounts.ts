@@ -9,7 +9,7 @@ export interface NewAccount {
 }
 
 /** Account actions that need a connection, and so bypass the outbox. */
-export const accountEndpoints = (send: Send) => ({
+export const createAccountEndpoints = (send: Send) => ({
   logOut: () => send<void>({method: 'POST', path: '/auth/logout', body: {}}),
 
   changePassword: (body: PasswordChange) =>

@@ -8,7 +8,10 @@ const STALL_MS = 90_000;
 
 export type MediaSize = 'full' | 'thumb';
 
-export const mediaEndpoints = ({network, transfers, files}: Device, authorized: Authorized) => ({
+export const createMediaEndpoints = (
+  {network, transfers, files}: Device,
+  authorized: Authorized,
+) => ({
   upload: (key: string, uri: FileUri, onProgress: (fraction: number) => void) =>
     authorized(async headers => {
       const {status, body} = await withDeadline(STALL_MS, (signal, keepAlive) =>

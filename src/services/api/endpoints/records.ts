@@ -16,7 +16,7 @@ export function pageCall(entity: Entity, query: PageQuery): BatchCall {
   return {method: 'GET', path: `/${entity}?${terms.join('&')}`};
 }
 
-export const recordEndpoints = (send: Send) => ({
+export const createRecordEndpoints = (send: Send) => ({
   me: () => send<Me>({method: 'GET', path: '/me'}),
 
   async batch(calls: BatchCall[], timeoutMs: number): Promise<BatchReply[]> {
