@@ -7,7 +7,7 @@ import {Limits} from './limits';
 import type {Entity, RecordOf} from './records';
 import {put, removal, type Change} from './writing/change';
 
-export interface ErasureSubject {
+interface ErasureSubject {
   userId: string;
   /** Every version of the person's account and of their card applications. */
   accounts: User[];

@@ -11,7 +11,7 @@ import {openWorkspace, type Workspace} from './workspace';
 /** Why the server ended the sign-in. */
 export type SignOutReason = 'deactivated' | 'erased' | 'ended';
 
-export type Phase =
+type Phase =
   | {name: 'loading'}
   | {name: 'unreadable'}
   | {name: 'signedOut'; reason?: SignOutReason}

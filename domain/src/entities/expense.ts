@@ -86,7 +86,7 @@ export const canEditExpense = (actor: Actor, {userId, status}: Expense) =>
   userId === actor.id && (status === 'draft' || status === 'rejected');
 
 /** Why this actor may not review that person's claims. */
-export function reviewerProblem(actor: Actor, claimant?: User): ProblemCode | undefined {
+function reviewerProblem(actor: Actor, claimant?: User): ProblemCode | undefined {
   if (claimant?.id === actor.id) {
     return 'own_expense';
   }

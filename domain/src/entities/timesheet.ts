@@ -63,7 +63,7 @@ const entryInput = entrySchema.extend({
   reportId: field.orNull(field.id),
 });
 
-export function periodProblem(start: string, end: string): ProblemCode | undefined {
+function periodProblem(start: string, end: string): ProblemCode | undefined {
   if (end < start) {
     return 'end_before_start';
   }

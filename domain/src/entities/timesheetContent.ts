@@ -56,7 +56,7 @@ export function timesheetReference({id, heading, periodStart}: TimesheetContent)
   return [heading.projectCode, periodStart.replace(/-/g, ''), id.slice(-4).toUpperCase()].join('-');
 }
 
-export interface EntryProblem {
+interface EntryProblem {
   index: number;
   field: 'date' | 'hours' | 'reportId';
   code: ProblemCode;

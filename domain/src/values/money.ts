@@ -2,7 +2,7 @@ import {data as iso4217} from 'currency-codes';
 import {Limits} from '../limits';
 import type {ProblemCode} from '../problems';
 
-export interface Money {
+interface Money {
   amount: number;
   currency: string;
 }

@@ -4,7 +4,7 @@ import type {GetUserName} from '../../shared/hooks/useNames';
 import {i18n} from '../../shared/i18n';
 import {getFlags, type DuplicateIndex} from './duplicates';
 
-export interface CsvContext {
+interface CsvContext {
   duplicateIndex: DuplicateIndex;
   getUserName: GetUserName;
   getProjectName(projectId: string): string;

@@ -14,7 +14,7 @@ export interface Duplicate {
 /** Expenses grouped by each receipt key, and by date, currency and amount. */
 export type DuplicateIndex = ReadonlyMap<string, readonly Expense[]>;
 
-export type ExpenseFlag = 'duplicate' | 'late';
+type ExpenseFlag = 'duplicate' | 'late';
 
 function getIndexKeys({receiptKeys, date, currency, amount}: DuplicateCandidate): string[] {
   return [...receiptKeys, `${date} ${currency} ${amount}`];

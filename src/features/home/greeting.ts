@@ -1,4 +1,4 @@
-/** `hour` is the device's local hour, from 0 to 23. A night watch still gets `evening`. */
+/** `hour` is the device's local hour, from 0 to 23. Hours before 4 count as `evening`. */
 export function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 4 || hour >= 18) {
     return 'evening';

@@ -12,7 +12,7 @@ export interface RecordLookups {
   getUserName: GetUserName;
 }
 
-export interface RecordDescription {
+interface RecordDescription {
   title: string;
   subtitle?: string;
 }

@@ -1,4 +1,4 @@
-import {compareText} from '../../shared/utils';
+import orderBy from 'lodash/orderBy';
 import {createStableSelector, selectRecords, type RootState} from '../../store';
 import {getUserState, sortUsers} from './userList';
 
@@ -13,15 +13,18 @@ export const selectAwaitingUsers = createStableSelector([selectSortedUsers], use
 
 /** Oldest first. */
 export const selectOpenRequests = createStableSelector([selectRequests], requests =>
-  requests
-    .filter(request => request.status === 'open')
-    .sort((a, b) => compareText(a.requestedAt, b.requestedAt)),
+  orderBy(
+    requests.filter(request => request.status === 'open'),
+    'requestedAt',
+  ),
 );
 
 const selectCompletedRequests = createStableSelector([selectRequests], requests =>
-  requests
-    .filter(request => request.status === 'done')
-    .sort((a, b) => compareText(b.updatedAt, a.updatedAt)),
+  orderBy(
+    requests.filter(request => request.status === 'done'),
+    'updatedAt',
+    'desc',
+  ),
 );
 
 export const selectSortedRequests = createStableSelector(

@@ -10,7 +10,7 @@ export function announceText(text: string) {
   }
 }
 
-/** Has the screen reader speak the text when it appears or changes. */
+/** Announces `text` to screen readers when it appears or changes. */
 export function useAnnouncement(text: string | undefined) {
   useEffect(() => {
     if (text) {

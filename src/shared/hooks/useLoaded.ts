@@ -4,7 +4,6 @@ import {selectLastSyncedAt, useWorkspace} from '../../store';
 export interface Loaded<T> {
   value?: T;
   error?: unknown;
-  isLoading: boolean;
   retry(): void;
 }
 
@@ -13,26 +12,26 @@ type Load<T> = () => Promise<T>;
 /** The result of `load`, which must be memoised. A failure is tried again after the next sync. */
 export function useLoaded<T>(load: Load<T>): Loaded<T> {
   const {store} = useWorkspace();
-  const [outcome, setOutcome] = useState<{load: Load<T>; value?: T; error?: unknown}>();
-  const current = outcome?.load === load ? outcome : undefined;
-  const retry = useCallback(() => setOutcome(undefined), []);
+  const [result, setResult] = useState<{load: Load<T>; value?: T; error?: unknown}>();
+  const currentResult = result?.load === load ? result : undefined;
+  const retry = useCallback(() => setResult(undefined), []);
 
   useEffect(() => {
-    if (current?.error) {
+    if (currentResult?.error) {
       const failedAt = selectLastSyncedAt(store.getState());
       return store.subscribe(() => selectLastSyncedAt(store.getState()) !== failedAt && retry());
     }
-    let isWanted = !current;
-    if (isWanted) {
+    let isPending = !currentResult;
+    if (isPending) {
       load().then(
-        value => isWanted && setOutcome({load, value}),
-        error => isWanted && setOutcome({load, error}),
+        value => isPending && setResult({load, value}),
+        error => isPending && setResult({load, error}),
       );
     }
     return () => {
-      isWanted = false;
+      isPending = false;
     };
-  }, [current, load, retry, store]);
+  }, [currentResult, load, retry, store]);
 
-  return {value: current?.value, error: current?.error, isLoading: !current, retry};
+  return {value: currentResult?.value, error: currentResult?.error, retry};
 }

@@ -51,16 +51,16 @@ export function createExchange(context: Context, ownVersions: OwnVersions) {
   ): Promise<OutboxItem[]> {
     const {accepted, refused, failed} = classifyReplies(items, replies);
     // The server drops an upload that waits too long for its record, so send it again, once.
-    const missingFileIds = refused.flatMap(({item, refusal}) =>
+    const retryIds = refused.flatMap(({item, refusal}) =>
       refusal.body.code === 'file_missing' && !reuploadedIds.has(item.id) ? item.id : [],
     );
     accepted.forEach(({item, reply}) => reply && ownVersions.note(item, reply.version));
     await ledger.transact(({stored}) => [
       ...buildAcceptanceActions(accepted, stored.cache.tables),
       ...refused.flatMap(({item, refusal}) => refusalActions(item, refusal)),
-      writesRetried(missingFileIds),
+      writesRetried(retryIds),
     ]);
-    missingFileIds.forEach(id => reuploadedIds.add(id));
+    retryIds.forEach(id => reuploadedIds.add(id));
     return failed;
   }
 

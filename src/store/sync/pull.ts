@@ -25,7 +25,7 @@ export const MAX_PULL_CALLS = 1 + ENTITIES.length;
 
 const hasArchive = (entity: Entity) => ARCHIVED_ENTITIES.some(archived => archived === entity);
 
-export interface Pull {
+interface Pull {
   calls: BatchCall[];
   entities: Entity[];
   horizon: string;

@@ -46,7 +46,7 @@ interface Accepted {
   reply?: WriteReply;
 }
 
-export interface Outcomes {
+interface Outcomes {
   accepted: Accepted[];
   refused: {item: OutboxItem; refusal: Refusal}[];
   /** Items that failed with a retryable error. */

@@ -5,7 +5,7 @@ import {createStableSelector, selectNotices, selectOutboxItems, selectRecords} f
 import type {RootState} from '../state';
 
 /** `blocked` waits for something else that was refused. */
-export type Delivery = 'waiting' | 'blocked' | 'refused';
+type Delivery = 'waiting' | 'blocked' | 'refused';
 
 /** By `recordKey`, for each record that has not reached the server. */
 export const selectDeliveries = createStableSelector([selectOutboxItems], items => {

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {RecordHistory} from '../../../shared/components';
-import {buildExpenseTimeline} from '../history';
+import {buildExpenseTimeline} from '../expenseHistory';
 
 export function ExpenseHistory({expenseId}: {expenseId: string}) {
   const {t} = useTranslation('expenses');

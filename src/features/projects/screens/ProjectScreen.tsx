@@ -36,7 +36,7 @@ export function ProjectScreen() {
     return <UnavailableScreen />;
   }
 
-  const header = hasUnloadedRecords && <OldProjectsNote projectIds={projectIds} loadsAtOnce />;
+  const header = hasUnloadedRecords && <OldProjectsNote projectIds={projectIds} autoLoad />;
   return (
     <Screen
       title={project.code}

@@ -15,7 +15,7 @@ export function BuilderCallouts({projectId}: {projectId: string}) {
       <RefusalCallout entity="timesheets" id={id} />
       {wasRestored && <Callout icon="history" text={t('common:form.restored')} />}
       {isSigned && <Callout tone="waiting" icon="draw-pen" text={t('builder.signedWarning')} />}
-      <OldProjectsNote loadsAtOnce projectIds={projectIds} />
+      <OldProjectsNote autoLoad projectIds={projectIds} />
     </>
   );
 }

@@ -6,7 +6,7 @@ import {findUnbilledReports} from '../unbilledReports';
 import {isReportInScope, type ReportSource, type Scope} from './entries';
 
 /** Everything in a scope that the entries do not bill. */
-export interface CoverageGaps {
+interface CoverageGaps {
   /** Dates up to today with neither a report nor an entry. */
   missingDates: string[];
   /** Drafts and reopened reports. */

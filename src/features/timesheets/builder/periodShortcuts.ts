@@ -2,7 +2,7 @@ import {Limits, shiftDate, type Timesheet} from '@leadline/domain';
 import maxBy from 'lodash/maxBy';
 import type {Scope} from './entries';
 
-export interface PeriodShortcut {
+interface PeriodShortcut {
   name: 'sinceLast' | 'thisMonth' | 'lastMonth';
   periodStart: string;
   periodEnd: string;

@@ -39,16 +39,23 @@ export function useBuilderState({initialSheet, initialProjectId}: BuilderOptions
   const leaveScreen = useLeaveGuard(form.formState.isDirty, draft.drop);
   const source = useReportSource(id);
 
+  function showTimesheet() {
+    if (initialSheet) {
+      navigation.goBack();
+    } else {
+      navigation.replace('Timesheet', {id});
+    }
+  }
+
   const saveAndContinue = form.handleSubmit(async () => {
     const values = form.getValues();
-    if (
-      values.period &&
-      (await saveTimesheet(toEditedContent(values, values.period), values.version))
-    ) {
+    if (!values.period) {
+      return;
+    }
+    const isSaved = await saveTimesheet(toEditedContent(values, values.period), values.version);
+    if (isSaved) {
       await draft.drop();
-      leaveScreen(() =>
-        initialSheet ? navigation.goBack() : navigation.replace('Timesheet', {id}),
-      );
+      leaveScreen(showTimesheet);
     }
   });
 

@@ -45,12 +45,8 @@ export function useEntryForm(period: PeriodValues, index: number | undefined) {
       const {date, personId, kind, hours, summary} = initialEntry;
       return {date, personId, kind, hours: String(hours), summary};
     }
-    const [date = period.periodEnd] = findCoverageGaps(
-      entries,
-      period,
-      source,
-      today(),
-    ).missingDates;
+    const {missingDates} = findCoverageGaps(entries, period, source, today());
+    const date = missingDates[0] ?? period.periodEnd;
     return {date, personId: period.personId || actor.id, kind: 'work', hours: '', summary: ''};
   });
   const form = useForm({defaultValues, resolver});

@@ -6,7 +6,7 @@ import {problemText} from '../../../shared/utils';
 import {recordKey, selectDeliveries, useActor, useAppSelector} from '../../../store';
 import {useReportSource} from '../hooks/useReportSource';
 import {useTimesheetActions} from '../hooks/useTimesheetActions';
-import {getSigningStep} from '../turn';
+import {getSigningStep} from '../signingStep';
 
 /** The user's next action on the timesheet, with the reason while it is not allowed. */
 export function NextStepBar({sheet}: {sheet: Timesheet}) {
@@ -35,10 +35,9 @@ export function NextStepBar({sheet}: {sheet: Timesheet}) {
     return <ActionBar note={problemText(problem)} />;
   }
   // A refused draft shows content that the server does not have, so a signature could not match.
-  const blockingReason =
-    isRefused && sheet.status === 'draft'
-      ? t('actions.fixRefusal')
-      : step.problem && problemText(step.problem);
+  const isRefusedDraft = isRefused && sheet.status === 'draft';
+  const stepProblemText = step.problem && problemText(step.problem);
+  const blockingReason = isRefusedDraft ? t('actions.fixRefusal') : stepProblemText;
   return (
     <ActionBar note={blockingReason}>
       {canReturnTimesheet(actor, sheet) && (

@@ -13,7 +13,7 @@ import {useNames} from '../../../shared/hooks/useNames';
 import {formatDay, joinFacts} from '../../../shared/utils';
 import {useActor} from '../../../store';
 import {Radius, Spacing, themedStyles} from '../../../theme';
-import {isWaitingFor} from '../turn';
+import {isWaitingFor} from '../signingStep';
 
 function SignedRow({signature}: {signature: Signature}) {
   const {t} = useTranslation(['timesheets', 'document']);

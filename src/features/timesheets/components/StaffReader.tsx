@@ -31,7 +31,7 @@ export function StaffReader({sheet}: {sheet: Timesheet}) {
       flagContext={flagContext}
       header={
         <>
-          <OldProjectsNote loadsAtOnce projectIds={projectIds} />
+          <OldProjectsNote autoLoad projectIds={projectIds} />
           {flaggedEntries.length > 0 && (
             <Callout
               tone="waiting"

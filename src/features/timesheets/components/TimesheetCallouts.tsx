@@ -5,7 +5,7 @@ import {useAppNavigation} from '../../../shared/navigation';
 import {selectIsOnline, useActor, useAppSelector} from '../../../store';
 import {useUnsentSignature} from '../hooks/useUnsentSignature';
 import {selectRejectedCopies} from '../rejectedCopies';
-import {isWaitingFor} from '../turn';
+import {isWaitingFor} from '../signingStep';
 import {SignedCopyCallout} from './SignedCopyCallout';
 import {UnsavedChangesCallout} from './UnsavedChangesCallout';
 

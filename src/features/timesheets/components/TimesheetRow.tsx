@@ -7,10 +7,10 @@ import {useAppNavigation} from '../../../shared/navigation';
 import {formatHours, formatPeriod} from '../../../shared/utils';
 import {useActor} from '../../../store';
 import {useUnsentSignature} from '../hooks/useUnsentSignature';
-import {isWaitingFor} from '../turn';
+import {isWaitingFor} from '../signingStep';
 import {TimesheetStatusTag} from './TimesheetStatusTag';
 
-function TurnNote({sheet}: {sheet: Timesheet}) {
+function NextSignerNote({sheet}: {sheet: Timesheet}) {
   const {t} = useTranslation('timesheets');
   const actor = useActor();
   const getUserName = useNames();
@@ -19,10 +19,10 @@ function TurnNote({sheet}: {sheet: Timesheet}) {
     return null;
   }
   if (isWaitingFor(actor, sheet)) {
-    return <Note icon="draw-pen" tone="action" text={t(`turn.mine.${role}`)} />;
+    return <Note icon="draw-pen" tone="action" text={t(`nextSigner.mine.${role}`)} />;
   }
   const owner = getUserName(sheet.ownerId);
-  return <Note icon="clock-outline" text={t(`turn.other.${role}`, {owner})} />;
+  return <Note icon="clock-outline" text={t(`nextSigner.other.${role}`, {owner})} />;
 }
 
 export const TimesheetRow = memo(({sheet}: {sheet: Timesheet}) => {
@@ -40,7 +40,7 @@ export const TimesheetRow = memo(({sheet}: {sheet: Timesheet}) => {
           </>
         }
       />
-      <TurnNote sheet={sheet} />
+      <NextSignerNote sheet={sheet} />
       {unsentSignature ? (
         <DeliveryNote entity="signatures" id={unsentSignature.record.id} />
       ) : (

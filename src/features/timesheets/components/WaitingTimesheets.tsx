@@ -4,12 +4,12 @@ import {SectionTitle, Stack} from '../../../shared/components';
 import {useAppNavigation} from '../../../shared/navigation';
 import {useActor} from '../../../store';
 import {useSortedTimesheets} from '../hooks/useTimesheets';
-import {isAwaitingSignature, isWaitingFor} from '../turn';
+import {isAwaitingSignature, isWaitingFor} from '../signingStep';
 import {TimesheetRow} from './TimesheetRow';
 
 const MAX_ROWS = 3;
 
-/** Home's section of timesheets that need a signature, the user's own turn first. */
+/** Home's section of timesheets that need a signature, those waiting for the user first. */
 export function WaitingTimesheets() {
   const {t} = useTranslation('timesheets');
   const navigation = useAppNavigation();

@@ -12,14 +12,14 @@ function mockPrintServices(overflowCount = 0) {
   return {pdf: {render}, files: {discardTemporary: jest.fn()}};
 }
 
-async function textOf(signed) {
+async function renderText(signed) {
   const pages = pagesOf(await printTimesheet(mockPrintServices(), signed));
   return pages.join('').replace(/(<[^>]+>)+/g, ' ');
 }
 
 describe('the watermark', () => {
   test.each([0, 1, 2])('stays with %i signatures', async signed => {
-    expect(await textOf(signedTimesheet({signed}))).toContain('NOT FINAL');
+    expect(await renderText(signedTimesheet({signed}))).toContain('NOT FINAL');
   });
 
   test.each([{contentHash: 'f'.repeat(64)}, {revision: 1}, {timesheetId: 'another'}])(
@@ -27,7 +27,7 @@ describe('the watermark', () => {
     async other => {
       const signed = signedTimesheet();
       Object.assign(signed.signatures[2], other);
-      const text = await textOf(signed);
+      const text = await renderText(signed);
 
       expect(text).toContain('NOT FINAL');
       expect(text).toContain('Customer Not yet signed');
@@ -37,7 +37,7 @@ describe('the watermark', () => {
 
 describe('the figures', () => {
   test('7.1 and 8.2 make 15.30, with no subtotals for one person and one kind', async () => {
-    const text = await textOf(signedTimesheet({entries: entriesOf(2), totalHours: 99}));
+    const text = await renderText(signedTimesheet({entries: entriesOf(2), totalHours: 99}));
 
     expect(text).toContain('Total · 2 days worked 15.30');
     expect(text).not.toContain('Hours by');
@@ -45,7 +45,9 @@ describe('the figures', () => {
 
   test('hours are added up by kind', async () => {
     const [first, ...rest] = entriesOf(5);
-    const text = await textOf(signedTimesheet({entries: [{...first, kind: 'travel'}, ...rest]}));
+    const text = await renderText(
+      signedTimesheet({entries: [{...first, kind: 'travel'}, ...rest]}),
+    );
 
     expect(text).toContain('42.60 Hours by kind Work 27.30 Travel 7.10 Standby 8.20');
   });
@@ -54,7 +56,7 @@ describe('the figures', () => {
     const [first, second] = entriesOf(2);
     const entries = [first, {...first, personId: 'namesake', hours: 3}, {...second, hours: 0}];
 
-    expect(await textOf(signedTimesheet({entries}))).toContain(
+    expect(await renderText(signedTimesheet({entries}))).toContain(
       'Total · 1 day worked 10.10 Hours by person Amira Haddad 7.10 Amira Haddad 3.00',
     );
   });
@@ -62,7 +64,7 @@ describe('the figures', () => {
 
 test('an empty draft prints without the labels of what it lacks', async () => {
   const blank = {entries: [], clientReference: null, workSummary: '', signed: 0};
-  const text = await textOf(signedTimesheet(blank));
+  const text = await renderText(signedTimesheet(blank));
 
   expect(text).toContain('Total · 0 days worked 0.00');
   expect(text).not.toMatch(/Client reference|Personnel|Work summary/);
@@ -83,7 +85,7 @@ test('no field can add markup', async () => {
   expect(await printTimesheet(mockPrintServices(), signed)).not.toContain('<script');
 });
 
-test('prints again until the pages come out as planned', async () => {
+test('retries until the page count matches the layout', async () => {
   const {pdf, files} = mockPrintServices(2);
   const file = await printTimesheet({pdf, files}, signedTimesheet());
 
@@ -98,7 +100,7 @@ test('deletes the file of each attempt that overflowed', async () => {
   expect(files.discardTemporary.mock.calls).toEqual(pdf.render.mock.calls.slice(0, 2));
 });
 
-test('hands back no PDF whose page numbers are wrong', async () => {
+test('rejects when every attempt overflows', async () => {
   await expect(printTimesheet(mockPrintServices(Infinity), signedTimesheet())).rejects.toThrow(
     'does not fit on A4 pages',
   );

@@ -1,6 +1,6 @@
 import {createStableSelector, selectActor, selectRecords, useAppSelector} from '../../../store';
-import {sortTimesheets} from '../listing';
-import {isAwaitingSignature} from '../turn';
+import {sortTimesheets} from '../timesheetList';
+import {isAwaitingSignature} from '../signingStep';
 
 const selectSortedTimesheets = createStableSelector(
   [state => selectRecords(state, 'timesheets'), selectActor],

@@ -28,14 +28,12 @@ export function usePdfFile(initialCopy: SignedCopy, shouldAttach: boolean): Load
     return printJob;
   }, [device, workspace, copy, shouldAttach, printJobs]);
 
-  useEffect(
-    () => () => {
-      void Promise.allSettled(
-        printJobs.splice(0).map(job => job.then(device.files.discardTemporary)),
-      );
-    },
-    [device, printJobs],
-  );
+  useEffect(() => {
+    return function discardPrintedFiles() {
+      const removals = printJobs.splice(0).map(job => job.then(device.files.discardTemporary));
+      void Promise.allSettled(removals);
+    };
+  }, [device, printJobs]);
 
   return useLoaded(loadPdf);
 }

@@ -8,9 +8,9 @@ import {TimesheetList} from '../components/TimesheetList';
 import {UnsavedChangesCallout} from '../components/UnsavedChangesCallout';
 import {useBillableProjects} from '../hooks/useBillableProjects';
 import {useSortedTimesheets} from '../hooks/useTimesheets';
-import {createTimesheetSearch, matchesFilter, type TimesheetFilter} from '../listing';
+import {createTimesheetSearch, matchesFilter, type TimesheetFilter} from '../timesheetList';
 
-const TURN_FILTERS = ['all', 'mine', 'awaiting'] as const;
+const SIGNER_FILTERS = ['all', 'mine', 'awaiting'] as const;
 
 export function TimesheetsScreen() {
   const {t} = useTranslation('timesheets');
@@ -34,7 +34,7 @@ export function TimesheetsScreen() {
   const isSearching = deferredQuery.trim() !== '';
   const includesArchive = isSearching || filter === 'customer_signed' || filter === 'void';
   const filterOptions = [
-    ...TURN_FILTERS.map(value => ({value, label: t(`list.filters.${value}`)})),
+    ...SIGNER_FILTERS.map(value => ({value, label: t(`list.filters.${value}`)})),
     ...TIMESHEET_STATUSES.map(value => ({value, label: t(`status.${value}`)})),
   ];
 

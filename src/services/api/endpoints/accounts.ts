@@ -1,7 +1,7 @@
 import type {Account, Activity, PasswordChange, Role} from '@leadline/domain';
 import type {Send} from '../request';
 
-export interface NewAccount {
+interface NewAccount {
   id: string;
   name: string;
   email: string;

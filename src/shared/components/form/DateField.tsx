@@ -7,7 +7,7 @@ import {formatDate, today} from '../../utils';
 import {memoGeneric} from '../memoGeneric';
 import {IconButton} from '../ui/IconButton';
 import {FieldFrame, fullLabel, type FieldWords} from './FieldFrame';
-import {PickerButton} from './PickerFace';
+import {PickerButton} from './PickerDisplay';
 import {useControlStyles} from './useControlStyles';
 import {useField, type Binding} from './useField';
 
@@ -29,7 +29,7 @@ function DateFieldBase<Values extends FieldValues, Output>({
   name,
   min,
   max,
-  ...words
+  ...labelProps
 }: Binding<Values, Output> & DateFieldProps) {
   const {t} = useTranslation();
   const {DatePicker} = useDevice();
@@ -40,20 +40,20 @@ function DateFieldBase<Values extends FieldValues, Output>({
 
   return (
     <View>
-      <FieldFrame {...words} {...frame}>
+      <FieldFrame {...labelProps} {...frame}>
         <View style={[box, isOpen && focused, !!frame.error && invalid]}>
           <PickerButton
-            label={fullLabel(words)}
+            label={fullLabel(labelProps)}
             icon="calendar-blank-outline"
-            chosen={date ? formatDate(date) : undefined}
+            valueLabel={date ? formatDate(date) : undefined}
             placeholder={t('form.chooseDate')}
             onOpen={() => setIsOpen(true)}
           />
-          {words.optional && date !== '' && (
+          {labelProps.optional && date !== '' && (
             <IconButton
               icon="close-circle"
               tone="secondary"
-              label={t('form.clear', {label: words.label})}
+              label={t('form.clear', {label: labelProps.label})}
               onPress={() => {
                 field.onChange('');
               }}
@@ -63,15 +63,15 @@ function DateFieldBase<Values extends FieldValues, Output>({
       </FieldFrame>
       {isOpen && (
         <DatePicker
-          title={words.label}
+          title={labelProps.label}
           value={nearestAllowed(date || today(), min, max)}
           min={min || undefined}
           max={max || undefined}
           confirmLabel={t('done')}
           cancelLabel={t('cancel')}
-          onPick={picked => {
+          onPick={pickedDate => {
             setIsOpen(false);
-            field.onChange(picked);
+            field.onChange(pickedDate);
           }}
           onCancel={() => setIsOpen(false)}
         />

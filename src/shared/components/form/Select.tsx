@@ -7,12 +7,10 @@ import {memoGeneric} from '../memoGeneric';
 import {Button} from '../ui/Button';
 import {Dialog} from '../ui/Dialog';
 import type {ChoiceProps, Option} from '../ui/types';
-import {PickerButton, PickerFace} from './PickerFace';
+import {PickerButton, PickerDisplay} from './PickerDisplay';
 import {useControlStyles} from './useControlStyles';
 
 interface SelectProps<Value extends string> extends ChoiceProps<Value> {
-  /** Shown while the value is none of the options. */
-  placeholder?: string;
   invalid?: boolean;
 }
 
@@ -21,13 +19,12 @@ function renderItems(options: readonly Option[], emptyLabel: string | undefined)
   return items.map(({value, label}) => <Picker.Item key={value} value={value} label={label} />);
 }
 
-/** The platform's own picker behind a box like the other fields'. It belongs to no form. */
+/** The native picker, styled as a field. Use `SelectField` inside a form. */
 function SelectBase<Value extends string>({
   label,
   options,
   value,
   onChange,
-  placeholder,
   invalid,
 }: SelectProps<Value>) {
   const {t} = useTranslation();
@@ -36,32 +33,32 @@ function SelectBase<Value extends string>({
   const [isActive, setIsActive] = useState(false);
   const [wheelValue, setWheelValue] = useState('');
 
-  const chosen = options.find(option => option.value === value);
-  const face = {
-    chosen: chosen?.shortLabel ?? chosen?.label,
-    placeholder: placeholder ?? t('form.choose'),
+  const selectedOption = options.find(option => option.value === value);
+  const displayProps = {
+    valueLabel: selectedOption?.shortLabel ?? selectedOption?.label,
+    placeholder: t('form.choose'),
     icon: 'chevron-down',
   } as const;
-  // A picker always rests on an item, so "nothing yet" needs one of its own.
-  const emptyLabel = chosen ? undefined : face.placeholder;
+  // A picker always has a selected item, so an empty value needs its own.
+  const emptyLabel = selectedOption ? undefined : displayProps.placeholder;
   const items = useMemo(() => renderItems(options, emptyLabel), [options, emptyLabel]);
   // The overlay is transparent and can have thousands of items, so it mounts after the first paint.
   const isOverlayMounted = useDeferredValue(true, false);
 
-  function choose(picked: string) {
-    const option = options.find(candidate => candidate.value === picked);
-    if (option && option !== chosen) {
+  function selectValue(pickedValue: string) {
+    const option = options.find(candidate => candidate.value === pickedValue);
+    if (option && option !== selectedOption) {
       onChange(option.value);
     }
   }
 
   function openWheel() {
-    setWheelValue(chosen?.value ?? '');
+    setWheelValue(selectedOption?.value ?? '');
     setIsActive(true);
   }
 
-  function acceptWheel() {
-    choose(wheelValue);
+  function confirmWheelValue() {
+    selectValue(wheelValue);
     setIsActive(false);
   }
 
@@ -69,17 +66,17 @@ function SelectBase<Value extends string>({
     <View style={[control.box, isActive && control.focused, invalid && control.invalid]}>
       {Platform.OS === 'ios' ? (
         <>
-          <PickerButton label={label} onOpen={openWheel} {...face} />
+          <PickerButton label={label} onOpen={openWheel} {...displayProps} />
           <Dialog
             sheet
             isOpen={isActive}
             title={label}
             onCancel={() => setIsActive(false)}
-            actions={<Button label={t('done')} onPress={acceptWheel} />}>
+            actions={<Button label={t('done')} onPress={confirmWheelValue} />}>
             <Picker
               accessibilityLabel={label}
               selectedValue={wheelValue}
-              onValueChange={picked => setWheelValue(picked)}
+              onValueChange={pickedValue => setWheelValue(pickedValue)}
               itemStyle={styles.wheelItem}>
               {items}
             </Picker>
@@ -87,14 +84,14 @@ function SelectBase<Value extends string>({
         </>
       ) : (
         <>
-          <PickerFace {...face} />
+          <PickerDisplay {...displayProps} />
           {isOverlayMounted && (
             <Picker<string>
               accessibilityLabel={label}
               aria-invalid={invalid}
               prompt={label}
-              selectedValue={chosen?.value ?? ''}
-              onValueChange={choose}
+              selectedValue={selectedOption?.value ?? ''}
+              onValueChange={selectValue}
               onFocus={() => setIsActive(true)}
               onBlur={() => setIsActive(false)}
               style={styles.overlay}>

@@ -43,7 +43,7 @@ export interface TextBoxProps
   inputRef?: Ref<TextInput>;
 }
 
-/** A labelled text input that belongs to no form. */
+/** A labelled text input. Use `TextField` inside a form. */
 export const TextBox = memo(
   ({
     label,
@@ -63,14 +63,14 @@ export const TextBox = memo(
     const [isFocused, setIsFocused] = useState(false);
     const [isRevealed, setIsRevealed] = useState(false);
     const isSecret = kind === 'password' || kind === 'newPassword';
-    const words = {label, hint, optional};
+    const labelProps = {label, hint, optional};
 
     return (
-      <FieldFrame ref={ref} error={error} noteId={noteId} {...words}>
+      <FieldFrame ref={ref} error={error} noteId={noteId} {...labelProps}>
         <View style={[control.box, isFocused && control.focused, !!error && control.invalid]}>
           <TextInput
             ref={inputRef}
-            aria-label={fullLabel(words)}
+            aria-label={fullLabel(labelProps)}
             aria-invalid={!!error}
             aria-describedby={error || hint ? noteId : undefined}
             accessibilityHint={error ?? hint}
@@ -83,7 +83,7 @@ export const TextBox = memo(
               setIsFocused(false);
               onBlur?.();
             }}
-            style={[control.content, control.input, kind === 'multiline' && styles.tall]}
+            style={[control.content, control.input, kind === 'multiline' && styles.multiline]}
             {...KINDS[kind]}
             {...props}
           />
@@ -102,5 +102,5 @@ export const TextBox = memo(
 );
 
 const styles = StyleSheet.create({
-  tall: {minHeight: 96, lineHeight: Typography.body.lineHeight},
+  multiline: {minHeight: 96, lineHeight: Typography.body.lineHeight},
 });

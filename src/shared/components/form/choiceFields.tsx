@@ -20,16 +20,14 @@ export function SelectField<Values extends FieldValues, Output>({
   control,
   name,
   options,
-  placeholder,
-  ...words
-}: OptionsFieldProps<Values, Output> & {placeholder?: string}) {
+  ...labelProps
+}: OptionsFieldProps<Values, Output>) {
   const {field, frame} = useField({control, name});
   return (
-    <FieldFrame {...words} {...frame}>
+    <FieldFrame {...labelProps} {...frame}>
       <Select
-        label={fullLabel(words)}
+        label={fullLabel(labelProps)}
         options={options}
-        placeholder={placeholder}
         value={field.value}
         onChange={field.onChange}
         invalid={!!frame.error}
@@ -43,14 +41,14 @@ export function ChoiceField<Values extends FieldValues, Output>({
   control,
   name,
   options,
-  ...words
+  ...labelProps
 }: OptionsFieldProps<Values, Output>) {
   const {field, frame} = useField({control, name});
   return (
-    <FieldFrame {...words} {...frame}>
+    <FieldFrame {...labelProps} {...frame}>
       <Chips
         wrap
-        label={fullLabel(words)}
+        label={fullLabel(labelProps)}
         options={options}
         value={field.value}
         onChange={field.onChange}
@@ -99,13 +97,13 @@ export function CheckListField<Values extends FieldValues, Output>({
   control,
   name,
   options,
-  ...words
+  ...labelProps
 }: OptionsFieldProps<Values, Output, CheckListOption>) {
   const {field, frame} = useField({control, name});
   return (
-    <FieldFrame {...words} {...frame}>
+    <FieldFrame {...labelProps} {...frame}>
       <CheckList
-        label={fullLabel(words)}
+        label={fullLabel(labelProps)}
         options={options}
         selectedValues={field.value}
         onChange={field.onChange}

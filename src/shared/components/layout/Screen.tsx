@@ -33,7 +33,7 @@ export function Screen({
   body = 'scroll',
   footer,
   children,
-  ...heading
+  ...headerProps
 }: ScreenProps) {
   const styles = useStyles();
   const isDark = useScheme() === 'dark';
@@ -43,7 +43,7 @@ export function Screen({
   const isCover = body === 'cover';
 
   // Edge to edge, Android no longer resizes for the keyboard, so both platforms take padding.
-  // The keyboard covers the home bar, and the offset takes back the room left for that.
+  // The keyboard covers the home indicator, so the offset subtracts the `bottom` inset.
   return (
     <KeyboardAvoidingView
       role="main"
@@ -58,9 +58,9 @@ export function Screen({
         <View
           style={[
             {paddingTop: top},
-            header ? styles.brandHeader : !!heading.title && styles.plainHeader,
+            header ? styles.brandHeader : !!headerProps.title && styles.plainHeader,
           ]}>
-          <Column>{header ?? (!!heading.title && <ScreenHeader {...heading} />)}</Column>
+          <Column>{header ?? (!!headerProps.title && <ScreenHeader {...headerProps} />)}</Column>
         </View>
         {!hideBanner && banner}
       </MaxFontScaleContext>

@@ -15,16 +15,14 @@ export interface ScreenHeaderProps {
   /** A tab's `root` has a large title, a `pushed` screen a back arrow, and a `modal` one a cross. */
   variant?: 'root' | 'pushed' | 'modal';
   headerAction?: ReactNode;
-  /** Replaces going back a screen. */
-  onBack?(): unknown;
 }
 
 export const ScreenHeader = memo(
-  ({title, subtitle, variant: chosenVariant, headerAction, onBack}: ScreenHeaderProps) => {
+  ({title, subtitle, variant: requestedVariant, headerAction}: ScreenHeaderProps) => {
     const {t} = useTranslation();
     const navigation = useContext(NavigationContext);
     const isTab = useIsTab();
-    const variant = chosenVariant ?? (isTab ? 'root' : 'pushed');
+    const variant = requestedVariant ?? (isTab ? 'root' : 'pushed');
     return (
       <Row gap="xs" style={styles.header}>
         {variant !== 'root' && (
@@ -32,7 +30,7 @@ export const ScreenHeader = memo(
             <IconButton
               icon={variant === 'modal' ? 'close' : 'arrow-left'}
               label={t(variant === 'modal' ? 'close' : 'back')}
-              onPress={onBack ?? (() => navigation?.goBack())}
+              onPress={() => navigation?.goBack()}
             />
           </View>
         )}

@@ -14,14 +14,14 @@ import {Row} from '../ui/Stack';
 const MIN_NOTE_WIDTH = 180;
 
 interface OldProjectsNoteProps {
-  /** The projects that the screen's rows and totals reach. It must be memoised. */
+  /** The projects that the screen's rows and totals include. Must be memoised. */
   projectIds: readonly string[];
-  /** Fetches them without being asked. */
-  loadsAtOnce?: boolean;
+  /** Fetches their records on mount instead of on request. */
+  autoLoad?: boolean;
 }
 
-/** Says so when some of those projects' records are still on the server, and fetches them. */
-export function OldProjectsNote({projectIds, loadsAtOnce}: OldProjectsNoteProps) {
+/** Reports those of `projectIds` whose archived records are not cached, and fetches them. */
+export function OldProjectsNote({projectIds, autoLoad}: OldProjectsNoteProps) {
   const {t} = useTranslation('app');
   const {loadOldProjects} = useWorkspace();
   const {fontScale} = useWindowDimensions();
@@ -31,7 +31,7 @@ export function OldProjectsNote({projectIds, loadsAtOnce}: OldProjectsNoteProps)
     projectIds,
   ).length;
   const [requestedIds, setRequestedIds] = useState<readonly string[]>();
-  const shouldLoad = unloadedCount > 0 && (loadsAtOnce || requestedIds === projectIds);
+  const shouldLoad = unloadedCount > 0 && (autoLoad || requestedIds === projectIds);
   const {error, retry} = useLoaded(
     useCallback(
       () => loadOldProjects(shouldLoad ? projectIds : []),

@@ -10,7 +10,7 @@ interface RefusalCalloutProps {
   id: string;
 }
 
-/** On a record's own screen: why the server refused it, if it did. */
+/** The server's reason for refusing the record's queued write. Renders nothing without one. */
 export function RefusalCallout({entity, id}: RefusalCalloutProps) {
   const {t} = useTranslation('app');
   const navigation = useAppNavigation();

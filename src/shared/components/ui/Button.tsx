@@ -35,7 +35,7 @@ export function Button({
   variant = 'primary',
   disabled,
   busy,
-  'aria-label': spokenLabel = label,
+  'aria-label': accessibleLabel = label,
 }: ButtonProps) {
   const styles = useStyles();
   const colors = useColors();
@@ -46,7 +46,7 @@ export function Button({
   return (
     <Pressable
       role="button"
-      aria-label={spokenLabel}
+      aria-label={accessibleLabel}
       aria-busy={isBusy}
       disabled={disabled || isBusy || isLocked}
       onPress={press}

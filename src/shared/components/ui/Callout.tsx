@@ -57,7 +57,7 @@ export function Callout({
 
 const styles = StyleSheet.create({
   callout: {padding: Spacing.md, borderRadius: Radius.control},
-  // A full touch target that takes the room of one line.
+  // Negative margins give a full-size touch target the layout height of one line.
   action: {
     alignSelf: 'flex-start',
     justifyContent: 'center',

@@ -9,15 +9,12 @@ interface CheckboxProps {
   hint?: string;
   checked: boolean;
   onChange(checked: boolean): void;
-  /** Draws the box alone, for beside a card that says what it selects. */
-  hideLabel?: boolean;
 }
 
-export function Checkbox({label, hint, checked, onChange, hideLabel}: CheckboxProps) {
+export function Checkbox({label, hint, checked, onChange}: CheckboxProps) {
   return (
     <Pressable
       role="checkbox"
-      aria-label={hideLabel ? label : undefined}
       aria-checked={checked}
       onPress={() => onChange(!checked)}
       style={({pressed}) => [styles.row, pressed && styles.pressed]}>
@@ -26,12 +23,10 @@ export function Checkbox({label, hint, checked, onChange, hideLabel}: CheckboxPr
         tone={checked ? 'action' : 'secondary'}
         size={26}
       />
-      {!hideLabel && (
-        <Stack fill gap="none">
-          <Text>{label}</Text>
-          {!!hint && <Text variant="caption">{hint}</Text>}
-        </Stack>
-      )}
+      <Stack fill gap="none">
+        <Text>{label}</Text>
+        {!!hint && <Text variant="caption">{hint}</Text>}
+      </Stack>
     </Pressable>
   );
 }

@@ -26,17 +26,17 @@ function ChipsBase<Value extends string>({
       aria-label={label}
       style={[styles.group, wrap ? styles.wrapped : styles.line]}>
       {options.map(option => {
-        const isChosen = option.value === value;
+        const isSelected = option.value === value;
         return (
           <Pressable
             key={option.value}
             role="radio"
-            aria-checked={isChosen}
+            aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}>
             {({pressed}) => (
-              <View style={[styles.chip, pressed && styles.pressed, isChosen && styles.chosen]}>
-                <Text variant="tag" tone={isChosen ? 'onInverse' : 'text'} align="center">
+              <View style={[styles.chip, pressed && styles.pressed, isSelected && styles.selected]}>
+                <Text variant="tag" tone={isSelected ? 'onInverse' : 'text'} align="center">
                   {option.label}
                 </Text>
               </View>
@@ -80,6 +80,6 @@ const useStyles = themedStyles(colors =>
       backgroundColor: colors.card,
     },
     pressed: {backgroundColor: colors.pressed},
-    chosen: {borderColor: colors.inverse, backgroundColor: colors.inverse},
+    selected: {borderColor: colors.inverse, backgroundColor: colors.inverse},
   }),
 );

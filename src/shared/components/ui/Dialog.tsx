@@ -16,11 +16,11 @@ interface DialogProps {
   children?: ReactNode;
   /** Buttons, which stay in view while the content scrolls. */
   actions: ReactNode;
-  /** Sits at the foot of the screen, within reach of a thumb. A tap outside cancels it. */
+  /** Shows it as a bottom sheet, which a tap on the backdrop cancels. */
   sheet?: boolean;
   onCancel(): void;
   onOpened?(): void;
-  /** It has left the screen, and iOS can present something else. */
+  /** Called after the dismissal, when iOS can present another modal. */
   onClosed?(): void;
 }
 
@@ -74,7 +74,9 @@ export function Dialog({
       onModalShow={() => onOpened?.()}
       {...closeProps}
       style={styles.modal}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.frame, sheet && styles.atFoot]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.frame, sheet && styles.bottomAligned]}>
         <View
           onAccessibilityEscape={onCancel}
           style={[
@@ -112,7 +114,7 @@ const useStyles = themedStyles(colors =>
       paddingHorizontal: Spacing.lg,
       pointerEvents: 'box-none',
     },
-    atFoot: {justifyContent: 'flex-end'},
+    bottomAligned: {justifyContent: 'flex-end'},
     dialog: {
       ...Shadows.floating,
       flexShrink: 1,

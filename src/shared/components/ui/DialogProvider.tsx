@@ -22,21 +22,21 @@ export function DialogProvider({children}: PropsWithChildren) {
 
   const [dialogs] = useState((): Dialogs => {
     let lastId = 0;
-    const ask = (question: Omit<QuestionDialogProps, 'onAnswered'>) =>
+    const enqueueDialog = (question: Omit<QuestionDialogProps, 'onAnswered'>) =>
       new Promise<string | null>(resolve => {
         const id = ++lastId;
         function onAnswered(answer: string | null) {
-          setQueue(queue => queue.filter(waiting => waiting.id !== id));
+          setQueue(queue => queue.filter(dialog => dialog.id !== id));
           resolve(answer);
         }
         setQueue(queue => [...queue, {id, props: {...question, onAnswered}}]);
       });
 
     return {
-      confirm: async question => (await ask(question)) !== null,
-      askText: question => ask({...question, input: question}),
+      confirm: async question => (await enqueueDialog(question)) !== null,
+      askText: question => enqueueDialog({...question, input: question}),
       async inform(notice) {
-        await ask({...notice, confirmLabel: i18n.t('ok'), hideCancel: true});
+        await enqueueDialog({...notice, confirmLabel: i18n.t('ok'), hideCancel: true});
       },
     };
   });

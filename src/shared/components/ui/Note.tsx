@@ -14,7 +14,7 @@ interface NoteProps {
   announce?: boolean;
 }
 
-/** A line of small print, such as "Waiting to send". */
+/** A caption with an optional icon, such as "Waiting to send". */
 export const Note = memo(({id, text, icon, tone = 'secondary', announce}: NoteProps) => {
   useAnnouncement(announce ? text : undefined);
   return (

@@ -7,7 +7,7 @@ interface StackProps extends ViewProps {
   align?: keyof typeof alignStyles;
   justify?: keyof typeof justifyStyles;
   wrap?: boolean;
-  /** Takes the room that its siblings leave. */
+  /** Sets `flex: 1`. */
   fill?: boolean;
 }
 

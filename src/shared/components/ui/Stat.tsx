@@ -8,7 +8,7 @@ interface StatProps {
   large?: boolean;
 }
 
-/** A figure under its name, such as a total. */
+/** A labelled number, such as a total. */
 export const Stat = memo(({label, value, large}: StatProps) => {
   return (
     <View accessible>

@@ -7,7 +7,7 @@ import {MaxFontScaleContext} from './maxFontScale';
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof Typography;
   tone?: TextTone;
-  align?: 'center' | 'right';
+  align?: 'center';
   /** Makes it a heading that screen readers can jump to. */
   level?: 1 | 2;
 }
@@ -42,10 +42,9 @@ export const Text = memo(
 );
 
 const styles = StyleSheet.create({
-  // Wraps in a row instead of pushing its neighbours out.
+  // Wraps inside a row instead of overflowing it.
   text: {flexShrink: 1, minWidth: 0, maxWidth: '100%'},
   center: {textAlign: 'center'},
-  right: {textAlign: 'right'},
 });
 
 const variantStyles = StyleSheet.create(Typography);

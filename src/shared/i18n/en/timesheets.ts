@@ -16,7 +16,7 @@ export const timesheets = {
     customer_signed: 'Signed',
     void: 'Void',
   },
-  turn: {
+  nextSigner: {
     mine: {
       prepared_by: 'Waiting for you to sign',
       approved_by: 'Waiting for you to approve',

@@ -20,9 +20,9 @@ function MissingProjectsNote({filters}: Pick<ExpenseTotalsProps, 'filters'>) {
   const missingProjects = useMissingProjects(filters);
   const noteProps = useMemo(() => {
     const targetedProjects = missingProjects.filter(project => isProjectTargeted(project, filters));
-    const loadsAtOnce = targetedProjects.length > 0;
-    const projects = loadsAtOnce ? targetedProjects : missingProjects;
-    return {loadsAtOnce, projectIds: projects.map(({id}) => id)};
+    const autoLoad = targetedProjects.length > 0;
+    const projects = autoLoad ? targetedProjects : missingProjects;
+    return {autoLoad, projectIds: projects.map(({id}) => id)};
   }, [missingProjects, filters]);
   return <OldProjectsNote {...noteProps} />;
 }

@@ -7,7 +7,7 @@ import {
 } from '@leadline/domain';
 import orderBy from 'lodash/orderBy';
 import {createSearchIndex} from '../../shared/utils/search';
-import {isAwaitingSignature, isWaitingFor} from './turn';
+import {isAwaitingSignature, isWaitingFor} from './signingStep';
 
 export type TimesheetFilter = 'all' | 'mine' | 'awaiting' | TimesheetStatus;
 

@@ -1,5 +1,5 @@
 import {buildExpense, getUserName} from '../../../test/support/expenses';
-import {buildExpenseTimeline} from './history';
+import {buildExpenseTimeline} from './expenseHistory';
 
 const buildEntry = (event, byUserId, fields = {}) => ({
   event,

@@ -27,7 +27,7 @@ export function isWaitingFor(actor: Actor, sheet: Timesheet): boolean {
   return true;
 }
 
-export interface SigningStep {
+interface SigningStep {
   role: SignatureRole;
   /** Why the signature is not allowed yet. */
   problem?: ProblemCode;

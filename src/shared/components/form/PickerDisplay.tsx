@@ -6,42 +6,45 @@ import {Row} from '../ui/Stack';
 import {Text} from '../ui/Text';
 import {useControlStyles} from './useControlStyles';
 
-interface PickerFaceProps {
-  chosen: string | undefined;
+interface PickerDisplayProps {
+  valueLabel: string | undefined;
   placeholder: string;
   icon: IconName;
 }
 
-/** What a closed picker shows. The control around or over it speaks for it. */
-export const PickerFace = memo(({chosen, placeholder, icon}: PickerFaceProps) => {
+/** The content of a closed picker. Screen readers read the enclosing control's label instead. */
+export const PickerDisplay = memo(({valueLabel, placeholder, icon}: PickerDisplayProps) => {
   const control = useControlStyles();
   return (
     <Row aria-hidden gap="sm" justify="space-between" style={control.content}>
-      <Text tone={chosen ? 'text' : 'secondary'} numberOfLines={2}>
-        {chosen ?? placeholder}
+      <Text tone={valueLabel ? 'text' : 'secondary'} numberOfLines={2}>
+        {valueLabel ?? placeholder}
       </Text>
       <Icon name={icon} tone="secondary" />
     </Row>
   );
 });
 
-interface PickerButtonProps extends PickerFaceProps {
+interface PickerButtonProps extends PickerDisplayProps {
   label: string;
   onOpen(): void;
 }
 
-export function PickerButton({label, onOpen, ...face}: PickerButtonProps) {
+export function PickerButton({label, onOpen, ...displayProps}: PickerButtonProps) {
   const {t} = useTranslation();
   return (
     <Pressable
       role="button"
-      aria-label={t('form.chosen', {label, value: face.chosen ?? face.placeholder})}
+      aria-label={t('form.chosen', {
+        label,
+        value: displayProps.valueLabel ?? displayProps.placeholder,
+      })}
       onPress={() => {
         Keyboard.dismiss();
         onOpen();
       }}
       style={({pressed}) => [styles.button, pressed && styles.pressed]}>
-      <PickerFace {...face} />
+      <PickerDisplay {...displayProps} />
     </Pressable>
   );
 }

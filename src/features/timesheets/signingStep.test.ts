@@ -1,4 +1,4 @@
-import {getSigningStep, isWaitingFor} from './turn';
+import {getSigningStep, isWaitingFor} from './signingStep';
 
 const ACTORS = {
   owner: {id: 'amira', role: 'engineer', projectIds: ['harbour']},
