@@ -28,5 +28,5 @@ export type {Reading} from './values/typed';
 export * from './writing/change';
 export * from './writing/facts';
 export * from './writing/judge';
-export * from './writing/redactVerdict';
+export * from './writing/redactWriteResult';
 export type {WriteContext} from './writing/write';

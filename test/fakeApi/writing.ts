@@ -5,7 +5,7 @@ import {
   judgeWrite,
   latestDateAt,
   parseOrRefuse,
-  redactVerdict,
+  redactWriteResult,
   Refusal,
   viewOf,
   type Actor,
@@ -48,7 +48,12 @@ async function storeWrite<E extends Entity>(db: Database, actor: Actor, write: P
   }
 
   const unredactedResult = await judgeWrite(entity, id, body, context);
-  const result = await redactVerdict(entity, unredactedResult, db.contents.erasedTerms, context);
+  const result = await redactWriteResult(
+    entity,
+    unredactedResult,
+    db.contents.erasedTerms,
+    context,
+  );
   db.store(result.changes, actor.id);
   if (result.changes.some(change => change.op === 'put' && change.event === 'erased')) {
     eraseUser(db, db.contents.tables['deletion-requests'][id]!.userId, actor.id);

@@ -4,7 +4,7 @@ import {
   judgeDelete,
   judgeWrite,
   latestDateAt,
-  redactVerdict,
+  redactWriteResult,
   Refusal,
   viewOf,
   type Account,
@@ -86,7 +86,12 @@ async function decidePut(ledger: Ledger, write: Write, context: WriteContext): P
   }
   const verdict = await judgeWrite(entity, id, body, context);
   const erasedTerms = await ledger.loadErasedTerms();
-  const {changes, record, replaced} = await redactVerdict(entity, verdict, erasedTerms, context);
+  const {changes, record, replaced} = await redactWriteResult(
+    entity,
+    verdict,
+    erasedTerms,
+    context,
+  );
   return {changes, fingerprint, reply: replyWith(context.actor, entity, record, replaced)};
 }
 

@@ -17,12 +17,12 @@ const timeline = buildExpenseTimeline(
   getUserName,
 );
 
-test('events are listed newest first, each with its user', () => {
-  expect(timeline).toMatchObject([
-    {title: 'Resubmitted', author: 'Amira Haddad'},
-    {title: 'Rejected', author: 'Tom Berg'},
-    {title: 'Submitted', author: 'Amira Haddad'},
-  ]);
+test('events are listed newest first', () => {
+  expect(timeline.map(event => event.title)).toEqual(['Resubmitted', 'Rejected', 'Submitted']);
+});
+
+test('each event names its author', () => {
+  expect(timeline.map(event => event.author)).toEqual(['Amira Haddad', 'Tom Berg', 'Amira Haddad']);
 });
 
 test('a rejection keeps its reason after a resubmission', () => {

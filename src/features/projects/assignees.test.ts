@@ -23,6 +23,10 @@ test('users past the limit are counted as hidden', () => {
   expect(listAssigneeChoices(manyUsers, [], '').hiddenCount).toBe(40 - MAX_CANDIDATE_COUNT);
 });
 
-test('a search reaches a user past the limit and keeps the selected users listed', () => {
+test('a search reaches a user past the limit', () => {
+  expect(listVisibleIds(manyUsers, [], '49')).toEqual(['engineer-49']);
+});
+
+test('a selected user stays listed during a search', () => {
   expect(listVisibleIds(manyUsers, ['engineer-10'], '49')).toEqual(['engineer-10', 'engineer-49']);
 });

@@ -95,7 +95,12 @@ describe('changing the scope', () => {
     expect(entries[0].hours).toBe(3);
   });
 
-  test('adds newly covered reports but not one that the user removed', () => {
+  test('adds newly covered reports', () => {
+    const {entries} = applyScope([firstEntry, secondEntry], SCOPE, longerScope, source);
+    expect(getReportIds(entries)).toEqual(['report-1', 'report-2', 'report-7']);
+  });
+
+  test('does not restore a report that the user removed', () => {
     const {entries} = applyScope([firstEntry], SCOPE, longerScope, source);
 
     expect(getReportIds(entries)).toEqual(['report-1', 'report-7']);

@@ -26,27 +26,27 @@ async function findErasedIdentity(
 }
 
 /** Removes erased people from an accepted write, whose device may not know of the erasure yet. */
-export async function redactVerdict<E extends Entity>(
+export async function redactWriteResult<E extends Entity>(
   entity: E,
-  verdict: Verdict<E>,
+  result: Verdict<E>,
   digests: TermDigest[],
   context: RedactionContext,
 ): Promise<Verdict<E>> {
-  const [change, ...otherChanges] = verdict.changes;
+  const [change, ...otherChanges] = result.changes;
   // A client or vessel can share the person's name, so a manager must be able to enter it again.
-  const isCurrentProjectEdit = entity === 'projects' && !verdict.replaced;
+  const isCurrentProjectEdit = entity === 'projects' && !result.replaced;
   if (!change || digests.length === 0 || isCurrentProjectEdit) {
-    return verdict;
+    return result;
   }
-  const identity = await findErasedIdentity(verdict.record, digests, context);
+  const identity = await findErasedIdentity(result.record, digests, context);
   if (Object.values(identity).flat().length === 0) {
-    return verdict;
+    return result;
   }
   const {facts, sha256} = context;
   const users = [
     ...(await facts.find('users', {active: true})),
     ...(await facts.find('users', {active: false})),
   ];
-  const record = scrubIdentity(entity, verdict.record, {identity, users, sha256});
-  return {...verdict, record, changes: [{...change, record}, ...otherChanges]};
+  const record = scrubIdentity(entity, result.record, {identity, users, sha256});
+  return {...result, record, changes: [{...change, record}, ...otherChanges]};
 }
