@@ -51,7 +51,11 @@ export async function startDevServer(port: number, api: MountedApi, chromiumPath
         // default) differs from its Origin (localhost), which breaks live reload.
         webSocketURL: 'auto://0.0.0.0:0/ws',
       },
-      setupMiddlewares: middlewares => [...middlewares, pdfRoute(lazyBrowser(chromiumPath)), api.handle],
+      setupMiddlewares: middlewares => [
+        ...middlewares,
+        pdfRoute(lazyBrowser(chromiumPath)),
+        api.handle,
+      ],
     },
     compiler,
   );
