@@ -11,7 +11,7 @@ import {addAccountRoutes} from './routes/accounts';
 import {addBatchRoute} from './routes/batch';
 import {addCallRoutes} from './routes/calls';
 import {addHealthRoute} from './routes/health';
-import {mediaRoutes} from './routes/media';
+import {addMediaRoutes} from './routes/media';
 import type {Settings} from './settings';
 import {WriteQueue} from './writing/queue';
 
@@ -50,5 +50,5 @@ export async function addRoutes(app: Api, db: Database, firm: Firm): Promise<voi
   addAccountRoutes(app, services);
   addCallRoutes(app, services);
   addBatchRoute(app, services);
-  await app.register(mediaRoutes, services);
+  await app.register(addMediaRoutes, services);
 }

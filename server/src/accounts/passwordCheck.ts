@@ -11,7 +11,7 @@ const MOST_TRIES = 10;
 const TRY_WINDOW = '15 minutes';
 
 /** Argon2 takes 19 MB a try. This also keeps right passwords that arrive together from adding up. */
-const fewAtOnce = pLimit(2);
+const limitConcurrency = pLimit(2);
 
 export interface Attempt {
   email: string;
@@ -48,7 +48,7 @@ async function countTry(db: Database, emailHash: string, address: string): Promi
 async function verifyAttempt(db: Database, {email, password, address}: Attempt) {
   const emailHash = sha256(email);
   await countTry(db, emailHash, address);
-  const found = await db
+  const row = await db
     .selectFrom('users')
     .innerJoin('passwords', 'passwords.userId', 'users.id')
     .select(accountColumns)
@@ -59,12 +59,12 @@ async function verifyAttempt(db: Database, {email, password, address}: Attempt) 
     ])
     .where('email', '=', email)
     .executeTakeFirst();
-  if (!found) {
-    // The same work as for a wrong password, so that the delay does not tell them apart.
+  if (!row) {
+    // Hashes anyway, so that the response time does not reveal whether `email` has an account.
     await hashPassword(password);
     return undefined;
   }
-  const {passwordHash, isTemporary, hasExpired, ...account} = found;
+  const {passwordHash, isTemporary, hasExpired, ...account} = row;
   const candidate = isTemporary ? normalizeTemporaryPassword(password) : password;
   if (!(await verify(passwordHash, composed(candidate)))) {
     return undefined;
@@ -76,6 +76,6 @@ async function verifyAttempt(db: Database, {email, password, address}: Attempt) 
   return {account, passwordHash, hasExpired};
 }
 
-/** The account, if the password is right. Wrong tries are limited by email and address together. */
+/** Returns undefined for wrong credentials. Failed attempts are throttled per email and address. */
 export const checkPassword = (db: Database, attempt: Attempt) =>
-  fewAtOnce(verifyAttempt, db, attempt);
+  limitConcurrency(verifyAttempt, db, attempt);

@@ -83,16 +83,16 @@ export async function changePassword(
   address: string,
 ): Promise<void> {
   const attempt = {email: account.email ?? '', password: currentPassword, address};
-  const checked = await checkPassword(db, attempt);
-  if (!checked || checked.hasExpired) {
-    throw invalidField('currentPassword', checked ? 'password_expired' : 'wrong_password');
+  const match = await checkPassword(db, attempt);
+  if (!match || match.hasExpired) {
+    throw invalidField('currentPassword', match ? 'password_expired' : 'wrong_password');
   }
   if (isSamePassword(account, currentPassword, newPassword)) {
     throw invalidField('newPassword', 'password_unchanged');
   }
   const password = {userId: account.id, hash: await hashPassword(newPassword), isTemporary: false};
   await withLedger(db, async ledger => {
-    // A reset that landed meanwhile has ended this sign-in, and must not be undone by it.
+    // A concurrent password reset deletes this sign-in, and this change must not overwrite it.
     const signIn = ledger.db.selectFrom('signIns').select('id').where('id', '=', signInId);
     await signIn.executeTakeFirstOrThrow(signedOut);
     const author = {byUserId: account.id, at: new Date().toISOString()};

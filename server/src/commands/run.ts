@@ -15,7 +15,7 @@ function formatError(error: NodeJS.ErrnoException): string {
   return error.message;
 }
 
-/** Tells the operator what to put right, where a stack would only bury it. */
+/** Prints `error` without its stack trace, and sets a failing exit code. */
 export function explainFailure(error: Error): void {
   console.error(formatError(error));
   process.exitCode = 1;

@@ -22,7 +22,7 @@ function parseTimestamp(text: string): string {
   return match ? `${match[1]}T${match[2]}Z` : new Date(text).toISOString();
 }
 
-/** Values as records hold them, so that a row needs no conversion. */
+/** Parses columns into the types of the domain's records, so that a row needs no conversion. */
 function createTypeOverrides() {
   const overrides = new TypeOverrides();
   overrides.setTypeParser(types.builtins.DATE, String);

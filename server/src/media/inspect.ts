@@ -17,15 +17,15 @@ const RECEIPT_PIXELS = 1600 * 1600;
 const MAX_DECODE_BYTES = 50_000_000;
 const JPEG_END_MARKER = '\xff\xd9';
 
-/** How each format opens, and how it ends where decoding alone would not miss the end. */
-const FORMATS: {extension: MediaExtension; opening: string; ending?: RegExp}[] = [
-  {extension: 'jpg', opening: '\xff\xd8\xff'},
-  {extension: 'png', opening: '\x89PNG\r\n\x1a\n', ending: /IEND\xaeB`\x82/},
-  {extension: 'pdf', opening: '%PDF-', ending: /%%EOF\W*$/},
+/** `endPattern` detects truncation in the formats where decoding does not. */
+const FORMATS: {extension: MediaExtension; magicBytes: string; endPattern?: RegExp}[] = [
+  {extension: 'jpg', magicBytes: '\xff\xd8\xff'},
+  {extension: 'png', magicBytes: '\x89PNG\r\n\x1a\n', endPattern: /IEND\xaeB`\x82/},
+  {extension: 'pdf', magicBytes: '%PDF-', endPattern: /%%EOF\W*$/},
 ];
 
 // Large images are decoded one at a time, in their own queue so that receipts do not wait.
-const lanes = {small: pLimit(2), large: pLimit(1)};
+const decodeQueues = {small: pLimit(2), large: pLimit(1)};
 sharp.cache(false);
 sharp.concurrency(1);
 
@@ -54,7 +54,7 @@ async function createThumbnail(path: string, tail: string): Promise<Buffer | nul
     return isTruncated ? refuseAsDamaged() : null;
   }
   image.resize(THUMBNAIL_EDGE, THUMBNAIL_EDGE, {fit: 'inside', withoutEnlargement: true});
-  const limitConcurrency = pixelCount > RECEIPT_PIXELS ? lanes.large : lanes.small;
+  const limitConcurrency = pixelCount > RECEIPT_PIXELS ? decodeQueues.large : decodeQueues.small;
   return limitConcurrency(() => image.toBuffer()).catch(refuseAsDamaged);
 }
 
@@ -71,12 +71,12 @@ export async function inspectFile(path: string): Promise<SoundFile> {
     throw new Refusal(422, 'file_empty');
   }
   const head = await textAt(path, 0);
-  const format = FORMATS.find(({opening}) => head.startsWith(opening));
+  const format = FORMATS.find(({magicBytes}) => head.startsWith(magicBytes));
   if (!format) {
     throw new Refusal(415, 'file_type');
   }
   const tail = await textAt(path, Math.max(size - EDGE_BYTES, 0));
-  if (format.ending && !format.ending.test(tail)) {
+  if (format.endPattern && !format.endPattern.test(tail)) {
     refuseAsDamaged();
   }
   const thumbnail = format.extension === 'pdf' ? null : await createThumbnail(path, tail);

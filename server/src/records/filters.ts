@@ -51,13 +51,13 @@ function buildHorizonFilter(entity: Entity, horizon: string): Condition {
   }
 }
 
-export function recordFilter(actor: Actor, entity: Entity, query: PageQuery): Condition {
+export function buildRecordFilter(actor: Actor, entity: Entity, query: PageQuery): Condition {
   return sql`${seesAll(actor.role, entity) ? ALL : audiences[entity](actor)}
     and ${query.projectId ? onProject(entity, query.projectId) : ALL}
     and ${query.horizon ? buildHorizonFilter(entity, query.horizon) : ALL}`;
 }
 
-export function tombstoneFilter(actor: Actor, entity: Entity, query: PageQuery): Condition {
+export function buildTombstoneFilter(actor: Actor, entity: Entity, query: PageQuery): Condition {
   const wasInAudience = sql`(
     audience_owner_id = ${actor.id} or ${isAnyOf('audienceProjectId', actor.projectIds)}
   )`;

@@ -13,7 +13,7 @@ import {createStoredFacts} from './storedFacts';
 export const versionsOf = (db: Database, entity: Entity, id: string) =>
   db.selectFrom('history').where('entity', '=', entity).where('recordId', '=', id);
 
-/** Oldest first, as far as the actor may see each version. */
+/** Returns the history entries that `actor` may see, oldest first. */
 export async function readHistory(
   db: Database,
   actor: Actor,

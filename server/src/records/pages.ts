@@ -14,7 +14,7 @@ import type {Caller} from '../accounts/caller';
 import type {Database} from '../database/connect';
 import {isAnyOf} from '../database/fragments';
 import type {Schema, Stamp} from '../database/schema';
-import {recordFilter, tombstoneFilter} from './filters';
+import {buildRecordFilter, buildTombstoneFilter} from './filters';
 import {recordsFrom, selectRecords} from './tables';
 
 /** One timesheet can run to megabytes, so a page of them also ends at about this many characters. */
@@ -40,30 +40,35 @@ function buildPageRange({after, until, query}: Pull) {
   return sql`stamp > ${after} and stamp <= ${until} order by ${order} limit ${Limits.pageRecords + 1}`;
 }
 
-async function changedRecords(pull: Pull) {
+async function selectChangedRecords(pull: Pull) {
   const {db, actor, entity, query} = pull;
   const {rows} = await sql<AnyRecord & {stamp: Stamp}>`
     select stamp, ${recordsFrom(entity)}
-    where ${recordFilter(actor, entity, query)} and ${buildPageRange(pull)}`.execute(db);
+    where ${buildRecordFilter(actor, entity, query)} and ${buildPageRange(pull)}`.execute(db);
   return rows;
 }
 
-async function newTombstones(pull: Pull) {
+async function selectTombstones(pull: Pull) {
   const {db, actor, entity, query} = pull;
   const {rows} = await sql<Tombstone>`
     select stamp, record_id from tombstones
-    where ${tombstoneFilter(actor, entity, query)} and ${buildPageRange(pull)}`.execute(db);
+    where ${buildTombstoneFilter(actor, entity, query)} and ${buildPageRange(pull)}`.execute(db);
   return rows;
 }
 
-async function cutToLength(pull: Pull): Promise<Pull> {
+async function limitTimesheetPage(pull: Pull): Promise<Pull> {
   const {db, actor, query} = pull;
   const {rows} = await sql<{stamp: Stamp; jsonLength: number}>`
     select stamp, json_length from timesheets
-    where ${recordFilter(actor, 'timesheets', query)} and ${buildPageRange(pull)}`.execute(db);
-  let length = 0;
-  const last = rows.find(row => (length += row.jsonLength) > TIMESHEET_PAGE_LENGTH);
-  return {...pull, until: last?.stamp ?? pull.until};
+    where ${buildRecordFilter(actor, 'timesheets', query)} and ${buildPageRange(pull)}`.execute(db);
+  let totalLength = 0;
+  for (const {stamp, jsonLength} of rows) {
+    totalLength += jsonLength;
+    if (totalLength > TIMESHEET_PAGE_LENGTH) {
+      return {...pull, until: stamp};
+    }
+  }
+  return pull;
 }
 
 /** A record that moved is not removed for those who see it where it is now. */
@@ -77,8 +82,8 @@ async function removedIds({db, actor, entity}: Pull, tombstones: Tombstone[]): P
 const cursorAt = (stamp: Stamp) => new Date(stamp).toISOString();
 
 /**
- * Reads no further than the clock stood when the caller was looked up. Every change up to there is
- * committed, so the cursor can never pass one.
+ * Reads up to `clock.stamp`, which was loaded with the caller. Every change up to that stamp is
+ * committed, so the cursor skips none.
  */
 export async function readPage(
   db: Database,
@@ -94,10 +99,10 @@ export async function readPage(
   // No change after the horizon is archived, so a later cursor needs no horizon filter.
   const horizon = query.horizon && after < Date.parse(query.horizon) ? query.horizon : undefined;
   const fullPull = {db, actor, entity, query: {...query, horizon}, after, until: clock.stamp};
-  const pull = entity === 'timesheets' ? await cutToLength(fullPull) : fullPull;
+  const pull = entity === 'timesheets' ? await limitTimesheetPage(fullPull) : fullPull;
   const [rows, tombstones] = await Promise.all([
-    changedRecords(pull),
-    query.since ? newTombstones(pull) : [],
+    selectChangedRecords(pull),
+    query.since ? selectTombstones(pull) : [],
   ]);
 
   const stamps = [...rows, ...tombstones].map(row => row.stamp).sort((a, b) => a - b);

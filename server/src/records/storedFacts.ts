@@ -64,7 +64,9 @@ export function createStoredFacts(
     find,
     get: async (entity, id) => (await find(entity, {id}))[0],
     getMany: async (entity, ids) =>
-      (await Promise.all([...new Set(ids)].map(id => find(entity, {id})))).flatMap(found => found),
+      (await Promise.all([...new Set(ids)].map(id => find(entity, {id})))).flatMap(
+        records => records,
+      ),
     projectWithCode: async code => (await find('projects', {foldedCode: code.toLowerCase()}))[0],
     timesheetsListing: reportIds =>
       selectRecords(db, 'timesheets', sql`report_ids && ${reportIds}`),

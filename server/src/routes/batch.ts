@@ -14,21 +14,27 @@ import {requireOwnPassword, type Caller} from '../accounts/caller';
 import type {Api, Services} from '../http/api';
 import {refusalFor} from '../http/refusals';
 import {requireClearWay, type Step} from '../writing/queue';
-import {callRoutes, statusOf} from './calls';
+import {buildCallRoutes, statusOf} from './calls';
 
 /** A reply longer than this is sent as it is made, at the pace that the client reads it. */
 const LONGEST_HELD_REPLY = 256 * 1024;
 
 const NO_SUCH_STEP: Step = {after: [], failed: true};
 
-function batchRunner(services: Services) {
-  const routes = new Map(callRoutes(services).map(one => [`${one.method} ${one.url}`, one]));
+function createBatchRunner(services: Services) {
+  const routes = new Map(
+    buildCallRoutes(services).map(route => [`${route.method} ${route.url}`, route]),
+  );
 
-  function answer({method, path, body, idempotencyKey}: BatchCall, caller: Caller, step: Step) {
+  function dispatchCall(
+    {method, path, body, idempotencyKey}: BatchCall,
+    caller: Caller,
+    step: Step,
+  ) {
     requireClearWay(step);
-    const [, first, id = '', rest, search = ''] =
+    const [, resource, id = '', suffix, search = ''] =
       /^(\/[^/?]+)(?:\/([^/?]+))?([^?]*)(?:\?(.*))?$/.exec(path) ?? [];
-    const route = routes.get(`${method} ${first}${id && '/:id'}${rest}`);
+    const route = routes.get(`${method} ${resource}${id && '/:id'}${suffix}`);
     if (!route) {
       throw notFound();
     }
@@ -38,22 +44,22 @@ function batchRunner(services: Services) {
     return route.answer({caller, id, query: parseQuery(search), body, idempotencyKey, step});
   }
 
-  /** Writes in a row are queued at once, to share a transaction. A read waits for those before it. */
-  return async function* replies(request: FastifyRequest, calls: BatchCall[]) {
+  /** Consecutive writes are queued together, to share a transaction. A read waits for them. */
+  return async function* runBatch(request: FastifyRequest, calls: BatchCall[]) {
     let caller: Caller | undefined = request.caller;
     const steps: Step[] = [];
     const writes: Promise<BatchReply>[] = [];
 
-    async function replyTo(call: BatchCall): Promise<BatchReply> {
+    async function runCall(call: BatchCall): Promise<BatchReply> {
       const after = (call.after ?? []).map(index => steps[index] ?? NO_SUCH_STEP);
       const step = {after, failed: false};
       steps.push(step);
       try {
-        const asker =
+        const currentCaller =
           call.method === 'GET'
             ? (caller ??= await services.authenticate(request.headers.authorization))
             : request.caller;
-        const body = await answer(call, asker, step);
+        const body = await dispatchCall(call, currentCaller, step);
         return {status: statusOf(body), body};
       } catch (error) {
         step.failed = true;
@@ -65,10 +71,10 @@ function batchRunner(services: Services) {
     for (const call of calls) {
       if (call.method === 'GET') {
         yield* writes.splice(0);
-        yield replyTo(call);
+        yield runCall(call);
       } else {
-        writes.push(replyTo(call));
-        // A write moves the clock, and may change what its author sees.
+        writes.push(runCall(call));
+        // A write advances `caller.clock` and can change `caller.actor`, so the next read reloads it.
         caller = undefined;
       }
     }
@@ -109,7 +115,7 @@ async function sendJson(reply: FastifyReply, pieces: AsyncGenerator<string, void
 }
 
 export function addBatchRoute(app: Api, services: Services): void {
-  const runBatch = batchRunner(services);
+  const runBatch = createBatchRunner(services);
   app.post(
     '/batch',
     {

@@ -93,8 +93,8 @@ function buildEntityRoutes(entity: Entity, {db, writes}: Services): CallRoute[] 
   ];
 }
 
-/** The routes that a batch can carry. */
-export function callRoutes(services: Services): CallRoute[] {
+/** The routes that are available both directly and in a batch. */
+export function buildCallRoutes(services: Services): CallRoute[] {
   const me: CallRoute = {
     method: 'GET',
     url: '/me',
@@ -108,7 +108,7 @@ export function callRoutes(services: Services): CallRoute[] {
 export const statusOf = (body: unknown) => (body ? 200 : 204);
 
 export function addCallRoutes(app: Api, services: Services): void {
-  for (const {answer, openTo, ...route} of callRoutes(services)) {
+  for (const {answer, openTo, ...route} of buildCallRoutes(services)) {
     app.route<{Params: {id?: string}}>({
       ...route,
       config: {openTo},

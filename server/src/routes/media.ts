@@ -42,7 +42,7 @@ async function receiveFile(request: FastifyRequest) {
 }
 
 /** A plugin of its own, so that no other route accepts multipart bodies. */
-export async function mediaRoutes(app: Api, {db}: Services): Promise<void> {
+export async function addMediaRoutes(app: Api, {db}: Services): Promise<void> {
   await app.register(multipart, {
     limits: {fileSize: Limits.fileBytes, files: 1, fields: 10, fieldSize: 1024},
   });

@@ -49,9 +49,8 @@ export async function eraseUser(
   for (const batch of splitIntoBatches(matches)) {
     const historyRows = await buildScrubbedHistory(db, erasure, batch);
     if (historyRows.length > 0) {
-      await together(insertAll('history', historyRows, ['recordId', 'entity', 'stamp'])).execute(
-        db,
-      );
+      const statements = insertAll('history', historyRows, ['recordId', 'entity', 'stamp']);
+      await together(statements).execute(db);
     }
     const records = await ledger.facts.getMany(batch.entity, batch.ids);
     const changes = records.flatMap(record => erasure.getChange(batch.entity, record) ?? []);

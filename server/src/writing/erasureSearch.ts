@@ -13,7 +13,7 @@ import type {Stamp} from '../database/schema';
 import {sha256} from '../hashing';
 import {createStoredFacts} from '../records/storedFacts';
 
-/** One timesheet can run to megabytes, so records are loaded a few at a time. */
+/** Bounds memory use, because one timesheet can be several megabytes. */
 const RECORDS_PER_BATCH = 50;
 
 /** Keeps each statement far below the database timeout, however long the history is. */
@@ -137,7 +137,7 @@ export async function searchHistory(
   previous?: ErasureSearch,
 ): Promise<ErasureSearch> {
   const {stamp} = await db.selectFrom('clock').select('stamp').executeTakeFirstOrThrow();
-  // Without colleagues no shared name is exempt, so the result holds even if one is renamed later.
+  // With no `users`, no shared name is exempt, so the result stays valid if a user is renamed.
   const erasure = await loadErasure(db, userId, [], new Date().toISOString());
   const pattern = buildPattern(userId, erasure);
   const start = previous?.pattern === pattern ? previous : {stamp: 0, matches: []};

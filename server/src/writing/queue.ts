@@ -26,8 +26,8 @@ export function requireClearWay(step: Step): void {
 }
 
 /**
- * Writes are judged one at a time, in the order that they came. Those that gather while one
- * transaction runs share the next, and none is answered before its commit.
+ * Applies writes serially, in arrival order. Writes queued during one transaction share the next,
+ * and each resolves only after its commit.
  */
 export class WriteQueue {
   private waiting: Job[] = [];
@@ -60,7 +60,7 @@ export class WriteQueue {
   /** Searches the history before the write takes the lock, so that other users can keep writing. */
   private async attachErasureSearch(write: Write, previousSearch?: Promise<void>): Promise<void> {
     await previousSearch;
-    // After an error the transaction validates the write and searches again, and reports its own.
+    // An error can be ignored: without `erasureSearch`, the transaction repeats the search.
     write.erasureSearch = await searchForRequest(this.db, write.userId, write.id).catch(
       () => undefined,
     );
