@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
+import {promisify} from 'node:util';
 import type {Browser} from '@playwright/test';
 import sirv from 'sirv';
 import webpack from 'webpack';
@@ -10,15 +11,14 @@ import {SAMPLE_FIRM} from './sample/firm';
 import {webpackConfig} from './webpackConfig';
 
 /** Writes the production build of the app's browser preview to `outputDirectory`. */
-export function bundleApp(outputDirectory: string): Promise<void> {
+export async function bundleApp(outputDirectory: string): Promise<void> {
   const config = webpackConfig('production');
-  return new Promise((resolve, reject) => {
-    webpack({...config, output: {...config.output, path: outputDirectory}}, (error, stats) =>
-      error || stats?.hasErrors()
-        ? reject(error ?? new Error(stats?.toString('errors-only')))
-        : resolve(),
-    );
-  });
+  const compiler = webpack({...config, output: {...config.output, path: outputDirectory}});
+  const stats = await promisify(compiler.run.bind(compiler))();
+  await promisify(compiler.close.bind(compiler))();
+  if (stats?.hasErrors()) {
+    throw new Error(stats.toString('errors-only'));
+  }
 }
 
 interface ServeOptions {

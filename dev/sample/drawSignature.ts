@@ -68,12 +68,12 @@ export function traceSignature(name: string): Point[][] {
     left = stroke.at(-1)!.x + 10;
     return stroke;
   });
-  const flourish = [
+  const underline = [
     {x: left * 0.2, y: -22},
     {x: left * 0.6, y: -13},
     {x: left + 20, y: -16},
   ];
-  return [...strokes, flourish].map(stroke =>
+  return [...strokes, underline].map(stroke =>
     stroke.map(({x, y}) => ({x: x + SLANT * y, y: -y - RISE * x})),
   );
 }

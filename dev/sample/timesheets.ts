@@ -14,7 +14,7 @@ interface SampleSheet {
   workSummary: string;
 }
 
-/** Plans a sheet, built on its last evening. Its later steps must be planned in time order. */
+/** Schedules a timesheet's creation on `periodEnd`. Call the returned methods in time order. */
 function planSheet(story: Story, projectIds: ProjectIds, days: LoggedDay[], sample: SampleSheet) {
   const {project, owner, daysAgo, ...texts} = sample;
   const periodStart = dateDaysAgo(daysAgo[0]);
@@ -32,7 +32,7 @@ function planSheet(story: Story, projectIds: ProjectIds, days: LoggedDay[], samp
   const signatureIds: string[] = [];
 
   return {
-    sign(
+    addSignature(
       moment: Moment,
       signerName = LOGINS[moment[0]].name,
       signerTitle: string = app.roles[LOGINS[moment[0]].role],
@@ -49,12 +49,12 @@ function planSheet(story: Story, projectIds: ProjectIds, days: LoggedDay[], samp
       signatureIds.push(signature.id);
       return this;
     },
-    unsign(moment: Moment, status: 'draft' | 'void', statusReason: string) {
+    clearSignatures(moment: Moment, status: 'draft' | 'void', statusReason: string) {
       sheet.write(moment, {status, statusReason, clearsSignatureIds: signatureIds.splice(0)});
       return this;
     },
-    correct(moment: Moment, corrected: (entry: TimesheetEntry) => TimesheetEntry) {
-      sheet.write(moment, {entries: entries.map(corrected)});
+    updateEntries(moment: Moment, updateEntry: (entry: TimesheetEntry) => TimesheetEntry) {
+      sheet.write(moment, {entries: entries.map(updateEntry)});
       return this;
     },
   };
@@ -78,51 +78,55 @@ export function planTimesheets(story: Story, projectIds: ProjectIds, days: Logge
     clientReference: 'ECB/0417',
     workSummary: 'Search of the anchorage. One wreck found and its least depth measured.',
   })
-    .sign(['lukasz', 208, '20:30'])
-    .sign(['tom', 207, '08:50'])
-    .sign(['lukasz', 207, '14:10'], 'Rashid Al Noor', 'Marine superintendent');
+    .addSignature(['lukasz', 208, '20:30'])
+    .addSignature(['tom', 207, '08:50'])
+    .addSignature(['lukasz', 207, '14:10'], 'Rashid Al Noor', 'Marine superintendent');
 
   build({...preDredge, clientReference: 'ASD-2219'})
-    .sign(['amira', 31, '20:25'])
-    .sign(['tom', 30, '08:40'])
-    .unsign(
+    .addSignature(['amira', 31, '20:25'])
+    .addSignature(['tom', 30, '08:40'])
+    .clearSignatures(
       ['tom', 30, '11:15'],
       'void',
       'Raised against the wrong order. The client’s is ASD-2291.',
     );
 
   build(preDredge)
-    .sign(['amira', 30, '12:05'])
-    .sign(['tom', 30, '12:40'])
-    .sign(['amira', 30, '15:20'], 'Faisal Karam', 'Works manager');
+    .addSignature(['amira', 30, '12:05'])
+    .addSignature(['tom', 30, '12:40'])
+    .addSignature(['amira', 30, '15:20'], 'Faisal Karam', 'Works manager');
 
   build({
     ...harbour,
     daysAgo: [24, 18],
     workSummary: 'Mobilisation, calibration and full multibeam cover of the outer channel.',
   })
-    .sign(['amira', 18, '20:40'])
-    .sign(['tom', 17, '09:10'])
-    .sign(['amira', 16, '07:45'], 'Chen Wei', 'Client representative');
+    .addSignature(['amira', 18, '20:40'])
+    .addSignature(['tom', 17, '09:10'])
+    .addSignature(['amira', 16, '07:45'], 'Chen Wei', 'Client representative');
 
   build({
     ...harbour,
     daysAgo: [17, 12],
     workSummary: 'Middle and inner channel surveyed. A shoal and a sunken container reported.',
   })
-    .sign(['amira', 12, '20:35'])
-    .unsign(['tom', 11, '08:55'], 'draft', 'Port control logged the rig move as 8 hours, not 6.')
-    .correct(['amira', 11, '20:20'], entry =>
+    .addSignature(['amira', 12, '20:35'])
+    .clearSignatures(
+      ['tom', 11, '08:55'],
+      'draft',
+      'Port control logged the rig move as 8 hours, not 6.',
+    )
+    .updateEntries(['amira', 11, '20:20'], entry =>
       entry.kind === 'standby' ? {...entry, hours: 8} : entry,
     )
-    .sign(['amira', 11, '20:25'])
-    .sign(['tom', 10, '09:30']);
+    .addSignature(['amira', 11, '20:25'])
+    .addSignature(['tom', 10, '09:30']);
 
   build({
     ...harbour,
     daysAgo: [11, 7],
     workSummary: 'Turning basin, seabed sampling and berth pockets 10 to 16.',
-  }).sign(['amira', 2, '16:45']);
+  }).addSignature(['amira', 2, '16:45']);
 
   build({
     project: 'MS-011',
@@ -131,8 +135,8 @@ export function planTimesheets(story: Story, projectIds: ProjectIds, days: Logge
     clientReference: 'NKW-7730-02',
     workSummary: 'Geophysical survey of the cable corridor from KP 4 to KP 21.',
   })
-    .sign(['lukasz', 6, '20:50'])
-    .unsign(
+    .addSignature(['lukasz', 6, '20:50'])
+    .clearSignatures(
       ['priya', 3, '10:25'],
       'draft',
       'The gale day is billed as work. Please make it standby.',

@@ -1,10 +1,8 @@
 import {readFile} from 'node:fs/promises';
-import path from 'node:path';
 import type {Credentials} from '@leadline/domain';
 import type {Locator, Page} from '@playwright/test';
 import {EMAIL_FIELD, PASSWORD_FIELD} from '../../../dev/browser/signInForm';
 import {SPARE_PHONE, switchKey, type Switch} from '../../../dev/browser/switches';
-import {ROOT} from '../../../dev/settings';
 
 /** The app's page, and what a person does to the phone around it. */
 export class Phone {
@@ -20,8 +18,6 @@ export class Phone {
   goOffline = () => this.setSwitch('offline', true);
 
   goOnline = () => this.setSwitch('offline', false);
-
-  denyCamera = () => this.setSwitch('cameraDenied', true);
 
   /** Kills the app and opens it again. Storage, kept files and the switches stay. */
   async relaunch() {
@@ -67,14 +63,6 @@ export class Phone {
   async share(button: Locator) {
     const [download] = await Promise.all([this.page.waitForEvent('download'), button.click()]);
     return {name: download.suggestedFilename(), bytes: await readFile(await download.path())};
-  }
-
-  /** Saves the screen as `.cache/screenshots/NAME.png`. */
-  async screenshot(name: string) {
-    await this.page.screenshot({
-      path: path.join(ROOT, '.cache/screenshots', `${name}.png`),
-      animations: 'disabled',
-    });
   }
 
   private async setSwitch(name: Switch, isOn: boolean) {
