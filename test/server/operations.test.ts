@@ -6,11 +6,11 @@ import http from 'node:http';
 import path from 'node:path';
 import {createThrowawayDatabase, withDatabaseName} from '../../dev/localDatabase';
 import {connectTo, Person} from '../contract/support/person';
+import {waitUntil} from '../support/waitUntil';
 import {installServer} from './support/installation';
 import {getLoginStatus} from './support/login';
 import {getLastLine, runNpm} from './support/npm';
 import {buildSpawnOptions, runCommand, spawnServer} from './support/processes';
-import {waitUntil} from './support/waitUntil';
 
 // These tests run a server-only installation outside the checkout, as docs/operations.md describes.
 

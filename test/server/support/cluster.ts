@@ -1,8 +1,8 @@
 import {Pool} from 'pg';
 import {runAgainst} from '../../contract/support/firm';
+import {waitUntil} from '../../support/waitUntil';
 import type {ServerProcess} from './processes';
 import {startRealServer, type RealServer} from './realServer';
-import {waitUntil} from './waitUntil';
 
 /** Two server processes on one database. Consecutive requests alternate between `processes`. */
 export const cluster = {} as {server: RealServer; processes: ServerProcess[]; pool: Pool};

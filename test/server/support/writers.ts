@@ -1,7 +1,7 @@
 import {owner} from '../../contract/support/firm';
 import {writeOf} from '../../contract/support/person';
 import {newExpense} from '../../contract/support/records';
-import {waitUntil} from './waitUntil';
+import {waitUntil} from '../../support/waitUntil';
 
 const BATCH_SIZE = 5;
 

@@ -1,8 +1,8 @@
 import {manager} from '../../contract/support/firm';
 import {idsOf} from '../../contract/support/records';
 import {activeProject} from '../../contract/support/work';
+import {waitUntil} from '../../support/waitUntil';
 import {cluster, queryDatabase} from '../support/cluster';
-import {waitUntil} from '../support/waitUntil';
 import {startWriters} from '../support/writers';
 
 const WRITER_COUNT = 16;

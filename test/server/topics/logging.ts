@@ -2,8 +2,8 @@ import {admin, anonymous, resetPassword} from '../../contract/support/firm';
 import {Person, writeOf} from '../../contract/support/person';
 import {newExpense, newUser} from '../../contract/support/records';
 import {activeProject} from '../../contract/support/work';
+import {waitUntil} from '../../support/waitUntil';
 import {cluster, queryDatabase} from '../support/cluster';
-import {waitUntil} from '../support/waitUntil';
 
 const PERSONAL_TEXT = 'dentist-appointment';
 

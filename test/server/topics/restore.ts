@@ -7,9 +7,9 @@ import {activeProject} from '../../contract/support/work';
 import {createFakePhone} from '../../fakeDevice';
 import {createHttpTransport} from '../../simulation/backends/httpTransport';
 import {launchStore, signedInStore} from '../../support/store';
+import {waitUntil} from '../../support/waitUntil';
 import {cluster} from '../support/cluster';
 import {runCommand, spawnServer} from '../support/processes';
-import {waitUntil} from '../support/waitUntil';
 
 const createPhone = server => createFakePhone(createHttpTransport(server.url));
 
