@@ -1,3 +1,3 @@
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 
-export const sha256 = (text: string) => createHash('sha256').update(text).digest('hex');
+export const sha256 = (text: string) => hash('sha256', text);

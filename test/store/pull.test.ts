@@ -66,10 +66,30 @@ describe('a first sync of four pages', () => {
     expect(await signInWithLatency(5000)).toEqual([0, 2, 4, 6]);
   });
 
-  test('stores the pages after the first together on a fast link', async () => {
-    expect(await signInWithLatency(10)).toEqual([0, 2, 2, 2]);
+  test('stores the pages together on a fast link', async () => {
+    expect(await signInWithLatency(10)).toEqual([0, 0, 0, 0]);
     expect(listIds('reports')).toHaveLength(8);
   });
+});
+
+test('a promotion between two pages of a first sync pulls the older records too', async () => {
+  app = await createFixture('amira', {pageSize: 2});
+  await app.launcher.signOut();
+  await app.api.as('joel').put('expenses', anExpense());
+  await addSubmittedReports(4);
+  const {network} = app.phone.device;
+  const {fetch} = network;
+  let batchCount = 0;
+  jest.spyOn(network, 'fetch').mockImplementation(async (url, init) => {
+    if (url.endsWith('/batch') && ++batchCount === 2) {
+      await setRole(app.api, 'amira', 'manager');
+    }
+    return fetch(url, init);
+  });
+
+  await app.signIn();
+
+  expect(listIds('expenses')).toEqual(['expense']);
 });
 
 test('returning a sheet whose signatures have not been pulled is refused', async () => {

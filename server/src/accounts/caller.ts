@@ -1,6 +1,6 @@
 import {accountSchema, forbidden, Refusal, type Account, type Actor} from '@leadline/domain';
 import DataLoader from 'dataloader';
-import {sql} from 'kysely';
+import {CompiledQuery, sql, type InferResult} from 'kysely';
 import type {Database} from '../database/connect';
 import {isAnyOf} from '../database/fragments';
 import type {Clock} from '../database/schema';
@@ -37,7 +37,8 @@ export function requireAdmin({role}: Actor): void {
   }
 }
 
-function selectSignIns(db: Database, tokenHashes: readonly string[]) {
+/** The only parameter of the compiled query is the list of token hashes. */
+function compileSignInQuery(db: Database) {
   return db
     .selectFrom('tokens')
     .innerJoin('signIns', 'signIns.id', 'tokens.signInId')
@@ -55,17 +56,21 @@ function selectSignIns(db: Database, tokenHashes: readonly string[]) {
         'projectIds',
       ),
     ])
-    .where(isAnyOf('hash', tokenHashes))
-    .where('kind', '=', 'access')
-    .execute();
+    .where(isAnyOf('hash', []))
+    .where('kind', '=', sql.lit('access'))
+    .compile();
 }
 
 export type Authenticate = (authorization?: string) => Promise<Caller>;
 
 /** Requests that arrive in the same event loop iteration share one query. Nothing is cached. */
 export function createAuthenticator(db: Database): Authenticate {
+  const query = compileSignInQuery(db);
+
   async function loadSignIns(tokenHashes: readonly string[]) {
-    const rows = await selectSignIns(db, tokenHashes);
+    const {rows} = await db.executeQuery<InferResult<typeof query>[number]>(
+      CompiledQuery.raw(query.sql, [tokenHashes]),
+    );
     const rowsByHash = new Map(rows.map(({hash, ...row}) => [hash, row]));
     return tokenHashes.map(hash => rowsByHash.get(hash));
   }

@@ -2,7 +2,16 @@ import {sql, type RawBuilder} from 'kysely';
 
 export type Condition = RawBuilder<boolean>;
 
-const snakeCase = (name: string) => name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+const columnNames = new Map<string, string>();
+
+function getColumnName(field: string): string {
+  let column = columnNames.get(field);
+  if (!column) {
+    column = field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
+    columnNames.set(field, column);
+  }
+  return column;
+}
 
 /** `in`, as one parameter however long the list. */
 export const isAnyOf = (column: string, values: readonly unknown[]): Condition =>
@@ -16,15 +25,24 @@ export const NOW = sql<string>`now()`;
 
 /** For the names of our own fields, never a client's. */
 export const columnList = (fields: string[], prefix = '') =>
-  sql.raw(fields.map(field => `${prefix}"${snakeCase(field)}"`).join(', '));
+  sql.raw(fields.map(field => `${prefix}"${getColumnName(field)}"`).join(', '));
 
-/** Any number of like rows as one parameter, typed by the table's own columns. */
+/** JSON keyed by column name. All of `rows` must have the same fields. */
+export function serializeRows(rows: readonly object[]): string {
+  const fields = Object.keys(rows[0] ?? {});
+  const byColumn = rows.map(row => {
+    const values: Record<string, unknown> = {};
+    for (const field of fields) {
+      values[getColumnName(field)] = Reflect.get(row, field);
+    }
+    return values;
+  });
+  return JSON.stringify(byColumn);
+}
+
+/** `rows` as one parameter, typed by the columns of `table`. */
 export function rowsOf(table: string, rows: object[]) {
-  const fields = Object.keys(rows[0] ?? {}).map(field => [field, snakeCase(field)] as const);
-  const byColumn = rows.map(row =>
-    Object.fromEntries(fields.map(([field, column]) => [column, Reflect.get(row, field)])),
-  );
-  return sql`json_populate_recordset(null::${sql.table(table)}, ${JSON.stringify(byColumn)})`;
+  return sql`json_populate_recordset(null::${sql.table(table)}, ${serializeRows(rows)})`;
 }
 
 /** One statement that inserts the rows, or replaces those with the same `key`. None for no rows. */

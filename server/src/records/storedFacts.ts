@@ -1,8 +1,8 @@
 import type {Entity, Facts, RecordOf} from '@leadline/domain';
 import DataLoader from 'dataloader';
-import {sql, type RawBuilder} from 'kysely';
+import {CompiledQuery, sql, type RawBuilder} from 'kysely';
 import type {Database} from '../database/connect';
-import {columnList, rowsOf} from '../database/fragments';
+import {columnList, rowsOf, serializeRows} from '../database/fragments';
 import type {Schema} from '../database/schema';
 import {recordsFrom, selectRecords, tableOf} from './tables';
 
@@ -13,21 +13,23 @@ export interface StoredFacts extends Facts {
 
 export type ResultCache = Map<string, Promise<object[]>>;
 
-/** Batches concurrent lookups on the same `fields` into one query, and caches each result. */
-function createMatchLoader(
-  db: Database,
-  table: string,
-  source: RawBuilder<unknown>,
-  fields: string[],
-  cacheMap?: ResultCache,
-) {
+/** SQL by table and fields. Every write transaction runs several of these. */
+const lookupStatements = new Map<string, string>();
+
+function compileLookup(db: Database, table: string, source: RawBuilder<unknown>, fields: string[]) {
+  // `offset 0` forces one index probe for each match, whatever the table's statistics.
+  return sql`
+    select input.ordinality, found.*
+    from ${rowsOf(table, [])} with ordinality as input, lateral (
+      select ${source} where (${columnList(fields)}) = (${columnList(fields, 'input.')}) offset 0
+    ) as found`.compile(db).sql;
+}
+
+/** Batches concurrent lookups into one run of `statement`, and caches each result. */
+function createMatchLoader(db: Database, statement: string, cacheMap?: ResultCache) {
   async function selectMatches(matches: readonly object[]): Promise<object[][]> {
-    // `offset 0` forces one index probe for each match, whatever the table's statistics.
-    const {rows} = await sql<{ordinality: number}>`
-      select input.ordinality, found.*
-      from ${rowsOf(table, [...matches])} with ordinality as input, lateral (
-        select ${source} where (${columnList(fields)}) = (${columnList(fields, 'input.')}) offset 0
-      ) as found`.execute(db);
+    const query = CompiledQuery.raw(statement, [serializeRows(matches)]);
+    const {rows} = await db.executeQuery<{ordinality: number}>(query);
     const results = matches.map<object[]>(() => []);
     rows.forEach(({ordinality, ...row}) => results[ordinality - 1]?.push(row));
     return results;
@@ -45,13 +47,12 @@ export function createStoredFacts(
   function loadRows<Row>(table: string, buildSource: () => RawBuilder<unknown>, match: object) {
     const fields = Object.keys(match);
     const loaderKey = `${table} ${fields}`;
-    loaders[loaderKey] ??= createMatchLoader(
-      db,
-      table,
-      buildSource(),
-      fields,
-      resultsByTable[table],
-    );
+    if (!loaders[loaderKey]) {
+      const statement =
+        lookupStatements.get(loaderKey) ?? compileLookup(db, table, buildSource(), fields);
+      lookupStatements.set(loaderKey, statement);
+      loaders[loaderKey] = createMatchLoader(db, statement, resultsByTable[table]);
+    }
     return loaders[loaderKey].load(match) as Promise<Row[]>;
   }
   const rows: StoredFacts['rows'] = (table, match) =>

@@ -35,14 +35,12 @@ export async function bufferAndStorePages(
   sendBatch: (calls: BatchCall[]) => Promise<BatchReply[]>,
 ): Promise<PullProgress> {
   const {ledger, now} = context;
-  // A new scope resets the cursors, so it must be stored before the next request.
-  const canContinue = ({me, progress}: PullResponse) =>
-    progress === 'more' &&
-    me.scope === ledger.stored().cache.scope &&
-    now() - requestTime < MAX_BUFFER_MS;
+  const {scope} = firstResponse.me;
+  // A changed scope resets the cursors, so it must be stored before the next request.
+  const hasValidCursors = (ledger.stored().cache.scope ?? scope) === scope;
 
   let buffered = firstResponse;
-  while (canContinue(buffered)) {
+  while (hasValidCursors && buffered.progress === 'more' && now() - requestTime < MAX_BUFFER_MS) {
     const pull = planPull(ledger.stored(), serverNow(context), buffered.pages);
     let replies: BatchReply[];
     try {
@@ -52,6 +50,9 @@ export async function bufferAndStorePages(
       throw error;
     }
     const response = parsePullReplies(pull, replies, now());
+    if (response && response.me.scope !== scope) {
+      break;
+    }
     buffered = response
       ? {...response, pages: [...buffered.pages, ...response.pages]}
       : {...buffered, progress: 'failed'};
