@@ -3,6 +3,7 @@ import {camera} from './camera';
 import {crypto} from './crypto';
 import {DatePicker} from './DatePicker';
 import {files} from './files';
+import {waitForIdle} from './idle';
 import {keychain} from './keychain';
 import {network} from './network';
 import {pdf} from './pdf';
@@ -23,6 +24,7 @@ export const nativeDevice: Device = {
   camera,
   photos,
   pdf,
+  waitForIdle,
   DatePicker,
   SignatureCanvas,
 };

@@ -44,6 +44,7 @@ export function createFakePhone(server: Server, randomId: () => string = randomU
   const device: Device = {
     files,
     crypto: {sha256, randomId},
+    waitForIdle: () => Promise.resolve(),
     storage: {
       getItem: async key => phone.stored.get(key) ?? null,
       getAllKeys: async () => [...phone.stored.keys()],

@@ -12,7 +12,12 @@ import {createKeychain, createStorage} from './storage';
 import {createTransfers} from './transfers';
 import './device.css';
 
-/** A browser in the part of a phone. Phones of different names share nothing. */
+/** Without a `timeout`, Chromium can postpone an idle callback indefinitely. */
+function waitForIdle(): Promise<void> {
+  return new Promise(resolve => requestIdleCallback(() => resolve(), {timeout: 100}));
+}
+
+/** Implements `Device` with browser APIs. `phone` namespaces its storage and files. */
 export function createBrowserDevice(phone: string): Device {
   const link = createLink(phone);
   return {
@@ -29,6 +34,7 @@ export function createBrowserDevice(phone: string): Device {
     camera: createCamera(phone),
     photos,
     pdf,
+    waitForIdle,
     DatePicker,
     SignatureCanvas,
   };

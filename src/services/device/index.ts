@@ -36,7 +36,7 @@ export interface DatePickerProps {
   onCancel(): void;
 }
 
-/** Everything that the app needs from the machine it runs on. The entry point hands it in. */
+/** The platform services that the app uses. The entry point injects an implementation. */
 export interface Device {
   storage: KeyValueStorage;
   keychain: Keychain;
@@ -48,6 +48,8 @@ export interface Device {
   camera: Camera;
   photos: Photos;
   pdf: Pdf;
+  /** Resolves once pending renders and input have been handled. */
+  waitForIdle(): Promise<void>;
   DatePicker: ComponentType<DatePickerProps>;
   SignatureCanvas: ComponentType<SignatureCanvasProps>;
 }

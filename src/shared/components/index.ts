@@ -13,6 +13,7 @@ export {useField} from './form/useField';
 export {useLeaveGuard} from './form/useLeaveGuard';
 
 export {ActionBar} from './layout/ActionBar';
+export {BelowTheFold} from './layout/BelowTheFold';
 export {Column} from './layout/Column';
 export {List} from './layout/List';
 export {BannerContext, Screen} from './layout/Screen';

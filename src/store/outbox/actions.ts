@@ -29,14 +29,15 @@ export function createOutboxActions(
   ownVersions: OwnVersions,
   syncNow: () => Promise<void>,
 ) {
-  const {ledger} = context;
+  const {device, ledger} = context;
 
   const buildQueueAction = (item: OutboxItem) =>
     writeQueued({item, isOnServer: item.record.id in ledger.stored().cache.tables[item.entity]});
 
   async function commitAndSync(buildActions: Parameters<typeof ledger.transact>[0]) {
     await ledger.transact(buildActions);
-    void syncNow();
+    // Serialising and compressing the push would delay the confirmation on screen.
+    void device.waitForIdle().then(syncNow);
   }
 
   // The next sync retries this after a failure.

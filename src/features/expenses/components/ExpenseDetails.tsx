@@ -2,6 +2,7 @@ import {formatMoney, type Expense} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions} from 'react-native';
 import {
+  BelowTheFold,
   Callout,
   Card,
   DeliveryNote,
@@ -89,7 +90,9 @@ export function ExpenseDetails({expense}: {expense: Expense}) {
         </Stack>
         <Stack fill={isWide}>
           <ExpenseFacts expense={expense} />
-          <ExpenseHistory expenseId={id} />
+          <BelowTheFold>
+            <ExpenseHistory expenseId={id} />
+          </BelowTheFold>
         </Stack>
       </Layout>
     </>

@@ -2,6 +2,7 @@ import {formatMoney, Refusal, type Expense} from '@leadline/domain';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDialogs, useToast} from '../../../shared/components';
+import {useDevice} from '../../../shared/hooks/useDevice';
 import {useNames} from '../../../shared/hooks/useNames';
 import {useAppNavigation} from '../../../shared/navigation';
 import {validateReason} from '../../../shared/utils';
@@ -33,6 +34,7 @@ export function useReviewQueue(ids: string[], initialId?: string) {
   const {t} = useTranslation('expenses');
   const navigation = useAppNavigation();
   const {store, save, openFile} = useWorkspace();
+  const {waitForIdle} = useDevice();
   const dialogs = useDialogs();
   const showToast = useToast();
   const getUserName = useNames();
@@ -83,6 +85,7 @@ export function useReviewQueue(ids: string[], initialId?: string) {
     } else {
       showToast(resultText);
     }
+    await waitForIdle();
     showFirstReviewable(followingIds);
   }
 

@@ -2,6 +2,7 @@ import {projectStatusChoices, type Project} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {
   ActionBar,
+  BelowTheFold,
   Button,
   DateField,
   Form,
@@ -56,13 +57,15 @@ export function ProjectEditor({project}: ProjectEditorProps) {
         />
         <DateField control={control} name="startDate" label={t('fields.startDate')} />
         <DateField control={control} name="endDate" label={t('fields.endDate')} optional />
-        <SelectField
-          control={control}
-          name="status"
-          label={t('fields.status')}
-          options={statusOptions}
-        />
-        <AssigneesField control={control} />
+        <BelowTheFold>
+          <SelectField
+            control={control}
+            name="status"
+            label={t('fields.status')}
+            options={statusOptions}
+          />
+          <AssigneesField control={control} />
+        </BelowTheFold>
       </Form>
     </Screen>
   );

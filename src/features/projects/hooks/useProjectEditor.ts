@@ -24,7 +24,7 @@ export function useProjectEditor(project: Project | undefined) {
   const workspace = useWorkspace();
   const dialogs = useDialogs();
   const showToast = useToast();
-  const {crypto} = useDevice();
+  const {crypto, waitForIdle} = useDevice();
   const [initialProject] = useState(project);
   const [id] = useState(() => project?.id ?? crypto.randomId());
 
@@ -58,6 +58,7 @@ export function useProjectEditor(project: Project | undefined) {
       return;
     }
     showToast(t(initialProject ? 'editor.saved' : 'editor.created'));
+    await waitForIdle();
     leaveScreen(() => navigation.goBack());
   }
 

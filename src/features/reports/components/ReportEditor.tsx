@@ -2,6 +2,7 @@ import type {Report} from '@leadline/domain';
 import {useTranslation} from 'react-i18next';
 import {
   ActionBar,
+  BelowTheFold,
   Button,
   Callout,
   DateField,
@@ -77,14 +78,16 @@ export function ReportEditor({report}: ReportEditorProps) {
           label={t('fields.workSummary')}
           hint={t('editor.workSummaryHint')}
         />
-        <TextField
-          control={control}
-          name="recommendations"
-          kind="multiline"
-          label={t('fields.recommendations')}
-          optional
-        />
-        <TextField control={control} name="conditions" label={t('fields.conditions')} optional />
+        <BelowTheFold>
+          <TextField
+            control={control}
+            name="recommendations"
+            kind="multiline"
+            label={t('fields.recommendations')}
+            optional
+          />
+          <TextField control={control} name="conditions" label={t('fields.conditions')} optional />
+        </BelowTheFold>
       </Form>
       {report && (
         <DeleteDraftButton

@@ -1,7 +1,8 @@
 import {timesheetSchema, type Timesheet, type TimesheetEntry} from '@leadline/domain';
 import {createContext, useContext, useState} from 'react';
 import {useController, useForm, useWatch} from 'react-hook-form';
-import {useLeaveGuard} from '../../../shared/components';
+import {useTranslation} from 'react-i18next';
+import {useLeaveGuard, useToast} from '../../../shared/components';
 import {useDevice} from '../../../shared/hooks/useDevice';
 import {useFormDraft} from '../../../shared/hooks/useFormDraft';
 import {useAppNavigation} from '../../../shared/navigation';
@@ -22,7 +23,9 @@ const resolver = ruleResolver<BuilderValues, object>(timesheetSchema.pick({workS
 
 /** The unsaved timesheet that the builder's steps share. */
 export function useBuilderState({initialSheet, initialProjectId}: BuilderOptions) {
+  const {t} = useTranslation('timesheets');
   const {crypto} = useDevice();
+  const showToast = useToast();
   const navigation = useAppNavigation();
   const saveTimesheet = useSaveTimesheet(initialSheet);
   const [defaultValues] = useState<BuilderValues>(() =>
@@ -54,6 +57,7 @@ export function useBuilderState({initialSheet, initialProjectId}: BuilderOptions
     }
     const isSaved = await saveTimesheet(toEditedContent(values, values.period), values.version);
     if (isSaved) {
+      showToast(t('builder.saved'));
       await draft.drop();
       leaveScreen(showTimesheet);
     }

@@ -55,6 +55,7 @@ export const timesheets = {
   builder: {
     newTitle: 'New timesheet',
     editTitle: 'Edit timesheet',
+    saved: 'Timesheet saved',
     unsavedNew: 'You started a timesheet and did not save it.',
     unsavedEdit: 'You changed this timesheet and did not save. It is shown without those changes.',
     resume: 'Continue editing',

@@ -4,6 +4,7 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {
   AmountField,
+  BelowTheFold,
   ChoiceField,
   DateField,
   Form,
@@ -79,13 +80,15 @@ export function ExpenseFields({form, expense, receipts, camera}: ExpenseFieldsPr
         label={t('field.projectId')}
         record={expense}
       />
-      <DateField control={control} name="date" label={t('field.date')} max={today()} />
-      <ChoiceField
-        control={control}
-        name="paidWith"
-        label={t('field.paidWith')}
-        options={PAYERS.map(value => ({value, label: t(`payer.${value}`)}))}
-      />
+      <BelowTheFold>
+        <DateField control={control} name="date" label={t('field.date')} max={today()} />
+        <ChoiceField
+          control={control}
+          name="paidWith"
+          label={t('field.paidWith')}
+          options={PAYERS.map(value => ({value, label: t(`payer.${value}`)}))}
+        />
+      </BelowTheFold>
     </Form>
   );
 }
