@@ -10,6 +10,9 @@ import {Column} from './Column';
 /** How far beyond the viewport rows are mounted, in points. */
 const DRAW_DISTANCE = 250;
 
+/** About one screen of rows. The default of 2 needs several layout passes before the first paint. */
+const OVERRIDE_PROPS = {initialDrawBatchSize: 6};
+
 interface NoRowsProps {
   /** Shown when there is nothing at all. */
   empty: EmptyStateProps;
@@ -61,6 +64,7 @@ export function List<Item extends {id: string}>({
     <FlashList
       data={items}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={OVERRIDE_PROPS}
       keyExtractor={item => item.id}
       renderItem={({item}) => <Column style={styles.row}>{renderItem(item)}</Column>}
       ListHeaderComponent={header ? <Column style={styles.row}>{header}</Column> : null}
