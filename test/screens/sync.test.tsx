@@ -65,6 +65,8 @@ describe('the banner', () => {
     phone.device.network.fetch = async (url, init) => {
       const response = await fetch(url, init);
       if (url.includes('/batch')) {
+        // Only a response that was slow is stored before the next one is requested.
+        jest.setSystemTime(Date.now() + 2000);
         firm.api.fail('silence');
       }
       return response;
