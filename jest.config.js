@@ -1,3 +1,5 @@
+const os = require('node:os');
+
 // These packages give React Native ES modules or JSX.
 const UNTRANSPILED = [
   '@?react-native[^/]*',
@@ -30,6 +32,8 @@ const nativeOn = (platform, other) => ({
 module.exports = {
   // With a cold cache, a file's first test also compiles the modules that React Native loads lazily.
   testTimeout: 120_000,
+  // The default leaves one core unused, and the server tests mostly wait for I/O.
+  maxWorkers: Math.min(os.availableParallelism(), 4),
   projects: [
     {
       displayName: 'logic',
